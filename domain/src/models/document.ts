@@ -1,0 +1,79 @@
+import { z } from 'zod';
+
+import { MAX_OCR_TEXT_LENGTH } from '../limits';
+import {
+  amountCentsSchema,
+  calendarDateSchema,
+  idSchema,
+  optionalShortTextSchema,
+  recordMetadataSchema,
+  titleSchema,
+} from './fields';
+import { truncateText } from '../rules/text';
+
+export const DOCUMENT_TYPES = [
+  'receipt',
+  'work_order',
+  'warranty',
+  'insurance',
+  'manual',
+  'deed',
+  'other',
+  'photo',
+] as const;
+
+export type DocumentType = (typeof DOCUMENT_TYPES)[number];
+
+export const DOCUMENT_TYPE_LABELS: Record<DocumentType, string> = {
+  receipt: 'Receipt',
+  work_order: 'Work order',
+  warranty: 'Warranty',
+  insurance: 'Insurance',
+  manual: 'Manual',
+  deed: 'Deed',
+  other: 'Other',
+  photo: 'Photo',
+};
+
+/** Recognized text is never a reason to refuse a document, so it is repaired instead. */
+export function sanitizeOcrText(text: string): string {
+  return truncateText(text, MAX_OCR_TEXT_LENGTH).replace(/(?!\n)[\p{Cc}\p{Cs}]/gu, ' ');
+}
+
+export const documentFieldsSchema = z.strictObject({
+  title: titleSchema,
+  type: z.enum(DOCUMENT_TYPES),
+  ocrText: z.string().overwrite(sanitizeOcrText),
+  docDate: calendarDateSchema.nullable(),
+  amountCents: amountCentsSchema.nullable(),
+  vendor: optionalShortTextSchema,
+  itemId: idSchema.nullable(),
+  expiresOn: calendarDateSchema.nullable(),
+  policyNumber: optionalShortTextSchema,
+});
+
+export const documentUpdateSchema = documentFieldsSchema.partial();
+export const documentCreateSchema = documentUpdateSchema.required({ title: true });
+export const documentSchema = recordMetadataSchema.extend({
+  ...documentFieldsSchema.shape,
+  ocrText: z.string(),
+  pageKeys: z.array(z.string()),
+  pdfKey: z.string().nullable(),
+  /** Null once the author's account is deleted. */
+  createdBy: idSchema.nullable(),
+});
+
+export type DocumentFields = z.infer<typeof documentFieldsSchema>;
+/** Not named `Document`, which is a DOM global. */
+export type HomeDocument = z.infer<typeof documentSchema>;
+
+export const DOCUMENT_DEFAULTS: Omit<DocumentFields, 'title'> = {
+  type: 'other',
+  ocrText: '',
+  docDate: null,
+  amountCents: null,
+  vendor: null,
+  itemId: null,
+  expiresOn: null,
+  policyNumber: null,
+};

@@ -1,0 +1,85 @@
+import { advanceOdometer, buildUpdatedHome } from './homeEdits';
+import type { HomeChanges, HomeState } from './homeState';
+import type { Edit, MutationContext } from './mutation';
+import { buildEditedRecord, getExistingRecord, type RecordEdit } from './recordEdits';
+import { applyTaskCompletion } from './taskEdits';
+import { findNestingError } from '../rules/parts';
+
+const NO_CHANGES: HomeChanges = { records: {} };
+
+/**
+ * Computes what `edit` changes in `state`, or throws a DomainError. The phone and the server both
+ * call it. `state` must hold the records of `listEditReferences(edit)` and, for an item, its
+ * ancestors and parts.
+ */
+export function applyMutation(state: HomeState, edit: Edit, context: MutationContext): HomeChanges {
+  switch (edit.type) {
+    case 'updateHome':
+      return { home: buildUpdatedHome(state.home, edit.fields), records: {} };
+    case 'completeTask':
+      return applyTaskCompletion(
+        state.home,
+        getExistingRecord(state, 'tasks', edit.recordId),
+        edit,
+        context,
+      );
+    default:
+      return applyRecordEdit(state, edit, context);
+  }
+}
+
+function applyRecordEdit(
+  state: HomeState,
+  edit: RecordEdit,
+  context: MutationContext,
+): HomeChanges {
+  if (edit.table === 'items') return applyItemEdit(state, edit, context);
+  if (edit.table === 'serviceEvents') return applyServiceEventEdit(state, edit, context);
+  if (edit.table === 'projects') return applyProjectEdit(state, edit, context);
+  const record = buildEditedRecord(state, edit.table, edit, context);
+  return record ? { records: { [edit.table]: [record] } } : NO_CHANGES;
+}
+
+function applyItemEdit(state: HomeState, edit: RecordEdit, context: MutationContext): HomeChanges {
+  const item = buildEditedRecord(state, 'items', edit, context);
+  if (!item) return NO_CHANGES;
+
+  const { items } = state.records;
+  if (edit.type === 'restore' && findNestingError(items, item)) {
+    // The hierarchy changed while the item was deleted, so it returns as a top-level item.
+    return { records: { items: [{ ...item, parentItemId: null }] } };
+  }
+  if (item.parentItemId !== items.get(item.id)?.parentItemId) {
+    const nestingError = findNestingError(items, item);
+    if (nestingError) throw nestingError;
+  }
+  return { records: { items: [item] } };
+}
+
+function applyServiceEventEdit(
+  state: HomeState,
+  edit: RecordEdit,
+  context: MutationContext,
+): HomeChanges {
+  const event = buildEditedRecord(state, 'serviceEvents', edit, context);
+  if (!event) return NO_CHANGES;
+
+  const hasNewReading = event.odometer !== state.records.serviceEvents.get(event.id)?.odometer;
+  return {
+    home: hasNewReading ? advanceOdometer(state.home, event.odometer) : undefined,
+    records: { serviceEvents: [event] },
+  };
+}
+
+function applyProjectEdit(
+  state: HomeState,
+  edit: RecordEdit,
+  context: MutationContext,
+): HomeChanges {
+  const project = buildEditedRecord(state, 'projects', edit, context);
+  if (!project) return NO_CHANGES;
+
+  // Deleting revokes the share link, so that restoring the project does not publish it again.
+  const shareFields = edit.type === 'delete' ? { shareToken: null, shareExpires: null } : {};
+  return { records: { projects: [{ ...project, ...shareFields }] } };
+}

@@ -1,0 +1,29 @@
+/** Groups `values` by key in order of first appearance. Hermes has no built-in equivalent. */
+export function groupByKey<Key, Value>(
+  values: Iterable<Value>,
+  getKey: (value: Value) => Key,
+): Map<Key, Value[]> {
+  const groups = new Map<Key, Value[]>();
+  for (const value of values) {
+    const key = getKey(value);
+    const group = groups.get(key);
+    if (group) group.push(value);
+    else groups.set(key, [value]);
+  }
+  return groups;
+}
+
+export function splitIntoChunks<Value>(values: readonly Value[], chunkSize: number): Value[][] {
+  const chunks: Value[][] = [];
+  for (let start = 0; start < values.length; start += chunkSize) {
+    chunks.push(values.slice(start, start + chunkSize));
+  }
+  return chunks;
+}
+
+export function sumValues<Value>(
+  values: readonly Value[],
+  getNumber: (value: Value) => number | null,
+): number {
+  return values.reduce((total, value) => total + (getNumber(value) ?? 0), 0);
+}

@@ -1,0 +1,88 @@
+import { MAX_ODOMETER } from '../limits';
+import {
+  addDays,
+  addMonths,
+  type CalendarDate,
+  getDayOfMonth,
+  isCalendarDate,
+} from './calendarDate';
+import { formatDistance } from './homes';
+import { formatCount } from './text';
+import type { Home } from '../models/home';
+import { type Recurrence, RECURRENCE_LABELS, type Task } from '../models/task';
+
+type RecurrenceRule = Pick<Task, 'recurrence' | 'interval' | 'odometerInterval'>;
+type Schedule = Pick<Task, 'due' | 'anchorDay' | 'dueOdometer'>;
+
+interface Period {
+  unit: 'day' | 'month';
+  length: number;
+  noun: string;
+}
+
+export const RECURRENCE_PERIODS: Record<Exclude<Recurrence, 'none'>, Period> = {
+  daily: { unit: 'day', length: 1, noun: 'day' },
+  weekly: { unit: 'day', length: 7, noun: 'week' },
+  monthly: { unit: 'month', length: 1, noun: 'month' },
+  quarterly: { unit: 'month', length: 3, noun: 'quarter' },
+  yearly: { unit: 'month', length: 12, noun: 'year' },
+};
+
+export function isRecurring(task: RecurrenceRule): boolean {
+  return task.recurrence !== 'none' || task.odometerInterval !== null;
+}
+
+/** The date from which the next occurrence is counted, and the day of month that it keeps. */
+function getSeriesAnchor(
+  task: Task,
+  completedOn: CalendarDate,
+): { date: CalendarDate; day: number } {
+  if (task.due === null || task.recurrenceBasis === 'completion') {
+    return { date: completedOn, day: getDayOfMonth(completedOn) };
+  }
+  return { date: task.due, day: task.anchorDay ?? getDayOfMonth(task.due) };
+}
+
+/** Null when the task does not repeat by date, or the result is past the year 9999. */
+export function computeNextDueDate(task: Task, completedOn: CalendarDate): CalendarDate | null {
+  if (task.recurrence === 'none') return null;
+  const period = RECURRENCE_PERIODS[task.recurrence];
+  const anchor = getSeriesAnchor(task, completedOn);
+  const unitCount = period.length * task.interval;
+  const nextDue =
+    period.unit === 'day'
+      ? addDays(anchor.date, unitCount)
+      : addMonths(anchor.date, unitCount, anchor.day);
+  return isCalendarDate(nextDue) ? nextDue : null;
+}
+
+function computeNextDueOdometer(task: Task, odometer: number | null): number | null {
+  const startOdometer = odometer ?? task.dueOdometer;
+  if (task.odometerInterval === null || startOdometer === null) return null;
+  return Math.min(startOdometer + task.odometerInterval, MAX_ODOMETER);
+}
+
+/** The schedule that follows completing `task` on `completedOn` at the reading `odometer`. */
+export function computeNextSchedule(
+  task: Task,
+  completedOn: CalendarDate,
+  odometer: number | null,
+): Schedule {
+  const due = computeNextDueDate(task, completedOn);
+  return {
+    due,
+    anchorDay: due === null ? null : getSeriesAnchor(task, completedOn).day,
+    dueOdometer: computeNextDueOdometer(task, odometer),
+  };
+}
+
+/** "Quarterly", "Every 2 weeks" or "Every 5,000 mi or 6 months"; null for a one-time task. */
+export function describeRecurrence(task: RecurrenceRule, home: Home): string | null {
+  const distance =
+    task.odometerInterval === null ? null : formatDistance(task.odometerInterval, home);
+  if (task.recurrence === 'none') return distance && `Every ${distance}`;
+
+  const duration = formatCount(task.interval, RECURRENCE_PERIODS[task.recurrence].noun);
+  if (distance) return `Every ${distance} or ${duration}`;
+  return task.interval === 1 ? RECURRENCE_LABELS[task.recurrence] : `Every ${duration}`;
+}

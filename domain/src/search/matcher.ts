@@ -1,0 +1,37 @@
+import { foldText } from '../rules/text';
+
+/** The words of `query`, folded. A record matches when it contains every one. */
+export function parseSearchTerms(query: string): string[] {
+  return foldText(query).split(/\s+/).filter(Boolean);
+}
+
+export interface Matcher<Value> {
+  /** The non-empty searchable texts of `record`. */
+  listTexts: (record: Value) => string[];
+  isMatch: (record: Value, terms: readonly string[]) => boolean;
+}
+
+export function createMatcher<Value extends object>(
+  getTexts: (record: Value) => (string | null)[],
+): Matcher<Value> {
+  // Records are immutable, so each version of a record is folded once.
+  const foldedTextByRecord = new WeakMap<Value, string>();
+
+  function listTexts(record: Value): string[] {
+    return getTexts(record).filter((text): text is string => Boolean(text));
+  }
+
+  function getFoldedText(record: Value): string {
+    let foldedText = foldedTextByRecord.get(record);
+    if (foldedText === undefined) {
+      foldedText = foldText(listTexts(record).join('\n'));
+      foldedTextByRecord.set(record, foldedText);
+    }
+    return foldedText;
+  }
+
+  return {
+    listTexts,
+    isMatch: (record, terms) => terms.every((term) => getFoldedText(record).includes(term)),
+  };
+}
