@@ -1,3 +1,4 @@
+export * from './csv';
 export * from './errors';
 export * from './limits';
 export * from './models/changes';
