@@ -22,3 +22,8 @@ export const MAX_BATCH_BYTES = 2 * MEGABYTE;
 export const MAX_LONG_POLL_SECONDS = 25;
 
 export const RESTORE_WINDOW_DAYS = 30;
+
+export const MAX_CSV_MEGABYTES = 5;
+export const MAX_CSV_BYTES = MAX_CSV_MEGABYTES * MEGABYTE;
+export const MAX_CSV_ROW_COUNT = 20_000;
+export const MAX_CSV_COLUMN_COUNT = 1_024;
