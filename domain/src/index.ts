@@ -32,6 +32,7 @@ export * from './rules/inventory';
 export * from './rules/money';
 export * from './rules/parts';
 export * from './rules/projectStatus';
+export * from './rules/recordNames';
 export * from './rules/recurrence';
 export * from './rules/serviceHistory';
 export * from './rules/text';
