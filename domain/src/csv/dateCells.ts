@@ -1,5 +1,6 @@
 import { type CalendarDate, addDays, isCalendarDate } from '../rules/calendarDate';
 import { foldText } from '../rules/text';
+import { expandYear, parseMonthName } from '../rules/writtenDates';
 
 const DATE_ORDERS = ['monthFirst', 'dayFirst', 'yearFirst'] as const;
 
@@ -17,28 +18,10 @@ export interface DateReading {
 }
 
 const MAX_DATE_TEXT_LENGTH = 60;
-/** Two-digit years from here on are in the 1900s, as in POSIX strptime. */
-const CENTURY_PIVOT = 69;
 /** Day zero of spreadsheets' serial dates. */
 const SERIAL_DATE_EPOCH = '1899-12-30';
 /** 1954 to 2064. Smaller numbers are more likely a bare year or a quantity. */
 const SERIAL_DATE = /^([2-5]\d{4})(?:[.,]\d+)?$/;
-
-/** English and French, without accents. */
-const MONTH_PATTERNS = [
-  /^jan(?:uary|v|vier)?$/,
-  /^(?:feb(?:ruary)?|fev(?:r|rier)?)$/,
-  /^mar(?:ch|s)?$/,
-  /^a[pv]r(?:il)?$/,
-  /^ma[yi]$/,
-  /^(?:june?|juin)$/,
-  /^(?:july?|juil(?:l|let)?)$/,
-  /^(?:aug(?:ust)?|aout?)$/,
-  /^sep(?:t|tember|tembre)?$/,
-  /^oct(?:ober|obre)?$/,
-  /^nov(?:ember|embre)?$/,
-  /^dec(?:ember|embre)?$/,
-];
 
 const WEEKDAY =
   /^(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|lundi|mardi|mercredi|jeudi|vendredi|samedi|dimanche)\b/;
@@ -46,17 +29,9 @@ const TIME_OF_DAY =
   /(?:t|\s(?:at\s|a\s)?)\d{1,2}:\d{2}(?::\d{2}(?:[.,]\d+)?)?\s?(?:[ap]\.?\s?m\.?)?\s?(?:z|utc|gmt)?(?:[+-]\d{2}(?::?\d{2})?)?$/;
 const ORDINAL_SUFFIX = /(?<=\d)(?:st|nd|rd|th|er)\b(?: of\b)?/;
 
-function buildDate(year: string, month: string, day: string): CalendarDate | null {
-  const century = Number(year) < CENTURY_PIVOT ? '20' : '19';
-  const fullYear = year.length === 2 ? century + year : year;
-  const date = `${fullYear}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
+function buildDate(year: string, month: string | number, day: string): CalendarDate | null {
+  const date = `${expandYear(year)}-${String(month).padStart(2, '0')}-${day.padStart(2, '0')}`;
   return isCalendarDate(date) ? date : null;
-}
-
-function parseMonthName(text: string): string | null {
-  if (/^\d/.test(text)) return null;
-  const monthIndex = MONTH_PATTERNS.findIndex((pattern) => pattern.test(text));
-  return monthIndex === -1 ? null : String(monthIndex + 1);
 }
 
 /** The date's components in the order written. A time and its zone are dropped, not applied. */

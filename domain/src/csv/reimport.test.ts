@@ -213,6 +213,14 @@ describe('derived ids', () => {
     expect(previewCsv(EXPENSE_CSV, state).existingRows).toHaveLength(1);
   });
 
+  it('recognize a part whose parent was renamed', () => {
+    const parent = buildItem({ name: 'Gas furnace' });
+    const items = [parent, buildItem({ name: 'Filter', parentItemId: parent.id })];
+    const file = `Name,Part of,ID\nFurnace,,${parent.id}\nFilter,Furnace,`;
+
+    expect(previewCsv(file, buildHomeState({ items })).existingRows).toHaveLength(2);
+  });
+
   it('allow one new import after a deletion', () => {
     const state = importFiles(
       [EXPENSE_CSV, EXPENSE_CSV],

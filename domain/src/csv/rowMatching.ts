@@ -7,6 +7,7 @@ import {
   computeRecordFingerprint,
   deriveRecordId,
   findBySourceId,
+  normalizeName,
 } from './recordIdentity';
 import { ITEM_DEFAULTS } from '../models/item';
 import type { RecordByTable } from '../models/tables';
@@ -33,11 +34,13 @@ export class RowMatcher {
   private readonly state: HomeState;
   private readonly kind: ImportKind;
   private readonly rowsBySourceId: Map<string, ValidRow[]>;
+  private readonly rowsByName: Map<string, ValidRow[]>;
   private readonly parentItemIds: Set<string | null>;
   private readonly fingerprintByRecordId = new Map<string, string>();
   private readonly recordIdsByFingerprint = new Map<string, string[]>();
   private readonly rowCountByFingerprint = new Map<string, number>();
   private readonly reservedIds = new Set<string>();
+  private readonly storedNameByRowName = new Map<string, string>();
 
   constructor(state: HomeState, kind: ImportKind, rows: ValidRow[]) {
     this.state = state;
@@ -46,6 +49,7 @@ export class RowMatcher {
       rows.filter((row) => row.sourceId !== ''),
       (row) => row.sourceId,
     );
+    this.rowsByName = groupByKey(rows, (row) => normalizeName(row.name));
     this.parentItemIds = new Set(
       listLiveRecords(state.records.items).map((item) => item.parentItemId),
     );
@@ -67,6 +71,11 @@ export class RowMatcher {
     const key = hasOwnId ? row.sourceId : this.createContentKey(row);
     const recordId = record?.id ?? deriveRecordId(this.state, this.kind, key);
     this.reservedIds.add(recordId);
+    const item = this.state.records.items.get(recordId);
+    const name = normalizeName(row.name);
+    if (item && this.rowsByName.get(name)?.length === 1) {
+      this.storedNameByRowName.set(name, item.name);
+    }
     return recordId;
   }
 
@@ -74,7 +83,9 @@ export class RowMatcher {
     const fingerprint = this.computeRowFingerprint(row);
     const recordId = this.fingerprintByRecordId.has(reservedId)
       ? reservedId
-      : (this.takeRecordId(fingerprint) ?? this.takeNameOnlyItemId(row));
+      : (this.takeRecordId(fingerprint) ??
+        this.takePartOfRenamedItem(row) ??
+        this.takeNameOnlyItemId(row));
     if (recordId === undefined) return { ...row, recordId: reservedId, action: 'create' };
 
     const isChanged = this.fingerprintByRecordId.get(recordId) !== fingerprint;
@@ -85,9 +96,12 @@ export class RowMatcher {
     };
   }
 
-  private computeRowFingerprint({ content, itemSourceId }: ValidRow): string {
-    const itemName = content.itemName || (this.rowsBySourceId.get(itemSourceId)?.[0]?.name ?? '');
-    return computeFingerprint({ ...content, itemName });
+  private getItemName({ content, itemSourceId }: ValidRow): string {
+    return content.itemName || (this.rowsBySourceId.get(itemSourceId)?.[0]?.name ?? '');
+  }
+
+  private computeRowFingerprint(row: ValidRow, itemName = this.getItemName(row)): string {
+    return computeFingerprint({ ...row.content, itemName });
   }
 
   /** Numbers identical rows, so that each of them gets its own record. */
@@ -103,6 +117,12 @@ export class RowMatcher {
     let recordId = recordIds.pop();
     while (recordId !== undefined && this.reservedIds.has(recordId)) recordId = recordIds.pop();
     return recordId;
+  }
+
+  /** The file still calls the parent by the name that it had before it was renamed in the app. */
+  private takePartOfRenamedItem(row: ValidRow): string | undefined {
+    const storedName = this.storedNameByRowName.get(normalizeName(this.getItemName(row)));
+    return storedName ? this.takeRecordId(this.computeRowFingerprint(row, storedName)) : undefined;
   }
 
   private takeNameOnlyItemId(row: ValidRow): string | undefined {
