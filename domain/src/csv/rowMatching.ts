@@ -40,7 +40,7 @@ export class RowMatcher {
   private readonly recordIdsByFingerprint = new Map<string, string[]>();
   private readonly rowCountByFingerprint = new Map<string, number>();
   private readonly reservedIds = new Set<string>();
-  private readonly storedNameByRowName = new Map<string, string>();
+  private readonly storedNameByRow = new Map<ValidRow, string>();
 
   constructor(state: HomeState, kind: ImportKind, rows: ValidRow[]) {
     this.state = state;
@@ -72,10 +72,7 @@ export class RowMatcher {
     const recordId = record?.id ?? deriveRecordId(this.state, this.kind, key);
     this.reservedIds.add(recordId);
     const item = this.state.records.items.get(recordId);
-    const name = normalizeName(row.name);
-    if (item && this.rowsByName.get(name)?.length === 1) {
-      this.storedNameByRowName.set(name, item.name);
-    }
+    if (item) this.storedNameByRow.set(row, item.name);
     return recordId;
   }
 
@@ -100,6 +97,14 @@ export class RowMatcher {
     return content.itemName || (this.rowsBySourceId.get(itemSourceId)?.[0]?.name ?? '');
   }
 
+  private findParentRow(row: ValidRow): ValidRow | undefined {
+    const name = normalizeName(this.getItemName(row));
+    const identifiedRow = this.rowsBySourceId.get(row.itemSourceId)?.[0];
+    if (identifiedRow && normalizeName(identifiedRow.name) === name) return identifiedRow;
+    const namedRows = this.rowsByName.get(name);
+    return namedRows?.length === 1 ? namedRows[0] : undefined;
+  }
+
   private computeRowFingerprint(row: ValidRow, itemName = this.getItemName(row)): string {
     return computeFingerprint({ ...row.content, itemName });
   }
@@ -121,7 +126,8 @@ export class RowMatcher {
 
   /** The file still calls the parent by the name that it had before it was renamed in the app. */
   private takePartOfRenamedItem(row: ValidRow): string | undefined {
-    const storedName = this.storedNameByRowName.get(normalizeName(this.getItemName(row)));
+    const parentRow = this.findParentRow(row);
+    const storedName = parentRow && this.storedNameByRow.get(parentRow);
     return storedName ? this.takeRecordId(this.computeRowFingerprint(row, storedName)) : undefined;
   }
 
