@@ -34,7 +34,7 @@ function pickCandidate(
     .slice(0, 3)
     .filter((entry) => entry !== row);
   if (otherCandidate) {
-    const reference = quoteExcerpt(row.content.itemName || row.itemSourceId);
+    const reference = quoteExcerpt(row.content.itemName);
     throw new RowError(`${reference} could mean more than one item. Rename one of them.`);
   }
   return candidate;
@@ -61,7 +61,7 @@ export class ItemResolver {
   resolveItemId(row: MatchedRow): string | null {
     const { itemSourceId } = row;
     const name = normalizeName(row.content.itemName);
-    if (name === '') return itemSourceId === '' ? null : this.resolveSourceId(row);
+    if (name === '') return itemSourceId === '' ? null : this.resolveSourceId(itemSourceId);
 
     // The name outranks the id: people edit the name in a spreadsheet and leave the id as it was.
     const identifiedItem =
@@ -88,12 +88,12 @@ export class ItemResolver {
     return this.rowsBySourceId.get(sourceId)?.[0] ?? findBySourceId(this.state, 'items', sourceId);
   }
 
-  private resolveSourceId(row: MatchedRow): string {
-    const { itemSourceId } = row;
-    const item =
-      pickCandidate(this.rowsBySourceId.get(itemSourceId), row) ??
-      this.findIdentifiedItem(itemSourceId);
-    if (!item) throw new RowError(`No item has the ID ${quoteExcerpt(itemSourceId)}.`);
+  private resolveSourceId(sourceId: string): string {
+    if ((this.rowsBySourceId.get(sourceId)?.length ?? 0) > 1) {
+      throw new RowError(`More than one item has the ID ${quoteExcerpt(sourceId)}.`);
+    }
+    const item = this.findIdentifiedItem(sourceId);
+    if (!item) throw new RowError(`No item has the ID ${quoteExcerpt(sourceId)}.`);
     return getCandidateId(item);
   }
 }
