@@ -1,0 +1,14 @@
+import { build } from 'esbuild';
+
+// @gable/domain exports TypeScript source, so it is the one dependency that is bundled.
+await build({
+  entryPoints: ['src/main.ts'],
+  outdir: 'dist',
+  bundle: true,
+  platform: 'node',
+  target: 'node20',
+  format: 'esm',
+  sourcemap: true,
+  packages: 'external',
+  alias: { '@gable/domain': '../domain/src/index.ts' },
+});

@@ -1,0 +1,64 @@
+import {
+  credentialsSchema,
+  DomainError,
+  loginSchema,
+  profileSchema,
+  signUpSchema,
+} from '@gable/domain';
+import { eq } from 'drizzle-orm';
+
+import { profiles, sessions } from '../db/schema/accounts';
+import type { Server, ServerContext } from '../serverContext';
+import { createAccount, logInWithPassword } from './passwordLogin';
+
+export function registerAuthRoutes(server: Server, context: ServerContext): void {
+  const { db } = context;
+
+  server.post(
+    '/auth/signup',
+    {
+      config: { isPublic: true },
+      schema: {
+        summary: 'Create an account',
+        body: signUpSchema,
+        response: { 201: credentialsSchema },
+      },
+    },
+    async (request, reply) => reply.status(201).send(await createAccount(context, request.body)),
+  );
+
+  server.post(
+    '/auth/login',
+    {
+      config: { isPublic: true },
+      schema: {
+        summary: 'Sign in with a password',
+        body: loginSchema,
+        response: { 200: credentialsSchema },
+      },
+    },
+    (request) => logInWithPassword(context, request.body, request.ip),
+  );
+
+  server.post(
+    '/auth/logout',
+    { schema: { summary: "Revoke the request's token" } },
+    async (request, reply) => {
+      await db.delete(sessions).where(eq(sessions.id, request.session.id));
+      return reply.status(204).send();
+    },
+  );
+
+  server.get(
+    '/me',
+    { schema: { summary: "Get the caller's profile", response: { 200: profileSchema } } },
+    async (request) => {
+      const [profile] = await db
+        .select()
+        .from(profiles)
+        .where(eq(profiles.id, request.session.userId));
+      if (!profile) throw new DomainError('unauthorized', 'account was deleted');
+      return profile;
+    },
+  );
+}

@@ -1,0 +1,68 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import { MAX_BATCH_BYTES } from '@gable/domain';
+import Fastify from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+
+import { createAuthenticator, registerAuthentication } from './auth/authentication';
+import { registerAuthRoutes } from './auth/authRoutes';
+import { openDatabase } from './db/database';
+import { ChangeNotifier } from './homes/ChangeNotifier';
+import { registerChangesRoute } from './homes/changesRoute';
+import { registerHomeRoutes } from './homes/homeRoutes';
+import { registerErrorHandlers, sendErrorResponse } from './http/errorHandlers';
+import { registerHealthRoute } from './http/healthRoute';
+import { buildLoggerOptions, type LogOptions } from './http/logging';
+import { registerOpenApi } from './http/openApi';
+import { registerSchemaCompilers } from './http/schemas';
+import { registerRecordRoutes } from './records/recordRoutes';
+import type { Server, ServerContext } from './serverContext';
+
+export interface ServerOptions {
+  /** A migrated database. */
+  databaseUrl: string;
+  publicUrl: string;
+  trustProxy?: boolean | string;
+  log: LogOptions;
+}
+
+/** Builds the server without listening. Closing it closes its database connections. */
+export async function buildServer(options: ServerOptions): Promise<Server> {
+  const server = Fastify({
+    logger: buildLoggerOptions(options.log),
+    trustProxy: options.trustProxy,
+    bodyLimit: MAX_BATCH_BYTES,
+    frameworkErrors: sendErrorResponse,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  const db = openDatabase(options.databaseUrl, server.log);
+  const changeNotifier = new ChangeNotifier(options.databaseUrl, db, server.log);
+  const context: ServerContext = {
+    db,
+    changeNotifier,
+    authenticator: createAuthenticator(db),
+    publicUrl: options.publicUrl,
+  };
+  server.addHook('onReady', () => changeNotifier.startListening());
+  server.addHook('preClose', () => changeNotifier.stopListening());
+  server.addHook('onClose', () => db.$client.end());
+
+  await server.register(helmet);
+  await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  server.addHook('onRequest', (_request, reply, done) => {
+    // The phones' HTTP stacks cache on disk whatever a response does not forbid.
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+  registerSchemaCompilers(server);
+  registerErrorHandlers(server);
+  registerAuthentication(server, context.authenticator);
+  await registerOpenApi(server, context);
+
+  registerHealthRoute(server, context);
+  registerAuthRoutes(server, context);
+  registerHomeRoutes(server, context);
+  registerChangesRoute(server, context);
+  registerRecordRoutes(server, context);
+  return server;
+}

@@ -1,0 +1,40 @@
+import { sql } from 'drizzle-orm';
+import { check, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+
+import { isoTimestamp, NOW } from '../columns';
+
+export const profiles = pgTable(
+  'profiles',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    email: text().notNull().unique(),
+    displayName: text().notNull(),
+    /** Null for an account that signs in by emailed link only. */
+    passwordHash: text(),
+    emailVerifiedAt: isoTimestamp(),
+    createdAt: isoTimestamp().notNull().default(NOW),
+  },
+  (table) => [check('profiles_email_lower_case', sql`${table.email} = lower(${table.email})`)],
+);
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: uuid()
+      .notNull()
+      .references(() => profiles.id, { onDelete: 'cascade' }),
+    tokenHash: text().notNull().unique('sessions_token_hash_unique'),
+    deviceName: text().notNull(),
+    createdAt: isoTimestamp().notNull().default(NOW),
+    lastUsedAt: isoTimestamp().notNull().default(NOW),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+/** Fixed-window counters, in the database so that every instance sees the same count. */
+export const rateLimits = pgTable('rate_limits', {
+  key: text().primaryKey(),
+  attemptCount: integer().notNull(),
+  expiresAt: isoTimestamp().notNull(),
+});

@@ -1,0 +1,16 @@
+import { createValidationError, idSchema } from '@gable/domain';
+import { serializerCompiler } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+
+import type { Server } from '../serverContext';
+
+export const idParamsSchema = z.object({ id: idSchema });
+
+/** Requests are parsed by their zod schemas, and responses hold only what theirs list. */
+export function registerSchemaCompilers(server: Server): void {
+  server.setValidatorCompiler<z.ZodType>(({ schema }) => (input: unknown) => {
+    const result = schema.safeParse(input);
+    return result.success ? { value: result.data } : { error: createValidationError(result.error) };
+  });
+  server.setSerializerCompiler(serializerCompiler);
+}

@@ -1,0 +1,26 @@
+import { buildServer } from './buildServer';
+import { parseConfig } from './config';
+import { migrateDatabase } from './db/migrate';
+
+async function startServer(): Promise<void> {
+  const config = parseConfig(process.env);
+  await migrateDatabase(config.DATABASE_URL);
+  const server = await buildServer({
+    databaseUrl: config.DATABASE_URL,
+    publicUrl: config.PUBLIC_URL,
+    trustProxy: config.TRUST_PROXY,
+    log: { level: 'info' },
+  });
+
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => void server.close());
+  }
+  await server.listen({ host: config.HOST, port: config.PORT });
+}
+
+try {
+  await startServer();
+} catch (error) {
+  console.error(error instanceof Error && error.message ? error.message : error);
+  process.exit(1);
+}

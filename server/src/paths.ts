@@ -1,0 +1,4 @@
+import { fileURLToPath } from 'node:url';
+
+// Relative to src/ in development and to dist/ in the build, which have the same depth.
+export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));

@@ -1,0 +1,123 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  applyMutationBatch,
+  type BatchOutcome,
+  createHomeState,
+  type Edit,
+  type HomeRecord,
+  type HomeState,
+  mutationSchema,
+  TABLE_NAMES,
+  type TableName,
+} from '@gable/domain';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+
+import { isAnyOf } from '../db/columns';
+import type { Queryable } from '../db/database';
+import { appliedMutations, homes } from '../db/schema/homes';
+import { type HomeCaller, runHomeTransaction } from '../homes/homeTransaction';
+import type { ServerContext } from '../serverContext';
+import { loadEditedRecords } from './loadEditedRecords';
+import { RECORD_TABLES } from './recordTables';
+
+async function findAppliedMutationIds(
+  transaction: Queryable,
+  homeId: string,
+  mutationIds: string[],
+): Promise<Set<string>> {
+  const rows = await transaction
+    .select({ id: appliedMutations.id })
+    .from(appliedMutations)
+    .where(and(eq(appliedMutations.homeId, homeId), isAnyOf(appliedMutations.id, mutationIds)));
+  return new Set(rows.map((row) => row.id));
+}
+
+async function upsertRecords(
+  transaction: Queryable,
+  tableName: TableName,
+  records: HomeRecord[],
+): Promise<void> {
+  if (records.length === 0) return;
+  const table = RECORD_TABLES[tableName];
+  const newValues = Object.keys(getTableColumns(table)).map(
+    (key) => [key, sql`excluded.${sql.identifier(toSnakeCase(key))}`] as const,
+  );
+  const { rowCount } = await transaction
+    .insert(table)
+    .values(records)
+    .onConflictDoUpdate({
+      target: table.id,
+      set: Object.fromEntries(newValues),
+      setWhere: sql`${table.homeId} = excluded.home_id`,
+    });
+  // Another home created one of the ids concurrently. The client's retry gets `duplicate_id`.
+  if (rowCount !== records.length) {
+    throw new Error(`upsert into ${tableName} wrote ${rowCount} of ${records.length} rows`);
+  }
+}
+
+/** Applies untrusted mutations in one transaction, which also stores the ids of the applied ones. */
+export function writeMutations(
+  context: ServerContext,
+  caller: HomeCaller,
+  inputs: readonly { id: string }[],
+): Promise<BatchOutcome> {
+  const { homeId, userId } = caller;
+  const wellFormedMutations = inputs.flatMap((input) => mutationSchema.safeParse(input).data ?? []);
+
+  return runHomeTransaction(context, caller, async (write) => {
+    const { transaction, members, revision, now } = write;
+    const home = { ...write.home, revision };
+    const appliedMutationIds = await findAppliedMutationIds(
+      transaction,
+      homeId,
+      inputs.map((input) => input.id),
+    );
+    const { records, foreignRecordIds } = await loadEditedRecords(
+      transaction,
+      homeId,
+      wellFormedMutations,
+    );
+
+    const outcome = applyMutationBatch(createHomeState(home, members, records), inputs, {
+      userId,
+      now,
+      revision,
+      appliedMutationIds,
+      foreignRecordIds,
+    });
+    if (outcome.newMutationIds.size === 0) {
+      write.markUnchanged();
+      return outcome;
+    }
+
+    for (const tableName of TABLE_NAMES) {
+      const changedRecords = [...outcome.state.records[tableName].values()].filter(
+        (record) => record.revision === revision,
+      );
+      await upsertRecords(transaction, tableName, changedRecords);
+    }
+    if (outcome.state.home !== home) {
+      await transaction.update(homes).set(outcome.state.home).where(eq(homes.id, homeId));
+    }
+    await transaction
+      .insert(appliedMutations)
+      .values([...outcome.newMutationIds].map((id) => ({ homeId, id })));
+    return outcome;
+  });
+}
+
+/** Applies one edit for a CRUD route. Returns the home and the records that the edit touched. */
+export async function writeEdit(
+  context: ServerContext,
+  caller: HomeCaller,
+  edit: Edit,
+): Promise<HomeState> {
+  const mutation = { ...edit, id: randomUUID() };
+  const outcome = await writeMutations(context, caller, [mutation]);
+  const error = outcome.errorByMutationId.get(mutation.id);
+  if (error) throw error;
+  return outcome.state;
+}
