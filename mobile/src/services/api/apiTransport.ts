@@ -1,0 +1,39 @@
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+export interface ApiRequest {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  path: string;
+  query?: Record<string, string>;
+  /** A FormData is sent as multipart, and any other value as JSON. */
+  body?: unknown;
+  headers?: Record<string, string>;
+  token?: string | null;
+  /** Covers reading the response too. The default is REQUEST_TIMEOUT_MS. */
+  timeoutMs?: number;
+  signal?: AbortSignal;
+}
+
+export interface ApiResponse {
+  status: number;
+  /** Undefined unless the response is JSON. */
+  body: unknown;
+}
+
+/** The connection to the server. */
+export interface ApiTransport {
+  baseUrl: string;
+  /** Resolves for any HTTP status. Rejects with a NetworkError when no response arrives. */
+  sendRequest: (request: ApiRequest) => Promise<ApiResponse>;
+}
+
+/** No response arrived. The server may or may not have processed the request. */
+export class NetworkError extends Error {
+  constructor(
+    request: Pick<ApiRequest, 'method' | 'path'>,
+    readonly reason: 'unreachable' | 'timeout' | 'aborted',
+    options?: ErrorOptions,
+  ) {
+    super(`${request.method} ${request.path} got no response: ${reason}`, options);
+    this.name = 'NetworkError';
+  }
+}

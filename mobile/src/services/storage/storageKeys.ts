@@ -1,0 +1,28 @@
+/** The signed-in profile. Its absence also marks a new installation. */
+export const PROFILE_KEY = 'v1:profile';
+
+/** Everything else is under the prefix of one account. */
+export function getAccountPrefix(userId: string): string {
+  return `v1:account:${userId}:`;
+}
+
+export function getOpenHomeKey(userId: string): string {
+  return `${getAccountPrefix(userId)}openHomeId`;
+}
+
+export function getCachePrefix(userId: string): string {
+  return `${getAccountPrefix(userId)}cache:`;
+}
+
+export function getQueuePrefix(userId: string): string {
+  return `${getAccountPrefix(userId)}queue:`;
+}
+
+export function getRejectedPrefix(userId: string): string {
+  return `${getAccountPrefix(userId)}rejected:`;
+}
+
+/** Pads `sequence`, so that keys sort in numeric order. */
+export function formatSequence(sequence: number): string {
+  return String(sequence).padStart(10, '0');
+}

@@ -1,0 +1,42 @@
+import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import type { Home, Item, ItemCategory, PropertyType } from '@gable/domain';
+
+import type { Tone } from './theme';
+
+export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+
+/** The icon and colour by which a kind of record is recognised on every screen. */
+export interface Appearance {
+  icon: IconName;
+  tone: Tone;
+}
+
+const PROPERTY_APPEARANCES: Record<PropertyType, Appearance> = {
+  house: { icon: 'home-variant', tone: 'accent' },
+  apartment: { icon: 'home-city', tone: 'purple' },
+  multifamily: { icon: 'office-building', tone: 'info' },
+  office: { icon: 'briefcase', tone: 'warning' },
+  small_business: { icon: 'storefront', tone: 'orange' },
+};
+
+export function getHomeAppearance(home: Home): Appearance {
+  return home.propertyType
+    ? PROPERTY_APPEARANCES[home.propertyType]
+    : { icon: 'car-side', tone: 'success' };
+}
+
+const ITEM_CATEGORY_APPEARANCES: Record<ItemCategory, Appearance> = {
+  appliance: { icon: 'fridge-outline', tone: 'info' },
+  system: { icon: 'hvac', tone: 'orange' },
+  part: { icon: 'cog-outline', tone: 'success' },
+  furniture: { icon: 'sofa-outline', tone: 'warning' },
+  electronics: { icon: 'television', tone: 'purple' },
+  vehicle_part: { icon: 'car-cog', tone: 'accent' },
+  other: { icon: 'package-variant-closed', tone: 'muted' },
+};
+
+export function getItemAppearance(item: Pick<Item, 'name' | 'category'>): Appearance {
+  return ITEM_CATEGORY_APPEARANCES[item.category];
+}
+
+export const SERVICE_EVENT_APPEARANCE: Appearance = { icon: 'wrench', tone: 'accent' };
