@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { IconName } from '../../styles/appearance';
+import { RADIUS, type Tone, TOUCH_TARGET } from '../../styles/theme';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+
+export interface IconButtonProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  tone?: Tone;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  tone = 'accent',
+}: IconButtonProps): ReactElement {
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.button}>
+      <Icon name={icon} size={24} tone={tone} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+  },
+});

@@ -1,0 +1,48 @@
+import { countDaysBetween, EXPIRY_NOTICE_DAYS, formatCount, formatShortDate } from '@gable/domain';
+import type { ReactElement } from 'react';
+
+import { useToday } from '../../hooks/core/useToday';
+import { type Expiration, useExpirations } from '../../hooks/dashboard/useExpirations';
+import { EmptyRow } from '../data/EmptyRow';
+import { ExpandableRows } from '../data/ExpandableRows';
+import { ListRow } from '../data/ListRow';
+import { UrgencyBand } from '../data/UrgencyBand';
+import { Badge } from '../ui/Badge';
+import { IconTile } from '../ui/IconTile';
+
+export function ExpirationCard(): ReactElement {
+  const expirations = useExpirations();
+  if (expirations.length === 0) {
+    return (
+      <EmptyRow
+        icon="shield-check-outline"
+        tone="warning"
+        title="No warranties ending soon"
+        message={`They show up here ${EXPIRY_NOTICE_DAYS} days before they end.`}
+      />
+    );
+  }
+  return (
+    <ExpandableRows
+      header={<UrgencyBand title="Warranties ending" count={expirations.length} tone="warning" />}
+      rows={expirations}
+      renderRow={(expiration) => <ExpirationRow {...expiration} />}
+    />
+  );
+}
+
+function ExpirationRow({ name, endDate, appearance, openRecord }: Expiration): ReactElement {
+  const today = useToday();
+  const dayCount = countDaysBetween(today, endDate);
+  return (
+    <ListRow
+      leading={<IconTile {...appearance} />}
+      title={name}
+      subtitle={`Ends ${formatShortDate(endDate, today)}`}
+      value={
+        <Badge tone="warning" label={dayCount === 0 ? 'Today' : formatCount(dayCount, 'day')} />
+      }
+      onPress={openRecord}
+    />
+  );
+}

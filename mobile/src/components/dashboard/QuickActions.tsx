@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { useAppNavigation } from '../../hooks/core/useAppNavigation';
+import { Button } from '../buttons/Button';
+import { Columns } from '../layout/Columns';
+
+export function QuickActions(): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <Columns>
+      <Button
+        icon="plus"
+        label="Item"
+        accessibilityLabel="Add item"
+        onPress={() => navigation.navigate('ItemForm', {})}
+      />
+      <Button
+        variant="secondary"
+        icon="plus"
+        label="Task"
+        accessibilityLabel="Add task"
+        onPress={() => navigation.navigate('TaskForm', {})}
+      />
+    </Columns>
+  );
+}

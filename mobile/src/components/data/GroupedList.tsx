@@ -1,0 +1,110 @@
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
+
+import { SectionHeading } from './Section';
+import { UrgencyBand } from './UrgencyBand';
+import { VirtualList } from './VirtualList';
+import { RADIUS, SPACING, type Tone } from '../../styles/theme';
+import { createThemedStyles } from '../../styles/themedStyles';
+
+export interface ListGroup<Row> {
+  /** Unique in the list. An empty title shows no heading. */
+  title: string;
+  /** A total beside the heading. */
+  value?: string;
+  /** Shows the title as an urgency band inside the card. */
+  bandTone?: Tone;
+  rows: Row[];
+}
+
+interface GroupedListProps<Row> {
+  groups: ListGroup<Row>[];
+  renderRow: (row: Row) => ReactElement;
+  header?: ReactNode;
+  emptyState?: ReactElement;
+}
+
+type ListEntry<Row> =
+  | { type: 'heading'; key: string; group: ListGroup<Row> }
+  | { type: 'row'; key: string; row: Row; startsCard: boolean; endsCard: boolean };
+
+function flattenGroups<Row extends { id: string }>(groups: ListGroup<Row>[]): ListEntry<Row>[] {
+  return groups
+    .filter((group) => group.rows.length > 0)
+    .flatMap((group): ListEntry<Row>[] => [
+      { type: 'heading', key: `heading:${group.title}`, group },
+      ...group.rows.map((row, index): ListEntry<Row> => ({
+        type: 'row',
+        key: row.id,
+        row,
+        startsCard: index === 0 && !group.bandTone,
+        endsCard: index === group.rows.length - 1,
+      })),
+    ]);
+}
+
+/** A virtualized list that draws each non-empty group as a card. */
+export function GroupedList<Row extends { id: string }>({
+  groups,
+  renderRow,
+  header,
+  emptyState,
+}: GroupedListProps<Row>): ReactElement {
+  const styles = useStyles();
+  const entries = useMemo(() => flattenGroups(groups), [groups]);
+
+  function renderEntry(entry: ListEntry<Row>): ReactElement {
+    if (entry.type === 'row') {
+      return (
+        <View
+          style={[
+            styles.segment,
+            entry.startsCard && styles.cardTop,
+            entry.endsCard && styles.cardBottom,
+          ]}
+        >
+          {renderRow(entry.row)}
+        </View>
+      );
+    }
+    const { title, value, bandTone, rows } = entry.group;
+    return (
+      <View style={styles.heading}>
+        {bandTone && (
+          <View style={[styles.segment, styles.cardTop]}>
+            <UrgencyBand title={title} count={rows.length} tone={bandTone} />
+          </View>
+        )}
+        {!bandTone && title !== '' && <SectionHeading title={title} value={value} />}
+      </View>
+    );
+  }
+
+  return (
+    <VirtualList
+      data={entries}
+      keyExtractor={(entry) => entry.key}
+      getItemType={(entry) => entry.type}
+      renderItem={({ item }) => renderEntry(item)}
+      header={header}
+      emptyState={emptyState}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  heading: { paddingTop: SPACING.md },
+  segment: {
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    overflow: 'hidden',
+  },
+  cardTop: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
+  cardBottom: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+}));

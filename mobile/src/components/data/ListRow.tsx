@@ -1,0 +1,103 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsCompact } from '../../hooks/core/useIsCompact';
+import type { IconName } from '../../styles/appearance';
+import { SPACING } from '../../styles/theme';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  subtitleIcon?: IconName;
+  /** An icon tile or a photo. */
+  leading?: ReactNode;
+  /** A badge or an amount. With large text it moves under the subtitle. */
+  value?: ReactNode;
+  hasChevron?: boolean;
+  onPress?: () => void;
+  /** Controls of their own, outside the row's touch target. */
+  leadingControl?: ReactNode;
+  trailingControl?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  subtitleIcon,
+  leading,
+  value,
+  hasChevron,
+  onPress,
+  leadingControl,
+  trailingControl,
+}: ListRowProps): ReactElement {
+  const isCompact = useIsCompact();
+  const bodyStyle = [
+    styles.body,
+    Boolean(leadingControl) && styles.afterControl,
+    Boolean(trailingControl) && styles.beforeControl,
+  ];
+  const content = (
+    <>
+      {leading}
+      <View style={styles.texts}>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <View style={styles.subtitleRow}>
+            {subtitleIcon && (
+              <View style={styles.subtitleIcon}>
+                <Icon name={subtitleIcon} size={14} />
+              </View>
+            )}
+            <Text variant="detail" tone="muted" numberOfLines={2} style={styles.subtitle}>
+              {subtitle}
+            </Text>
+          </View>
+        ) : null}
+        {isCompact && <View style={styles.stackedValue}>{value}</View>}
+      </View>
+      {!isCompact && value}
+      {hasChevron && <Icon name="chevron-right" />}
+    </>
+  );
+
+  return (
+    <View style={styles.row}>
+      {leadingControl}
+      {onPress ? (
+        <Touchable onPress={onPress} style={bodyStyle}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={bodyStyle}>{content}</View>
+      )}
+      {trailingControl ? <View style={styles.trailingControl}>{trailingControl}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  body: {
+    flex: 1,
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 10,
+  },
+  afterControl: { paddingLeft: 0 },
+  beforeControl: { paddingRight: SPACING.md },
+  texts: { flex: 1 },
+  subtitleRow: { flexDirection: 'row', gap: SPACING.xs },
+  subtitleIcon: { paddingTop: 3 },
+  subtitle: { flexShrink: 1 },
+  stackedValue: { alignItems: 'flex-start' },
+  trailingControl: { paddingRight: SPACING.lg },
+});

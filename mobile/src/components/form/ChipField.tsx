@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+
+import { FieldFrame } from './FieldFrame';
+import type { FieldProps } from './fieldProps';
+import type { Option } from '../../utils/options';
+import { ChoiceChips } from '../ui/ChipRow';
+
+interface ChipFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
+  options: Option<string | null>[];
+  hint?: string;
+}
+
+/** Chooses one of a few options with a single tap. */
+export function ChipField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  options,
+  hint,
+}: ChipFieldProps<Values, Output>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <FieldFrame label={label} hint={hint} errorMessage={fieldState.error?.message}>
+      <ChoiceChips
+        label={label}
+        options={options}
+        value={field.value}
+        onChange={field.onChange}
+        isWrapping
+      />
+    </FieldFrame>
+  );
+}

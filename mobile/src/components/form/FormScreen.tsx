@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react';
+import { type FieldValues, FormProvider } from 'react-hook-form';
+
+import { FormScrollView } from './FormScrollView';
+import { useAppNavigation } from '../../hooks/core/useAppNavigation';
+import { type FormSubmissionOptions, useFormSubmission } from '../../hooks/form/useFormSubmission';
+import { Button } from '../buttons/Button';
+import type { IconButtonProps } from '../buttons/IconButton';
+import { Columns } from '../layout/Columns';
+import { Screen } from '../layout/Screen';
+import { StackHeader } from '../layout/StackHeader';
+import { ActionErrorNotice } from '../ui/Notice';
+
+interface FormScreenProps<Input extends FieldValues, Output> extends FormSubmissionOptions<
+  Input,
+  Output
+> {
+  title: string;
+  saveLabel: string;
+  actions?: IconButtonProps[];
+  children: ReactNode;
+}
+
+/** A full-screen form with Cancel and Save pinned above the keyboard. */
+export function FormScreen<Input extends FieldValues, Output>({
+  title,
+  saveLabel,
+  actions,
+  children,
+  ...submissionOptions
+}: FormScreenProps<Input, Output>): ReactElement {
+  const navigation = useAppNavigation();
+  const submission = useFormSubmission(submissionOptions);
+
+  return (
+    <Screen
+      header={<StackHeader title={title} actions={actions} isModal />}
+      footer={
+        <>
+          <ActionErrorNotice action={submission} />
+          <Columns weights={[1, 2]}>
+            <Button variant="secondary" label="Cancel" onPress={() => navigation.goBack()} />
+            <Button
+              label={saveLabel}
+              isPending={submission.isPending}
+              onPress={submission.startAction}
+            />
+          </Columns>
+        </>
+      }
+    >
+      <FormProvider {...submissionOptions.form}>
+        <FormScrollView>{children}</FormScrollView>
+      </FormProvider>
+    </Screen>
+  );
+}

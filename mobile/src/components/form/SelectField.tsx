@@ -1,0 +1,88 @@
+import { Picker } from '@react-native-picker/picker';
+import { type ReactElement, useState } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { FieldFrame } from './FieldFrame';
+import type { FieldProps } from './fieldProps';
+import { PickerBox } from './PickerBox';
+import { FONT_FAMILIES } from '../../styles/theme';
+import { createThemedStyles } from '../../styles/themedStyles';
+import type { Option } from '../../utils/options';
+import { Button } from '../buttons/Button';
+import { Sheet } from '../dialogs/Sheet';
+
+interface SelectFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
+  /** An optional field starts with an option whose value is null or empty. */
+  options: Option<string | null>[];
+  onValueChange?: () => void;
+}
+
+/** The platform's picker: a wheel in a sheet on iOS, and a dialog on Android. */
+export function SelectField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  options,
+  onValueChange,
+}: SelectFieldProps<Values, Output>): ReactElement {
+  const styles = useStyles();
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const usesSheet = Platform.OS === 'ios';
+  const selectedLabel = options.find((option) => option.value === value)?.label;
+
+  function selectValue(pickerValue: string): void {
+    const option = options.find((candidate) => (candidate.value ?? '') === pickerValue);
+    if (!option || option.value === value) return;
+    onChange(option.value);
+    onValueChange?.();
+  }
+
+  const picker = (
+    <Picker<string>
+      accessibilityLabel={label}
+      prompt={label}
+      selectedValue={value ?? ''}
+      onValueChange={selectValue}
+      style={!usesSheet && styles.transparentPicker}
+      itemStyle={styles.wheelItem}
+    >
+      {options.map((option) => (
+        <Picker.Item key={option.value} label={option.label} value={option.value ?? ''} />
+      ))}
+    </Picker>
+  );
+
+  return (
+    <FieldFrame label={label} errorMessage={fieldState.error?.message}>
+      <View>
+        <PickerBox
+          ref={ref}
+          label={label}
+          valueText={value ? selectedLabel : null}
+          placeholder={options[0]?.label ?? ''}
+          hasError={fieldState.invalid}
+          onPress={usesSheet ? () => setIsSheetOpen(true) : undefined}
+        />
+        {!usesSheet && picker}
+      </View>
+      {isSheetOpen && (
+        <Sheet title={label} onDismiss={() => setIsSheetOpen(false)}>
+          {picker}
+          <Button label="Done" onPress={() => setIsSheetOpen(false)} />
+        </Sheet>
+      )}
+    </FieldFrame>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  // Android's own control cannot be styled, so it lies over the box and takes the taps.
+  // TalkBack skips a view whose opacity is 0.
+  transparentPicker: { ...StyleSheet.absoluteFill, opacity: 0.01, color: 'transparent' },
+  wheelItem: { color: colors.text, fontFamily: FONT_FAMILIES.regular },
+}));

@@ -1,0 +1,51 @@
+import {
+  describeHome,
+  formatCount,
+  formatDistance,
+  type HomeState,
+  joinParts,
+  listLiveRecords,
+  PROPERTY_TYPE_LABELS,
+} from '@gable/domain';
+import type { ReactElement } from 'react';
+
+import { useAccountState } from '../../hooks/core/contexts';
+import { getHomeAppearance } from '../../styles/appearance';
+import { ListRow } from '../data/ListRow';
+import { Badge } from '../ui/Badge';
+import { IconTile } from '../ui/IconTile';
+
+interface HomeRowProps {
+  homeState: HomeState;
+  onPress: () => void;
+}
+
+function summarizeHome({ home, records }: HomeState): string {
+  if (home.propertyType === null) {
+    return joinParts([
+      describeHome({ ...home, model: home.model === home.name ? null : home.model }),
+      home.odometer !== null && formatDistance(home.odometer, home),
+    ]);
+  }
+  const unitCount = home.propertyType === 'multifamily' ? listLiveRecords(records.units).length : 0;
+  return joinParts([
+    unitCount > 0 ? formatCount(unitCount, 'unit') : PROPERTY_TYPE_LABELS[home.propertyType],
+    joinParts([home.city, home.region], ', '),
+  ]);
+}
+
+export function HomeRow({ homeState, onPress }: HomeRowProps): ReactElement {
+  const { home } = homeState;
+  const isOwner = useAccountState(({ profile }) => profile.id === home.ownerId);
+  return (
+    <ListRow
+      leading={<IconTile {...getHomeAppearance(home)} />}
+      title={home.name}
+      subtitle={summarizeHome(homeState)}
+      value={
+        isOwner ? <Badge label="Owner" tone="accent" /> : <Badge label="Member" tone="muted" />
+      }
+      onPress={onPress}
+    />
+  );
+}

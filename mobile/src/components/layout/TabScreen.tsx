@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { Screen } from './Screen';
+import { SyncBanner } from './SyncBanner';
+import { TabHeader, type TabHeaderProps } from './TabHeader';
+import { useAccountState } from '../../hooks/core/contexts';
+import { useHomeId, useHomeState } from '../../hooks/core/useOpenHome';
+import type { FabProps } from '../buttons/Fab';
+import { LoadingState } from '../data/LoadingState';
+
+interface TabScreenProps extends TabHeaderProps {
+  fab?: FabProps;
+  /** False for a screen that is usable before the home's records have loaded. */
+  needsRecords?: boolean;
+  children: ReactNode;
+}
+
+/** The first screen of a tab. Its subtitle is the home's name unless another is given. */
+export function TabScreen({
+  fab,
+  needsRecords = true,
+  children,
+  ...headerProps
+}: TabScreenProps): ReactElement {
+  const homeId = useHomeId();
+  const homeName = useHomeState((state) => state.home.name);
+  const isLoading = useAccountState((state) => needsRecords && state.loadingHomeIds.has(homeId));
+
+  return (
+    <Screen
+      header={
+        <>
+          <TabHeader subtitle={homeName} {...headerProps} />
+          <SyncBanner />
+        </>
+      }
+      fab={isLoading ? undefined : fab}
+    >
+      {isLoading ? <LoadingState /> : children}
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import { describeRecurrence, joinParts, type Task } from '@gable/domain';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SwipeToComplete } from './SwipeToComplete';
+import { useAppNavigation } from '../../hooks/core/useAppNavigation';
+import { useHome, useMemberName, useRecord } from '../../hooks/core/useOpenHome';
+import { useToday } from '../../hooks/core/useToday';
+import { useCompleteTask } from '../../hooks/tasks/useCompleteTask';
+import { RADIUS, SPACING, TOUCH_TARGET } from '../../styles/theme';
+import { useAppTheme } from '../../styles/themedStyles';
+import { buildDueBadge } from '../../utils/taskLabels';
+import { ListRow } from '../data/ListRow';
+import { Badge } from '../ui/Badge';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+
+export const TaskRow = memo(function TaskRow({ task }: { task: Task }): ReactElement {
+  const navigation = useAppNavigation();
+  const { colors } = useAppTheme();
+  const home = useHome();
+  const badge = buildDueBadge(task, home, useToday());
+  const completeTask = useCompleteTask();
+  const item = useRecord('items', task.itemId);
+  const contractor = useRecord('contractors', task.contractorId);
+  const assigneeName = useMemberName(task.assigneeId);
+  const recurrence = describeRecurrence(task, home);
+  const isOpen = task.status === 'open';
+
+  const row = (
+    <ListRow
+      leadingControl={
+        isOpen ? (
+          <Touchable
+            aria-label={`Complete ${task.title}`}
+            onPress={() => completeTask(task)}
+            style={styles.checkbox}
+          >
+            <Icon name="checkbox-blank-circle-outline" size={28} color={colors.outline} />
+          </Touchable>
+        ) : (
+          <View style={styles.checkbox}>
+            <Icon name="check-circle" size={28} tone="success" />
+          </View>
+        )
+      }
+      title={task.title}
+      subtitleIcon={recurrence ? 'repeat' : undefined}
+      subtitle={joinParts([recurrence, assigneeName ?? contractor?.name ?? item?.name])}
+      value={badge && <Badge {...badge} />}
+      onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
+    />
+  );
+  return isOpen ? (
+    <SwipeToComplete onComplete={() => completeTask(task)}>{row}</SwipeToComplete>
+  ) : (
+    row
+  );
+});
+
+const styles = StyleSheet.create({
+  checkbox: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    marginLeft: SPACING.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+  },
+});

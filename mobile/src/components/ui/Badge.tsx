@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from './Text';
+import { RADIUS, SPACING, type Tone } from '../../styles/theme';
+import { useAppTheme } from '../../styles/themedStyles';
+
+export interface BadgeProps {
+  label: string;
+  tone: Tone;
+}
+
+export function Badge({ label, tone }: BadgeProps): ReactElement {
+  const backgroundColor = useAppTheme().tones[tone].tint;
+  return (
+    <View style={[styles.badge, { backgroundColor }]}>
+      <Text variant="badge" tone={tone}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { borderRadius: RADIUS.round, paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs },
+});

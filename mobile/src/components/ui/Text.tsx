@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { TEXT_STYLES, type TextVariant, type Tone } from '../../styles/theme';
+import { useAppTheme } from '../../styles/themedStyles';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  tone?: Tone;
+  /** A theme colour, for text on a filled background. */
+  color?: string;
+  isCentered?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  tone,
+  color,
+  isCentered,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const { colors, tones } = useAppTheme();
+  const textColor = color ?? (tone ? tones[tone].text : colors.text);
+  return (
+    <NativeText
+      {...props}
+      style={[
+        TEXT_STYLES[variant],
+        { color: textColor },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { type Context, createContext, useContext } from 'react';
+import { type StoreApi, useStore } from 'zustand';
+
+import type { AppServices } from '../../services/appServices';
+import type { Account } from '../../services/session/Account';
+import type { SessionManager } from '../../services/session/SessionManager';
+import type { AccountState } from '../../stores/accountStore';
+import type { FeedbackActions, FeedbackState } from '../../stores/feedbackStore';
+
+/** What lives as long as the app. */
+export interface AppRuntime {
+  services: AppServices;
+  sessionManager: SessionManager;
+  feedbackStore: StoreApi<FeedbackState>;
+}
+
+export const RuntimeContext = createContext<AppRuntime | null>(null);
+export const AccountContext = createContext<Account | null>(null);
+
+function useRequiredContext<Value>(context: Context<Value | null>, contextName: string): Value {
+  const value = useContext(context);
+  if (value === null) throw new Error(`${contextName} has no provider`);
+  return value;
+}
+
+function useRuntime(): AppRuntime {
+  return useRequiredContext(RuntimeContext, 'RuntimeContext');
+}
+
+export function useServices(): AppServices {
+  return useRuntime().services;
+}
+
+export function useSessionManager(): SessionManager {
+  return useRuntime().sessionManager;
+}
+
+export function useFeedback(): FeedbackActions {
+  return useRuntime().feedbackStore.getInitialState();
+}
+
+export function useFeedbackState<Value>(selector: (state: FeedbackState) => Value): Value {
+  return useStore(useRuntime().feedbackStore, selector);
+}
+
+export function useAccount(): Account {
+  return useRequiredContext(AccountContext, 'AccountContext');
+}
+
+/** `selector` must return a value from the store, not build a new object. */
+export function useAccountState<Value>(selector: (state: AccountState) => Value): Value {
+  return useStore(useAccount().store, selector);
+}

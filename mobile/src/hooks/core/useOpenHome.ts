@@ -1,0 +1,65 @@
+import {
+  type Currency,
+  findLiveRecord,
+  getCurrency,
+  type Home,
+  type HomeState,
+  listLiveRecords,
+  type Member,
+  type RecordByTable,
+  type RecordMaps,
+  type TableName,
+} from '@gable/domain';
+import { useMemo } from 'react';
+
+import { useAccountState } from './contexts';
+
+/** The navigator mounts the screens of a home only while that home is open. */
+export function useHomeState<Value>(selector: (state: HomeState) => Value): Value {
+  return useAccountState(({ homes, openHomeId }) => {
+    const state = homes.get(openHomeId ?? '');
+    if (!state) throw new Error(`openHomeId ${openHomeId} is not in the store`);
+    return selector(state);
+  });
+}
+
+export function useHome(): Home {
+  return useHomeState((state) => state.home);
+}
+
+export function useHomeId(): string {
+  return useHomeState((state) => state.home.id);
+}
+
+export function useCurrency(): Currency {
+  return useHomeState((state) => getCurrency(state.home.country));
+}
+
+export function useMembers(): Member[] {
+  return useHomeState((state) => state.members);
+}
+
+export function useMemberName(userId: string | null): string | undefined {
+  return useHomeState(
+    ({ members }) => members.find((member) => member.userId === userId)?.displayName,
+  );
+}
+
+/** A table by id, deleted records included. */
+export function useRecordMap<Table extends TableName>(table: Table): RecordMaps[Table] {
+  return useHomeState((state) => state.records[table]);
+}
+
+/** The records of a table that are not deleted. */
+export function useRecords<Table extends TableName>(table: Table): RecordByTable[Table][] {
+  const records = useRecordMap(table);
+  return useMemo(() => listLiveRecords(records), [records]);
+}
+
+/** Undefined for an empty link and for a deleted record. */
+export function useRecord<Table extends TableName>(
+  table: Table,
+  recordId: string | null | undefined,
+): RecordByTable[Table] | undefined {
+  return useHomeState((state) => findLiveRecord(state.records[table], recordId));
+}

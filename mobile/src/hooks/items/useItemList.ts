@@ -1,0 +1,93 @@
+import {
+  compareStrings,
+  findLiveRecord,
+  foldText,
+  groupByKey,
+  groupItemsByLocation,
+  type Item,
+  type ItemCategory,
+  itemMatcher,
+  parseSearchTerms,
+  sortByText,
+  sumItemValues,
+} from '@gable/domain';
+import { useDeferredValue, useMemo, useState } from 'react';
+
+import type { ListGroup } from '../../components/data/GroupedList';
+import { useRecordMap, useRecords } from '../core/useOpenHome';
+
+export type ItemSortOrder = 'location' | 'name' | 'value' | 'newest';
+
+interface ItemList {
+  hasItems: boolean;
+  groups: ListGroup<Item>[];
+  matchCount: number;
+  totalValueCents: number;
+  countParts: (item: Item) => number;
+  query: string;
+  setQuery: (query: string) => void;
+  category: ItemCategory | null;
+  setCategory: (category: ItemCategory | null) => void;
+  sortOrder: ItemSortOrder;
+  setSortOrder: (sortOrder: ItemSortOrder) => void;
+}
+
+function sortItems(items: Item[], sortOrder: ItemSortOrder): Item[] {
+  const itemsByName = sortByText(items, (item) => item.name);
+  if (sortOrder === 'value')
+    return itemsByName.sort(
+      (left, right) => (right.purchasePriceCents ?? -1) - (left.purchasePriceCents ?? -1),
+    );
+  if (sortOrder === 'newest')
+    return itemsByName.sort((left, right) => compareStrings(right.createdAt, left.createdAt));
+  return itemsByName;
+}
+
+export function useItemList(): ItemList {
+  const items = useRecords('items');
+  const itemMap = useRecordMap('items');
+  const unitMap = useRecordMap('units');
+  const [query, setQuery] = useState('');
+  const [category, setCategory] = useState<ItemCategory | null>(null);
+  const [sortOrder, setSortOrder] = useState<ItemSortOrder>('location');
+  const deferredQuery = useDeferredValue(query);
+
+  const sortedItems = useMemo(() => sortItems(items, sortOrder), [items, sortOrder]);
+  const partsByParentId = useMemo(() => groupByKey(items, (item) => item.parentItemId), [items]);
+
+  const matches = useMemo(() => {
+    const terms = parseSearchTerms(deferredQuery);
+    return sortedItems.filter((item) => {
+      if (category !== null && item.category !== category) return false;
+      const unitLabel = foldText(findLiveRecord(unitMap, item.unitId)?.label ?? '');
+      return itemMatcher.isMatch(
+        item,
+        terms.filter((term) => !unitLabel.includes(term)),
+      );
+    });
+  }, [category, deferredQuery, sortedItems, unitMap]);
+
+  const groups = useMemo(() => {
+    if (sortOrder !== 'location') return [{ title: '', rows: matches }];
+    const locationGroups = groupItemsByLocation(matches, { items: itemMap, units: unitMap });
+    const fallbackTitle = locationGroups.length > 1 ? 'No location' : '';
+    return locationGroups.map((group) => ({
+      title: group.location || fallbackTitle,
+      rows: group.items,
+    }));
+  }, [itemMap, matches, sortOrder, unitMap]);
+
+  return {
+    hasItems: items.length > 0,
+    groups,
+    matchCount: matches.length,
+    totalValueCents: sumItemValues(matches),
+    countParts: (item) => partsByParentId.get(item.id)?.length ?? 0,
+    query,
+    setQuery,
+    category,
+    setCategory,
+    sortOrder,
+    setSortOrder,
+  };
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+
+import { HOME_BROWSE_SCREENS, HOME_FORM_SCREENS } from './homeScreens';
+import { NavigationRoot } from './NavigationRoot';
+import { FORM_OPTIONS, Stack, STACK_OPTIONS } from './Stack';
+import { TabNavigator } from './TabNavigator';
+import { LostHomeDialog } from '../components/dialogs/LostHomeDialog';
+import { useAccountState } from '../hooks/core/contexts';
+import { useForegroundSync } from '../hooks/sync/useForegroundSync';
+import { CarFormScreen } from '../screens/homes/CarFormScreen';
+import { HomePickerScreen } from '../screens/homes/HomePickerScreen';
+import { PropertyFormScreen } from '../screens/homes/PropertyFormScreen';
+import { NotSyncedScreen } from '../screens/sync/NotSyncedScreen';
+
+/** Starts at the open home's Dashboard, or else at the Home Picker. Switching homes resets it. */
+export function AccountNavigator(): ReactElement {
+  const homeId = useAccountState(({ homes, openHomeId }) => homes.get(openHomeId ?? '')?.home.id);
+  useForegroundSync();
+
+  return (
+    <NavigationRoot key={homeId}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+        {homeId !== undefined && (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            {HOME_BROWSE_SCREENS}
+            {HOME_FORM_SCREENS}
+          </>
+        )}
+        <Stack.Screen name="HomePicker" component={HomePickerScreen} />
+        <Stack.Screen name="NotSynced" component={NotSyncedScreen} />
+        <Stack.Group screenOptions={FORM_OPTIONS}>
+          <Stack.Screen name="PropertyForm" component={PropertyFormScreen} />
+          <Stack.Screen name="CarForm" component={CarFormScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+      <LostHomeDialog />
+    </NavigationRoot>
+  );
+}

@@ -1,0 +1,100 @@
+import {
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import type { ComponentType, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { HOME_BROWSE_SCREENS } from './homeScreens';
+import type { RouteParams, TabParams } from './routes';
+import { Stack, STACK_OPTIONS } from './Stack';
+import { Icon } from '../components/ui/Icon';
+import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
+import { ItemListScreen } from '../screens/items/ItemListScreen';
+import { MoreScreen } from '../screens/more/MoreScreen';
+import { TaskListScreen } from '../screens/tasks/TaskListScreen';
+import type { IconName } from '../styles/appearance';
+import { useAppTheme } from '../styles/themedStyles';
+
+const Tab = createBottomTabNavigator<TabParams>();
+const TAB_BAR_HEIGHT = 60;
+
+function createTabStack(rootName: keyof RouteParams, RootScreen: ComponentType): ComponentType {
+  return function TabStack() {
+    return (
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+        <Stack.Screen name={rootName} component={RootScreen} />
+        {HOME_BROWSE_SCREENS}
+      </Stack.Navigator>
+    );
+  };
+}
+
+const DashboardStack = createTabStack('Dashboard', DashboardScreen);
+const ItemsStack = createTabStack('ItemList', ItemListScreen);
+const TasksStack = createTabStack('TaskList', TaskListScreen);
+const MoreStack = createTabStack('More', MoreScreen);
+
+function buildTabOptions(
+  title: string,
+  activeIcon: IconName,
+  inactiveIcon: IconName,
+): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarAccessibilityLabel: `${title} tab`,
+    tabBarIcon: ({ focused, color }) => (
+      <Icon name={focused ? activeIcon : inactiveIcon} size={26} color={color} />
+    ),
+  };
+}
+
+export function TabNavigator(): ReactElement {
+  const { tones } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        freezeOnBlur: true,
+        tabBarInactiveTintColor: tones.muted.text,
+        tabBarLabelPosition: 'below-icon',
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: styles.label,
+        tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],
+      }}
+    >
+      <Tab.Screen
+        name="DashboardTab"
+        component={DashboardStack}
+        options={buildTabOptions('Dashboard', 'home-variant', 'home-variant-outline')}
+      />
+      <Tab.Screen
+        name="ItemsTab"
+        component={ItemsStack}
+        options={buildTabOptions('Items', 'archive', 'archive-outline')}
+      />
+      <Tab.Screen
+        name="TasksTab"
+        component={TasksStack}
+        options={buildTabOptions('Tasks', 'check-circle', 'check-circle-outline')}
+      />
+      <Tab.Screen
+        name="MoreTab"
+        component={MoreStack}
+        options={buildTabOptions(
+          'More',
+          'dots-horizontal-circle',
+          'dots-horizontal-circle-outline',
+        )}
+      />
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingTop: 2, paddingHorizontal: 4 },
+  // "Dashboard" needs the tab's padding too on a 320 dp screen.
+  label: { fontSize: 12, lineHeight: 16, minWidth: 68 },
+});

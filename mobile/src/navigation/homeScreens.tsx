@@ -1,0 +1,25 @@
+import { FORM_OPTIONS, Stack } from './Stack';
+import { ItemDetailScreen } from '../screens/items/ItemDetailScreen';
+import { ItemFormScreen } from '../screens/items/ItemFormScreen';
+import { ServiceEventDetailScreen } from '../screens/service-events/ServiceEventDetailScreen';
+import { ServiceEventFormScreen } from '../screens/service-events/ServiceEventFormScreen';
+import { TaskDetailScreen } from '../screens/tasks/TaskDetailScreen';
+import { TaskFormScreen } from '../screens/tasks/TaskFormScreen';
+
+/** Lists and details. Every stack has them, so they open above the tab bar of the current tab. */
+export const HOME_BROWSE_SCREENS = (
+  <Stack.Group>
+    <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
+    <Stack.Screen name="ServiceEventDetail" component={ServiceEventDetailScreen} />
+    <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
+  </Stack.Group>
+);
+
+/** Only the root stack has these, so they cover the tab bar. */
+export const HOME_FORM_SCREENS = (
+  <Stack.Group screenOptions={FORM_OPTIONS}>
+    <Stack.Screen name="ItemForm" component={ItemFormScreen} />
+    <Stack.Screen name="ServiceEventForm" component={ServiceEventFormScreen} />
+    <Stack.Screen name="TaskForm" component={TaskFormScreen} />
+  </Stack.Group>
+);

@@ -1,0 +1,38 @@
+import type { ServiceEventFields, TaskFields } from '@gable/domain';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParams = {
+  DashboardTab: undefined;
+  ItemsTab: undefined;
+  TasksTab: undefined;
+  MoreTab: undefined;
+};
+
+/** Every screen and its parameters. A form with no record id creates a record. */
+export type RouteParams = {
+  SignIn: undefined;
+  SignUp: { email: string };
+
+  HomePicker: undefined;
+  PropertyForm: { homeId?: string };
+  CarForm: { homeId?: string };
+  NotSynced: undefined;
+
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Dashboard: undefined;
+  More: undefined;
+
+  ItemList: undefined;
+  ItemDetail: { itemId: string };
+  ItemForm: { itemId?: string; parentItemId?: string };
+
+  ServiceEventDetail: { serviceEventId: string };
+  ServiceEventForm: { serviceEventId?: string; initialFields?: Partial<ServiceEventFields> };
+
+  TaskList: undefined;
+  TaskDetail: { taskId: string };
+  TaskForm: { taskId?: string; initialFields?: Partial<TaskFields> };
+};
+
+export type RouteProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+
+import { AuthLayout } from '../../components/auth/AuthLayout';
+import { Button } from '../../components/buttons/Button';
+import { EmailField } from '../../components/form/EmailField';
+import { PasswordField } from '../../components/form/PasswordField';
+import { ActionErrorNotice, Notice } from '../../components/ui/Notice';
+import { useSignInForm } from '../../hooks/auth/useSignInForm';
+import type { RouteProps } from '../../navigation/routes';
+
+export function SignInScreen({ navigation }: RouteProps<'SignIn'>): ReactElement {
+  const { form, submission, isSessionExpired } = useSignInForm();
+  const { control } = form;
+
+  return (
+    <AuthLayout
+      title="Gable"
+      subtitle="Every record of your home and car"
+      prompt="New here?"
+      promptAction={{
+        label: 'Create an account',
+        onPress: () => navigation.navigate('SignUp', { email: form.getValues('email') }),
+      }}
+    >
+      <FormProvider {...form}>
+        {isSessionExpired && (
+          <Notice
+            icon="information-outline"
+            tone="info"
+            message="You’ve been signed out. Sign in again, and any changes you made will sync."
+          />
+        )}
+        <EmailField control={control} name="email" label="Email" nextName="password" />
+        <PasswordField
+          control={control}
+          name="password"
+          label="Password"
+          autoComplete="current-password"
+          returnKeyType="go"
+          onSubmitEditing={submission.startAction}
+        />
+        <ActionErrorNotice action={submission} />
+        <Button label="Sign in" isPending={submission.isPending} onPress={submission.startAction} />
+      </FormProvider>
+    </AuthLayout>
+  );
+}

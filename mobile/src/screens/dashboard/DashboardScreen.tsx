@@ -1,0 +1,32 @@
+import { describeHome } from '@gable/domain';
+import type { ReactElement } from 'react';
+
+import { DueTaskCards } from '../../components/dashboard/DueTaskCards';
+import { ExpirationCard } from '../../components/dashboard/ExpirationCard';
+import { QuickActions } from '../../components/dashboard/QuickActions';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { TabScreen } from '../../components/layout/TabScreen';
+import { useAppNavigation } from '../../hooks/core/useAppNavigation';
+import { useHome } from '../../hooks/core/useOpenHome';
+
+export function DashboardScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const home = useHome();
+
+  return (
+    <TabScreen
+      title={home.name}
+      subtitle={describeHome(home)}
+      titleAction={{
+        label: 'switch home or car',
+        onPress: () => navigation.navigate('HomePicker'),
+      }}
+    >
+      <ScrollContent>
+        <QuickActions />
+        <DueTaskCards />
+        <ExpirationCard />
+      </ScrollContent>
+    </TabScreen>
+  );
+}

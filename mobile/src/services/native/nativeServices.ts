@@ -1,0 +1,34 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { openURL } from 'expo-linking';
+import { getLocales } from 'expo-localization';
+import * as SplashScreen from 'expo-splash-screen';
+
+import { createHttpTransport } from '../api/httpTransport';
+import type { AppServices } from '../appServices';
+import { getApiUrl } from './apiUrl';
+import { createNativeConnectivity } from './connectivity';
+import { NativeDatePicker } from './NativeDatePicker';
+import { nativeTokenStorage } from './tokenStorage';
+
+export function createNativeServices(): AppServices {
+  const apiUrl = getApiUrl();
+  return {
+    apiTransport: createHttpTransport(apiUrl),
+    storage: AsyncStorage,
+    tokenStorage: nativeTokenStorage,
+    connectivity: createNativeConnectivity(apiUrl),
+    deviceInfo: {
+      deviceName: Constants.deviceName ?? 'Phone',
+      regionCode: getLocales()[0].regionCode,
+    },
+    createId: randomUUID,
+    reportError: (error) => console.error(error),
+    haptics: { signalSuccess: () => notificationAsync(NotificationFeedbackType.Success) },
+    links: { openUrl: async (url) => void (await openURL(url)) },
+    hideSplashScreen: SplashScreen.hide,
+    DatePicker: NativeDatePicker,
+  };
+}

@@ -1,0 +1,52 @@
+import { DomainError, type ErrorCode, MAX_PART_DEPTH, RESTORE_WINDOW_DAYS } from '@gable/domain';
+
+import { ApiError } from '../services/api/ApiClient';
+import { NetworkError } from '../services/api/apiTransport';
+import { StorageWriteError } from '../services/storage/keyValueStorage';
+import { ACCESS_LOST_CODE } from '../services/sync/MutationQueue';
+
+const UNKNOWN_ERROR_MESSAGE = 'Something went wrong. Try again.';
+
+const MESSAGE_BY_ERROR_CODE: Record<string, string> = {
+  invalid_input: 'One of the details isn’t valid.',
+  missing_reference: 'It’s linked to something that wasn’t saved.',
+  unauthorized: 'You’ve been signed out. Sign in again.',
+  invalid_credentials: 'That email and password don’t match.',
+  not_found: 'It no longer exists.',
+  email_taken: 'This email already has an account.',
+  duplicate_id: 'It was already added.',
+  part_cycle: 'An item can’t be a part of one of its own parts.',
+  part_depth_exceeded: `Parts can be nested up to ${MAX_PART_DEPTH} levels deep.`,
+  invalid_status_transition: 'Only a scheduled project can be marked done or cancelled.',
+  restore_window_expired: `It was deleted more than ${RESTORE_WINDOW_DAYS} days ago.`,
+  payload_too_large: 'It’s too large to send.',
+  rate_limited: 'Too many tries. Wait a few minutes, then try again.',
+  internal_error: 'Gable’s server is having trouble. Try again in a moment.',
+  [ACCESS_LOST_CODE]: 'You no longer have access to this home.',
+} satisfies Record<ErrorCode | typeof ACCESS_LOST_CODE, string>;
+
+export function describeErrorCode(code: string): string {
+  return MESSAGE_BY_ERROR_CODE[code] ?? UNKNOWN_ERROR_MESSAGE;
+}
+
+/** Whether `error` is a refusal or an outage, as opposed to a fault of the app. */
+export function isExpectedError(error: unknown): boolean {
+  return [NetworkError, ApiError, DomainError, StorageWriteError].some(
+    (errorClass) => error instanceof errorClass,
+  );
+}
+
+/** The sentence that the user reads for any thrown value. */
+export function describeError(error: unknown): string {
+  if (error instanceof NetworkError) {
+    return error.reason === 'timeout'
+      ? 'This is taking too long. Check your connection and try again.'
+      : 'You’re offline. This needs a connection.';
+  }
+  if (error instanceof StorageWriteError)
+    return 'Couldn’t save on this phone. Free up some space and try again.';
+  if (error instanceof ApiError || error instanceof DomainError) {
+    return Object.values(error.fieldErrors ?? {})[0] ?? describeErrorCode(error.code);
+  }
+  return UNKNOWN_ERROR_MESSAGE;
+}

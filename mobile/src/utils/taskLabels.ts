@@ -1,0 +1,52 @@
+import {
+  type CalendarDate,
+  countDaysBetween,
+  formatCount,
+  formatDistance,
+  formatShortDate,
+  formatWeekday,
+  getDateUrgency,
+  getTaskUrgency,
+  type Home,
+  type Task,
+  type TaskUrgency,
+  UPCOMING_TASK_DAYS,
+} from '@gable/domain';
+
+import type { BadgeProps } from '../components/ui/Badge';
+import type { Tone } from '../styles/theme';
+
+export const URGENCY_BANDS: Record<TaskUrgency, { title: string; tone: Tone }> = {
+  overdue: { title: 'Overdue', tone: 'danger' },
+  upcoming: { title: `Next ${UPCOMING_TASK_DAYS} days`, tone: 'success' },
+  later: { title: 'Later', tone: 'muted' },
+  undated: { title: 'No date', tone: 'muted' },
+};
+
+function buildDateBadge(due: CalendarDate, today: CalendarDate): BadgeProps {
+  const dayCount = countDaysBetween(today, due);
+  if (dayCount < 0) return { label: `${formatCount(-dayCount, 'day')} late`, tone: 'danger' };
+  if (dayCount === 0) return { label: 'Today', tone: 'warning' };
+  if (dayCount === 1) return { label: 'Tomorrow', tone: 'warning' };
+  return { label: dayCount < 7 ? formatWeekday(due) : formatShortDate(due, today), tone: 'muted' };
+}
+
+function buildOdometerBadge(dueOdometer: number, home: Home, urgency: TaskUrgency): BadgeProps {
+  if (home.odometer === null)
+    return { label: `At ${formatDistance(dueOdometer, home)}`, tone: 'muted' };
+  const distance = formatDistance(Math.abs(dueOdometer - home.odometer), home);
+  if (urgency === 'overdue') return { label: `${distance} over`, tone: 'danger' };
+  return { label: `In ${distance}`, tone: urgency === 'upcoming' ? 'warning' : 'muted' };
+}
+
+/** When a task is due, by the date or the reading that comes first, or when it was done. */
+export function buildDueBadge(task: Task, home: Home, today: CalendarDate): BadgeProps | null {
+  if (task.completedOn !== null)
+    return { label: `Done ${formatShortDate(task.completedOn, today)}`, tone: 'success' };
+
+  const urgency = getTaskUrgency(task, today, home.odometer);
+  if (task.dueOdometer !== null && urgency !== getDateUrgency(task, today)) {
+    return buildOdometerBadge(task.dueOdometer, home, urgency);
+  }
+  return task.due === null ? null : buildDateBadge(task.due, today);
+}
