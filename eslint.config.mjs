@@ -87,6 +87,10 @@ export default defineConfig(
     ['mobile/src/{stores,services,utils}/**'],
     [...appPatterns, forbidLayers('screens', 'components', 'hooks')],
   ),
+  restrictImports(
+    ['mobile/src/services/native/**'],
+    [devImports, serverImports, nodeImports, forbidLayers('screens')],
+  ),
   {
     files: ['{domain,mobile}/src/**'],
     ignores: TEST_FILES,
@@ -105,6 +109,13 @@ export default defineConfig(
         ].map((property) => ({ property, message: 'Hermes lacks this API.' })),
       ],
     },
+  },
+  // These commands run in Node, where no bundler inlines process.env.
+  { files: ['dev/commands/**'], rules: { 'expo/no-env-var-destructuring': 'off' } },
+  // Playwright requires an object pattern as a fixture's first parameter.
+  {
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
   },
   prettierConfig,
 );

@@ -1,0 +1,44 @@
+import { DomainError, HTTP_STATUS_BY_ERROR_CODE } from '@gable/domain';
+import {
+  type ApiRequest,
+  type ApiResponse,
+  type ApiTransport,
+  NetworkError,
+} from '@gable/mobile/src/services/api/apiTransport';
+
+import { AUTH_ROUTES } from './authRoutes';
+import { FakeState } from './fakeState';
+import { HOME_ROUTES } from './homeRoutes';
+
+const ROUTES = [...AUTH_ROUTES, ...HOME_ROUTES];
+
+function assertNotAborted(request: ApiRequest): void {
+  if (request.signal?.aborted) throw new NetworkError(request, 'aborted');
+}
+
+/** The routes that the app calls, in memory. The contract tests hold it to the real server. */
+export class FakeApi implements ApiTransport {
+  readonly baseUrl = 'https://gable.test';
+  readonly state = new FakeState();
+
+  async sendRequest(request: ApiRequest): Promise<ApiResponse> {
+    assertNotAborted(request);
+    try {
+      const response = await this.routeRequest(request);
+      assertNotAborted(request);
+      return response;
+    } catch (error) {
+      if (!(error instanceof DomainError)) throw error;
+      return { status: HTTP_STATUS_BY_ERROR_CODE[error.code], body: error.toBody() };
+    }
+  }
+
+  private routeRequest(request: ApiRequest): ApiResponse | Promise<ApiResponse> {
+    for (const { method, path, handleRequest } of ROUTES) {
+      const match = new RegExp(`^${path.replace(':id', '([^/]+)')}$`).exec(request.path);
+      if (match && method === request.method)
+        return handleRequest(this.state, request, match[1] ?? '');
+    }
+    throw new Error(`FakeApi has no route for ${request.method} ${request.path}`);
+  }
+}

@@ -1,0 +1,55 @@
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+
+import type { ApiTransport } from '@gable/mobile/src/services/api/apiTransport';
+import { createHttpTransport } from '@gable/mobile/src/services/api/httpTransport';
+import type { ServerOptions } from '@gable/server/buildServer';
+import type { Server } from '@gable/server/serverContext';
+
+import { buildDevServer } from '../server/buildDevServer';
+import { createTemporaryDatabase, dropDatabase } from '../server/databases';
+import { runQuery } from '../server/runQuery';
+
+export interface TestServer {
+  server: Server;
+  url: string;
+  databaseUrl: string;
+  transport: ApiTransport;
+  runQuery: (text: string, values?: unknown[]) => Promise<Record<string, unknown>[]>;
+  stopServer: () => Promise<void>;
+}
+
+export async function findFreePort(): Promise<number> {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const address = probe.address();
+  await once(probe.close(), 'close');
+  if (address === null || typeof address === 'string') throw new Error('probe socket has no port');
+  return address.port;
+}
+
+/** The real server on a loopback port. Unless `databaseUrl` is given, it has its own database. */
+export async function startTestServer(overrides: Partial<ServerOptions> = {}): Promise<TestServer> {
+  const databaseUrl = overrides.databaseUrl ?? (await createTemporaryDatabase());
+  const port = await findFreePort();
+  const url = `http://127.0.0.1:${port}`;
+  const server = await buildDevServer({
+    databaseUrl,
+    publicUrl: url,
+    log: { level: 'error' },
+    ...overrides,
+  });
+  await server.listen({ host: '127.0.0.1', port });
+
+  return {
+    server,
+    url,
+    databaseUrl,
+    transport: createHttpTransport(url),
+    runQuery: (text, values) => runQuery(databaseUrl, text, values),
+    stopServer: async () => {
+      await server.close();
+      if (!overrides.databaseUrl) await dropDatabase(databaseUrl);
+    },
+  };
+}
