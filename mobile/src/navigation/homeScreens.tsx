@@ -3,6 +3,9 @@ import { ItemDetailScreen } from '../screens/items/ItemDetailScreen';
 import { ItemFormScreen } from '../screens/items/ItemFormScreen';
 import { ServiceEventDetailScreen } from '../screens/service-events/ServiceEventDetailScreen';
 import { ServiceEventFormScreen } from '../screens/service-events/ServiceEventFormScreen';
+import { HomeSettingsScreen } from '../screens/settings/HomeSettingsScreen';
+import { RecentlyDeletedScreen } from '../screens/settings/RecentlyDeletedScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TaskDetailScreen } from '../screens/tasks/TaskDetailScreen';
 import { TaskFormScreen } from '../screens/tasks/TaskFormScreen';
 
@@ -12,6 +15,9 @@ export const HOME_BROWSE_SCREENS = (
     <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
     <Stack.Screen name="ServiceEventDetail" component={ServiceEventDetailScreen} />
     <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
+    <Stack.Screen name="Settings" component={SettingsScreen} />
+    <Stack.Screen name="HomeSettings" component={HomeSettingsScreen} />
+    <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
   </Stack.Group>
 );
 

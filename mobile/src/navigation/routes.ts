@@ -23,6 +23,10 @@ export type RouteParams = {
   Dashboard: undefined;
   More: undefined;
 
+  Settings: undefined;
+  HomeSettings: undefined;
+  RecentlyDeleted: undefined;
+
   ItemList: undefined;
   ItemDetail: { itemId: string };
   ItemForm: { itemId?: string; parentItemId?: string };
