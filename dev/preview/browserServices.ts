@@ -5,6 +5,7 @@ import type { KeyValueStorage } from '@gable/mobile/src/services/storage/keyValu
 import * as indexedDb from 'idb-keyval';
 
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserDocumentPicker } from './browserDocumentPicker';
 import { assertValidBatch } from '../stand-ins/storageLimits';
 
 /** IndexedDB, because localStorage holds only 5 MB. */
@@ -53,6 +54,7 @@ export function createBrowserServices(apiUrl: string): AppServices {
     reportError: (error) => console.error(error),
     haptics: { signalSuccess: () => Promise.resolve() },
     links: { openUrl: (url) => Promise.resolve(void window.open(url, '_blank', 'noopener')) },
+    documentPicker: browserDocumentPicker,
     hideSplashScreen: () => {},
     DatePicker: BrowserDatePicker,
   };

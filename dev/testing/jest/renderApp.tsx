@@ -18,6 +18,7 @@ export function createPhone(api = new FakeApi()) {
     ...device.services,
     haptics: { signalSuccess: jest.fn(async () => {}) },
     links: { openUrl: jest.fn(async () => {}) },
+    documentPicker: { pickFile: jest.fn(async () => null) },
     hideSplashScreen: jest.fn(),
     DatePicker: DatePickerStandIn,
   };

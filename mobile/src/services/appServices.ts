@@ -9,6 +9,7 @@ import type {
   Links,
   TokenStorage,
 } from './device/deviceServices';
+import type { DocumentPicker } from './device/documentPicker';
 import type { KeyValueStorage } from './storage/keyValueStorage';
 
 /** What sessions and sync need. None of it depends on React Native. */
@@ -28,6 +29,7 @@ export interface CoreServices {
 export interface AppServices extends CoreServices {
   haptics: Haptics;
   links: Links;
+  documentPicker: DocumentPicker;
   hideSplashScreen: () => void;
   DatePicker: ComponentType<DatePickerProps>;
 }

@@ -10,6 +10,7 @@ import { createHttpTransport } from '../api/httpTransport';
 import type { AppServices } from '../appServices';
 import { getApiUrl } from './apiUrl';
 import { createNativeConnectivity } from './connectivity';
+import { createNativeDocumentPicker } from './documentPicker';
 import { NativeDatePicker } from './NativeDatePicker';
 import { nativeTokenStorage } from './tokenStorage';
 
@@ -28,6 +29,7 @@ export function createNativeServices(): AppServices {
     reportError: (error) => console.error(error),
     haptics: { signalSuccess: () => notificationAsync(NotificationFeedbackType.Success) },
     links: { openUrl: async (url) => void (await openURL(url)) },
+    documentPicker: createNativeDocumentPicker(),
     hideSplashScreen: SplashScreen.hide,
     DatePicker: NativeDatePicker,
   };
