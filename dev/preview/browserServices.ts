@@ -5,6 +5,7 @@ import type { KeyValueStorage } from '@gable/mobile/src/services/storage/keyValu
 import * as indexedDb from 'idb-keyval';
 
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserLinks } from './browserLinks';
 import { browserDocumentPicker } from './browserDocumentPicker';
 import { assertValidBatch } from '../stand-ins/storageLimits';
 
@@ -53,7 +54,7 @@ export function createBrowserServices(apiUrl: string): AppServices {
     createId: () => crypto.randomUUID(),
     reportError: (error) => console.error(error),
     haptics: { signalSuccess: () => Promise.resolve() },
-    links: { openUrl: (url) => Promise.resolve(void window.open(url, '_blank', 'noopener')) },
+    links: browserLinks,
     documentPicker: browserDocumentPicker,
     hideSplashScreen: () => {},
     DatePicker: BrowserDatePicker,

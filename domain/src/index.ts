@@ -1,5 +1,6 @@
 export * from './csv';
 export * from './errors';
+export * from './labels/itemLink';
 export * from './limits';
 export * from './models/changes';
 export * from './models/contractor';

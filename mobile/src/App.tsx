@@ -18,6 +18,7 @@ import { TodayContext, useLocalDate } from './hooks/core/useToday';
 import { SessionNavigator } from './navigation/SessionNavigator';
 import type { AppServices } from './services/appServices';
 import { SessionManager } from './services/session/SessionManager';
+import { createDestinationStore } from './stores/destinationStore';
 import { createFeedbackStore } from './stores/feedbackStore';
 import { DARK_THEME, LIGHT_THEME } from './styles/theme';
 
@@ -38,6 +39,7 @@ function createRuntime(services: AppServices): AppRuntime {
     services,
     sessionManager: new SessionManager(services),
     feedbackStore: createFeedbackStore(),
+    destinationStore: createDestinationStore(),
   };
 }
 

@@ -3,6 +3,7 @@ import { jest } from '@jest/globals';
 import { act, renderAsync } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
+import { createFakeLinks } from './fakeLinks';
 import { FakeApi } from '../../fake-api/FakeApi';
 import { TestDevice } from '../TestDevice';
 import { createOwnerWithHome, HOUSE_FIELDS, TestUser } from '../TestUser';
@@ -17,7 +18,7 @@ export function createPhone(api = new FakeApi()) {
   const services = {
     ...device.services,
     haptics: { signalSuccess: jest.fn(async () => {}) },
-    links: { openUrl: jest.fn(async () => {}) },
+    links: createFakeLinks(),
     documentPicker: { pickFile: jest.fn(async () => null) },
     hideSplashScreen: jest.fn(),
     DatePicker: DatePickerStandIn,

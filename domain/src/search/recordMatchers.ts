@@ -1,11 +1,20 @@
 import { createMatcher } from './matcher';
+import type { Contractor } from '../models/contractor';
+import { DOCUMENT_TYPE_LABELS, type HomeDocument } from '../models/document';
+import { type Expense, EXPENSE_CATEGORY_LABELS } from '../models/expense';
 import { type Item, ITEM_CATEGORY_LABELS } from '../models/item';
+import { type Project, PROJECT_STATUS_LABELS } from '../models/project';
+import type { ServiceEvent } from '../models/serviceEvent';
+import type { Task } from '../models/task';
+import type { Unit } from '../models/unit';
 import { formatSpecLabel } from '../rules/inventory';
 import { formatPlainAmount } from '../rules/money';
 
 function formatOptionalAmount(cents: number | null): string | null {
   return cents === null ? null : formatPlainAmount(cents);
 }
+
+export const unitMatcher = createMatcher<Unit>((unit) => [unit.label]);
 
 export const itemMatcher = createMatcher<Item>((item) => [
   item.name,
@@ -20,4 +29,46 @@ export const itemMatcher = createMatcher<Item>((item) => [
   item.purchaseDate,
   item.warrantyEnd,
   formatOptionalAmount(item.purchasePriceCents),
+]);
+
+export const taskMatcher = createMatcher<Task>((task) => [task.title, task.notes, task.due]);
+
+export const documentMatcher = createMatcher<HomeDocument>((document) => [
+  document.title,
+  document.vendor,
+  document.policyNumber,
+  document.ocrText,
+  DOCUMENT_TYPE_LABELS[document.type],
+  document.docDate,
+  formatOptionalAmount(document.amountCents),
+]);
+
+export const expenseMatcher = createMatcher<Expense>((expense) => [
+  expense.vendor,
+  expense.note,
+  EXPENSE_CATEGORY_LABELS[expense.category],
+  expense.date,
+  formatPlainAmount(expense.amountCents),
+]);
+
+export const contractorMatcher = createMatcher<Contractor>((contractor) => [
+  contractor.name,
+  contractor.trade,
+  contractor.phone,
+  contractor.email,
+  contractor.notes,
+]);
+
+export const projectMatcher = createMatcher<Project>((project) => [
+  project.title,
+  project.scope,
+  PROJECT_STATUS_LABELS[project.status],
+  project.scheduledDate,
+  formatOptionalAmount(project.estimateCents),
+]);
+
+export const serviceEventMatcher = createMatcher<ServiceEvent>((event) => [
+  event.description,
+  event.date,
+  formatOptionalAmount(event.costCents),
 ]);

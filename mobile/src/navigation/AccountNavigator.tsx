@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { DestinationHandler } from './DestinationHandler';
 import { HOME_BROWSE_SCREENS, HOME_FORM_SCREENS } from './homeScreens';
 import { NavigationRoot } from './NavigationRoot';
 import { FORM_OPTIONS, Stack, STACK_OPTIONS } from './Stack';
@@ -35,6 +36,7 @@ export function AccountNavigator(): ReactElement {
         </Stack.Group>
       </Stack.Navigator>
       <LostHomeDialog />
+      <DestinationHandler homeId={homeId} />
     </NavigationRoot>
   );
 }

@@ -6,6 +6,7 @@ import { NavigationRoot } from './NavigationRoot';
 import { Stack, STACK_OPTIONS } from './Stack';
 import { RecoveryScreen } from '../components/layout/RecoveryScreen';
 import { AccountContext, useServices, useSessionManager } from '../hooks/core/contexts';
+import { useIncomingItemLinks } from '../hooks/labels/useIncomingItemLinks';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { SignUpScreen } from '../screens/auth/SignUpScreen';
 
@@ -14,6 +15,7 @@ export function SessionNavigator(): ReactElement | null {
   const { hideSplashScreen } = useServices();
   const sessionManager = useSessionManager();
   const session = useStore(sessionManager.store);
+  useIncomingItemLinks();
 
   useEffect(() => {
     if (session.status !== 'loading') hideSplashScreen();

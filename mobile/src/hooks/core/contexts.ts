@@ -5,6 +5,7 @@ import type { AppServices } from '../../services/appServices';
 import type { Account } from '../../services/session/Account';
 import type { SessionManager } from '../../services/session/SessionManager';
 import type { AccountState } from '../../stores/accountStore';
+import type { DestinationStore } from '../../stores/destinationStore';
 import type { FeedbackActions, FeedbackState } from '../../stores/feedbackStore';
 
 /** What lives as long as the app. */
@@ -12,6 +13,7 @@ export interface AppRuntime {
   services: AppServices;
   sessionManager: SessionManager;
   feedbackStore: StoreApi<FeedbackState>;
+  destinationStore: DestinationStore;
 }
 
 export const RuntimeContext = createContext<AppRuntime | null>(null);
@@ -41,6 +43,10 @@ export function useFeedback(): FeedbackActions {
 
 export function useFeedbackState<Value>(selector: (state: FeedbackState) => Value): Value {
   return useStore(useRuntime().feedbackStore, selector);
+}
+
+export function useDestinationStore(): DestinationStore {
+  return useRuntime().destinationStore;
 }
 
 export function useAccount(): Account {

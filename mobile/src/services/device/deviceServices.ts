@@ -25,6 +25,12 @@ export interface Haptics {
 export interface Links {
   /** Opens a web, phone or mail link in its app. Rejects when no app handles it. */
   openUrl: (url: string) => Promise<void>;
+  /** Opens this app's page in the phone's settings, where its permissions are. */
+  openAppSettings: () => Promise<void>;
+  /** The link that launched the app. */
+  getInitialUrl: () => Promise<string | null>;
+  /** Calls `listener` with each link that reaches the running app. Returns the unsubscribe function. */
+  subscribeToUrls: (listener: (url: string) => void) => () => void;
 }
 
 /** The date picker is open for as long as it is mounted. */

@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { openURL } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 
@@ -11,6 +10,7 @@ import type { AppServices } from '../appServices';
 import { getApiUrl } from './apiUrl';
 import { createNativeConnectivity } from './connectivity';
 import { createNativeDocumentPicker } from './documentPicker';
+import { nativeLinks } from './links';
 import { NativeDatePicker } from './NativeDatePicker';
 import { nativeTokenStorage } from './tokenStorage';
 
@@ -28,7 +28,7 @@ export function createNativeServices(): AppServices {
     createId: randomUUID,
     reportError: (error) => console.error(error),
     haptics: { signalSuccess: () => notificationAsync(NotificationFeedbackType.Success) },
-    links: { openUrl: async (url) => void (await openURL(url)) },
+    links: nativeLinks,
     documentPicker: createNativeDocumentPicker(),
     hideSplashScreen: SplashScreen.hide,
     DatePicker: NativeDatePicker,
