@@ -31,6 +31,7 @@ export * from './rules/addresses';
 export * from './rules/calendarDate';
 export * from './rules/collections';
 export * from './rules/deletion';
+export * from './rules/documents';
 export * from './rules/homes';
 export * from './rules/inventory';
 export * from './rules/money';

@@ -1,4 +1,5 @@
 import { FORM_OPTIONS, Stack } from './Stack';
+import { DocumentDetailScreen } from '../screens/documents/DocumentDetailScreen';
 import { ItemDetailScreen } from '../screens/items/ItemDetailScreen';
 import { ItemFormScreen } from '../screens/items/ItemFormScreen';
 import { ServiceEventDetailScreen } from '../screens/service-events/ServiceEventDetailScreen';
@@ -12,6 +13,7 @@ import { TaskFormScreen } from '../screens/tasks/TaskFormScreen';
 /** Lists and details. Every stack has them, so they open above the tab bar of the current tab. */
 export const HOME_BROWSE_SCREENS = (
   <Stack.Group>
+    <Stack.Screen name="DocumentDetail" component={DocumentDetailScreen} />
     <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
     <Stack.Screen name="ServiceEventDetail" component={ServiceEventDetailScreen} />
     <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />

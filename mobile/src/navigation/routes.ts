@@ -34,6 +34,8 @@ export type RouteParams = {
   ServiceEventDetail: { serviceEventId: string };
   ServiceEventForm: { serviceEventId?: string; initialFields?: Partial<ServiceEventFields> };
 
+  DocumentDetail: { documentId: string };
+
   TaskList: undefined;
   TaskDetail: { taskId: string };
   TaskForm: { taskId?: string; initialFields?: Partial<TaskFields> };

@@ -1,0 +1,31 @@
+import { compareStrings } from './text';
+import type { DocumentType, HomeDocument } from '../models/document';
+
+/** A page's own text has no empty row, so an empty row marks the start of the next page. */
+const PAGE_SEPARATOR = '\n\n';
+
+/** Whether documents of this type have a policy number and an expiry date. */
+export function isPolicyType(type: DocumentType): boolean {
+  return type === 'insurance' || type === 'warranty';
+}
+
+/** A document with no date of its own is ordered by the time at which it was added. */
+export function sortDocumentsNewestFirst(documents: readonly HomeDocument[]): HomeDocument[] {
+  return [...documents].sort(
+    (left, right) =>
+      compareStrings(right.docDate ?? right.createdAt, left.docDate ?? left.createdAt) ||
+      compareStrings(right.createdAt, left.createdAt),
+  );
+}
+
+/** A document's `ocrText`, which is empty when no page has text. */
+export function joinPageTexts(pageTexts: readonly string[]): string {
+  return pageTexts.some(Boolean) ? pageTexts.join(PAGE_SEPARATOR) : '';
+}
+
+/** The inverse of `joinPageTexts`. Null when `ocrText` does not hold `pageCount` pages. */
+export function splitPageTexts(ocrText: string, pageCount: number): string[] | null {
+  if (ocrText === '') return Array.from({ length: pageCount }, () => '');
+  const pageTexts = ocrText.split(PAGE_SEPARATOR);
+  return pageTexts.length === pageCount ? pageTexts : null;
+}
