@@ -32,6 +32,7 @@ export * from './rules/calendarDate';
 export * from './rules/collections';
 export * from './rules/deletion';
 export * from './rules/documents';
+export * from './rules/expenses';
 export * from './rules/homes';
 export * from './rules/inventory';
 export * from './rules/money';

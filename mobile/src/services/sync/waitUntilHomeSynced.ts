@@ -1,0 +1,31 @@
+import { waitForAbort } from '../../utils/async';
+import { NetworkError, REQUEST_TIMEOUT_MS } from '../api/apiTransport';
+import type { Account } from '../session/Account';
+
+/**
+ * Resolves when the server has received every queued change of the home. Rejects with a
+ * NetworkError at once when changes are queued offline, and after REQUEST_TIMEOUT_MS otherwise.
+ */
+export async function waitUntilHomeSynced(
+  { store, syncLoop }: Account,
+  homeId: string,
+): Promise<void> {
+  const isSynced = (): boolean => !store.getState().unsentCountByHomeId.has(homeId);
+  const isOffline = (): boolean => store.getState().connectionStatus === 'offline';
+  if (isSynced()) return;
+
+  syncLoop.requestSync();
+  if (!isOffline()) {
+    const controller = new AbortController();
+    const unsubscribe = store.subscribe(() => {
+      if (isSynced() || isOffline()) controller.abort();
+    });
+    await waitForAbort(controller.signal, REQUEST_TIMEOUT_MS);
+    unsubscribe();
+  }
+  if (isSynced()) return;
+  throw new NetworkError(
+    { method: 'POST', path: `/homes/${homeId}/mutations` },
+    isOffline() ? 'unreachable' : 'timeout',
+  );
+}
