@@ -26,7 +26,9 @@ export class FakeApi implements ApiTransport {
     try {
       const response = await this.routeRequest(request);
       assertNotAborted(request);
-      return response;
+      if (!request.onChunk || !Buffer.isBuffer(response.body)) return response;
+      request.onChunk(response.body, response.body.length);
+      return { status: response.status, body: undefined };
     } catch (error) {
       if (!(error instanceof DomainError)) throw error;
       return { status: HTTP_STATUS_BY_ERROR_CODE[error.code], body: error.toBody() };

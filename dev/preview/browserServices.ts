@@ -7,6 +7,8 @@ import * as indexedDb from 'idb-keyval';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserLinks } from './browserLinks';
 import { browserDocumentPicker } from './browserDocumentPicker';
+import { BrowserFileStore } from './BrowserFileStore';
+import { browserSharing } from './browserSharing';
 import { assertValidBatch } from '../stand-ins/storageLimits';
 
 /** IndexedDB, because localStorage holds only 5 MB. */
@@ -45,6 +47,8 @@ export function createBrowserServices(apiUrl: string): AppServices {
   return {
     apiTransport: createHttpTransport(apiUrl),
     storage,
+    fileStore: new BrowserFileStore(),
+    sharing: browserSharing,
     tokenStorage,
     connectivity,
     deviceInfo: {

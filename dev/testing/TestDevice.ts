@@ -11,11 +11,13 @@ import { writeValue } from '@gable/mobile/src/services/storage/keyValueStorage';
 import { getOpenHomeKey, PROFILE_KEY } from '@gable/mobile/src/services/storage/storageKeys';
 
 import type { TestUser } from './TestUser';
+import { MemoryFileStore } from '../stand-ins/MemoryFileStore';
 import { MemoryStorage } from '../stand-ins/MemoryStorage';
 
 /** A phone's storage, keychain and network, which outlive the app that runs on it. */
 export class TestDevice {
   readonly storage = new MemoryStorage();
+  readonly fileStore = new MemoryFileStore();
   readonly services: CoreServices;
   /** The requests that reached the server. */
   readonly sentRequests: ApiRequest[] = [];
@@ -33,6 +35,7 @@ export class TestDevice {
         sendRequest: (request) => this.sendRequest(request),
       },
       storage: this.storage,
+      fileStore: this.fileStore,
       tokenStorage: {
         readToken: () => Promise.resolve(this.token),
         writeToken: (token) => this.storeToken(token),

@@ -20,6 +20,7 @@ export function createPhone(api = new FakeApi()) {
     haptics: { signalSuccess: jest.fn(async () => {}) },
     links: createFakeLinks(),
     documentPicker: { pickFile: jest.fn(async () => null) },
+    sharing: { shareFile: jest.fn(async () => {}), shareLink: jest.fn(async () => {}) },
     hideSplashScreen: jest.fn(),
     DatePicker: DatePickerStandIn,
   };

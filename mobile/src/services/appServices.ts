@@ -10,12 +10,15 @@ import type {
   TokenStorage,
 } from './device/deviceServices';
 import type { DocumentPicker } from './device/documentPicker';
+import type { FileStore } from './device/fileStore';
+import type { Sharing } from './device/sharing';
 import type { KeyValueStorage } from './storage/keyValueStorage';
 
 /** What sessions and sync need. None of it depends on React Native. */
 export interface CoreServices {
   apiTransport: ApiTransport;
   storage: KeyValueStorage;
+  fileStore: FileStore;
   tokenStorage: TokenStorage;
   connectivity: Connectivity;
   deviceInfo: DeviceInfo;
@@ -28,6 +31,7 @@ export interface CoreServices {
 /** Everything outside the app's own code. An entry point passes the implementations to `<App>`. */
 export interface AppServices extends CoreServices {
   haptics: Haptics;
+  sharing: Sharing;
   links: Links;
   documentPicker: DocumentPicker;
   hideSplashScreen: () => void;

@@ -4,8 +4,12 @@ export interface ApiRequest {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;
   query?: Record<string, string>;
-  /** A FormData is sent as multipart, and any other value as JSON. */
+  /** Sent as JSON. */
   body?: unknown;
+  /** Sent as the multipart field `file`, in place of `body`. */
+  file?: Blob;
+  /** Receives a successful response's body as it arrives. Each chunk restarts the timeout. */
+  onChunk?: (chunk: Uint8Array, totalByteCount: number | null) => void;
   headers?: Record<string, string>;
   token?: string | null;
   /** Covers reading the response too. The default is REQUEST_TIMEOUT_MS. */

@@ -5,11 +5,18 @@ import {
   NetworkError,
   REQUEST_TIMEOUT_MS,
 } from './apiTransport';
+import { StorageWriteError } from '../storage/keyValueStorage';
 
-function buildRequestInit({ method, body, token, headers: extraHeaders }: ApiRequest): RequestInit {
-  const headers: Record<string, string> = { accept: 'application/json', ...extraHeaders };
+function buildRequestInit(request: ApiRequest): RequestInit {
+  const { method, body, file, token } = request;
+  const headers: Record<string, string> = { accept: 'application/json', ...request.headers };
   if (token) headers.authorization = `Bearer ${token}`;
-  if (body === undefined || body instanceof FormData) return { method, headers, body };
+  if (file) {
+    const formData = new FormData();
+    formData.append('file', file);
+    return { method, headers, body: formData };
+  }
+  if (body === undefined) return { method, headers };
   return {
     method,
     headers: { ...headers, 'content-type': 'application/json' },
@@ -17,14 +24,27 @@ function buildRequestInit({ method, body, token, headers: extraHeaders }: ApiReq
   };
 }
 
+async function readChunks(
+  response: Response,
+  onChunk: NonNullable<ApiRequest['onChunk']>,
+): Promise<void> {
+  if (!response.body) return;
+  const totalByteCount = Number(response.headers.get('content-length')) || null;
+  const reader = response.body.getReader();
+  for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
+    onChunk(chunk.value, totalByteCount);
+  }
+}
+
 export function createHttpTransport(baseUrl: string): ApiTransport {
   async function sendRequest(request: ApiRequest): Promise<ApiResponse> {
     if (request.signal?.aborted) throw new NetworkError(request, 'aborted');
 
     // Neither iOS nor Android times a request out by itself.
+    const { onChunk, timeoutMs = REQUEST_TIMEOUT_MS } = request;
     const controller = new AbortController();
     const abortRequest = (): void => controller.abort();
-    const timer = setTimeout(abortRequest, request.timeoutMs ?? REQUEST_TIMEOUT_MS);
+    let timer = setTimeout(abortRequest, timeoutMs);
     request.signal?.addEventListener('abort', abortRequest);
     const query = request.query ? `?${new URLSearchParams(request.query).toString()}` : '';
     try {
@@ -32,10 +52,22 @@ export function createHttpTransport(baseUrl: string): ApiTransport {
         ...buildRequestInit(request),
         signal: controller.signal,
       });
+      if (onChunk && response.ok) {
+        await readChunks(response, (chunk, totalByteCount) => {
+          clearTimeout(timer);
+          timer = setTimeout(abortRequest, timeoutMs);
+          onChunk(chunk, totalByteCount);
+        });
+        return { status: response.status, body: undefined };
+      }
       const text = await response.text();
       const isJson = response.headers.get('content-type')?.startsWith('application/json');
       return { status: response.status, body: isJson ? JSON.parse(text) : undefined };
     } catch (cause) {
+      if (cause instanceof StorageWriteError) {
+        abortRequest();
+        throw cause;
+      }
       // expo/fetch throws the same error class for an abort and for a network failure.
       if (request.signal?.aborted) throw new NetworkError(request, 'aborted', { cause });
       throw new NetworkError(request, controller.signal.aborted ? 'timeout' : 'unreachable', {

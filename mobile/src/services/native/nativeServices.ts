@@ -11,7 +11,9 @@ import { getApiUrl } from './apiUrl';
 import { createNativeConnectivity } from './connectivity';
 import { createNativeDocumentPicker } from './documentPicker';
 import { nativeLinks } from './links';
+import { nativeFileStore } from './fileStore';
 import { NativeDatePicker } from './NativeDatePicker';
+import { createNativeSharing } from './sharing';
 import { nativeTokenStorage } from './tokenStorage';
 
 export function createNativeServices(): AppServices {
@@ -19,6 +21,8 @@ export function createNativeServices(): AppServices {
   return {
     apiTransport: createHttpTransport(apiUrl),
     storage: AsyncStorage,
+    fileStore: nativeFileStore,
+    sharing: createNativeSharing(),
     tokenStorage: nativeTokenStorage,
     connectivity: createNativeConnectivity(apiUrl),
     deviceInfo: {

@@ -3,6 +3,9 @@ import { idSchema, type Profile } from '@gable/domain';
 import { type AccountStore, createAccountStore } from '../../stores/accountStore';
 import type { ApiClient } from '../api/ApiClient';
 import type { CoreServices } from '../appServices';
+import { getCacheDirectory } from '../files/filePaths';
+import { TaskGroup } from '../files/TaskGroup';
+import { TemporaryFiles } from '../files/TemporaryFiles';
 import { readValue, removeKeysWithPrefix, writeValue } from '../storage/keyValueStorage';
 import { getAccountPrefix, getCachePrefix, getOpenHomeKey } from '../storage/storageKeys';
 import { HomeEditor } from '../sync/HomeEditor';
@@ -15,6 +18,8 @@ export class Account {
   readonly store: AccountStore;
   readonly editor: HomeEditor;
   readonly syncLoop: SyncLoop;
+  readonly temporaryFiles: TemporaryFiles;
+  private readonly fileTasks = new TaskGroup();
   private readonly replica: Replica;
   private readonly userId: string;
   private backgroundLoad: Promise<void> = Promise.resolve();
@@ -33,6 +38,7 @@ export class Account {
       this.replica,
       services.reportError,
     );
+    this.temporaryFiles = new TemporaryFiles(services, api, this.fileTasks, profile.id);
     this.editor = new HomeEditor(this.replica, services.createId, () =>
       this.syncLoop.requestSync(),
     );
@@ -44,6 +50,7 @@ export class Account {
     const openHomeId = await readValue(storage, getOpenHomeKey(this.userId), idSchema);
     this.store.setState({ openHomeId: openHomeId ?? null });
     await this.replica.loadInitialData();
+    await this.temporaryFiles.removeFiles().catch(reportError);
 
     this.backgroundLoad = this.replica
       .loadRemainingData()
@@ -70,15 +77,18 @@ export class Account {
     await this.backgroundLoad;
     await this.syncLoop.stopLoop();
     await this.editor.closeEditor();
+    await this.fileTasks.closeGroup();
   }
 
   /** Removes what the server can send again, and keeps the unsent changes. */
   async removeCachedData(): Promise<void> {
     await removeKeysWithPrefix(this.services.storage, getCachePrefix(this.userId));
     await this.services.storage.multiRemove([getOpenHomeKey(this.userId)]);
+    await this.services.fileStore.deleteDirectory(getCacheDirectory(this.userId));
   }
 
   async removeAllData(): Promise<void> {
     await removeKeysWithPrefix(this.services.storage, getAccountPrefix(this.userId));
+    await this.services.fileStore.deleteDirectory(getCacheDirectory(this.userId));
   }
 }

@@ -1,0 +1,92 @@
+import { truncateText } from '@gable/domain';
+
+import { getTemporaryDirectory } from './filePaths';
+import type { TaskGroup } from './TaskGroup';
+import { writeFileAtomically } from './writeFile';
+import type { ApiClient } from '../api/ApiClient';
+import type { ApiRequest } from '../api/apiTransport';
+import type { CoreServices } from '../appServices';
+import type { FilePath, LocalFile } from '../device/fileStore';
+
+/** At three bytes a character, this keeps a name under the file systems' 255 bytes. */
+const MAX_BASE_NAME_LENGTH = 78;
+
+export interface DownloadProgress {
+  receivedByteCount: number;
+  /** Null when the server streams the file without a length. */
+  totalByteCount: number | null;
+}
+
+/** `fileName` may hold the user's text, such as the title of a document. */
+function sanitizeFileName(fileName: string): string {
+  const extension = /\.\w{1,5}$/.exec(fileName)?.[0] ?? '';
+  const baseName = fileName
+    .slice(0, fileName.length - extension.length)
+    .replace(/[\p{Cc}\s"#%*/:<>?[\\\]^`{|}]+/gu, ' ')
+    .replace(/^[. ]+/, '');
+  return (truncateText(baseName, MAX_BASE_NAME_LENGTH).trim() || 'Gable') + extension;
+}
+
+/**
+ * Files made for the share sheet. The receiving app may read one after the sheet has closed, so
+ * they stay until the next launch or sign-out.
+ */
+export class TemporaryFiles {
+  private readonly directory: FilePath;
+
+  constructor(
+    private readonly services: CoreServices,
+    private readonly api: ApiClient,
+    private readonly tasks: TaskGroup,
+    userId: string,
+  ) {
+    this.directory = getTemporaryDirectory(userId);
+  }
+
+  /** Encodes `text` as UTF-8. */
+  writeText(fileName: string, text: string): Promise<LocalFile> {
+    return this.tasks.runTask(() =>
+      writeFileAtomically(this.services.fileStore, this.createPath(fileName), (writeChunk) =>
+        writeChunk(new TextEncoder().encode(text)),
+      ),
+    );
+  }
+
+  copyFile(fileName: string, sourceUri: string): Promise<LocalFile> {
+    return this.tasks.runTask(() =>
+      this.services.fileStore.copyFile(sourceUri, this.createPath(fileName)),
+    );
+  }
+
+  /** Streams the response to a file. Aborting `request.signal` cancels, and leaves no file. */
+  downloadFile(
+    fileName: string,
+    request: ApiRequest,
+    onProgress?: (progress: DownloadProgress) => void,
+  ): Promise<LocalFile> {
+    let receivedByteCount = 0;
+    return this.tasks.runTask(
+      (signal) =>
+        writeFileAtomically(this.services.fileStore, this.createPath(fileName), (writeChunk) =>
+          this.api.sendRequest({
+            ...request,
+            signal,
+            onChunk: (chunk, totalByteCount) => {
+              writeChunk(chunk);
+              receivedByteCount += chunk.byteLength;
+              onProgress?.({ receivedByteCount, totalByteCount });
+            },
+          }),
+        ),
+      request.signal,
+    );
+  }
+
+  removeFiles(): Promise<void> {
+    return this.services.fileStore.deleteDirectory(this.directory);
+  }
+
+  private createPath(fileName: string): FilePath {
+    return `${this.directory}/${this.services.createId()}/${sanitizeFileName(fileName)}`;
+  }
+}
