@@ -1,5 +1,12 @@
 import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { Home, Item, ItemCategory, PropertyType } from '@gable/domain';
+import {
+  type CatalogEntry,
+  findCatalogEntry,
+  type Home,
+  type Item,
+  type ItemCategory,
+  type PropertyType,
+} from '@gable/domain';
 
 import type { Tone } from './theme';
 
@@ -36,7 +43,13 @@ const ITEM_CATEGORY_APPEARANCES: Record<ItemCategory, Appearance> = {
 };
 
 export function getItemAppearance(item: Pick<Item, 'name' | 'category'>): Appearance {
-  return ITEM_CATEGORY_APPEARANCES[item.category];
+  const { icon, tone } = ITEM_CATEGORY_APPEARANCES[item.category];
+  const entry = findCatalogEntry(item.name, item.category === 'vehicle_part' ? 'car' : 'property');
+  return { icon: entry?.icon ?? icon, tone };
+}
+
+export function getCatalogEntryAppearance({ icon, category }: CatalogEntry): Appearance {
+  return { icon, tone: category === null ? 'success' : ITEM_CATEGORY_APPEARANCES[category].tone };
 }
 
 export const SERVICE_EVENT_APPEARANCE: Appearance = { icon: 'wrench', tone: 'accent' };
