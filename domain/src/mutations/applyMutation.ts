@@ -2,7 +2,7 @@ import { advanceOdometer, buildUpdatedHome } from './homeEdits';
 import type { HomeChanges, HomeState } from './homeState';
 import type { Edit, MutationContext } from './mutation';
 import { buildEditedRecord, getExistingRecord, type RecordEdit } from './recordEdits';
-import { applyTaskCompletion } from './taskEdits';
+import { applyTaskCompletion, applyTaskSkip } from './taskEdits';
 import { findNestingError } from '../rules/parts';
 
 const NO_CHANGES: HomeChanges = { records: {} };
@@ -18,11 +18,13 @@ export function applyMutation(state: HomeState, edit: Edit, context: MutationCon
       return { home: buildUpdatedHome(state.home, edit.fields), records: {} };
     case 'completeTask':
       return applyTaskCompletion(
-        state.home,
+        state,
         getExistingRecord(state, 'tasks', edit.recordId),
         edit,
         context,
       );
+    case 'skipTask':
+      return applyTaskSkip(state, getExistingRecord(state, 'tasks', edit.recordId), edit, context);
     default:
       return applyRecordEdit(state, edit, context);
   }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { errorBodySchema } from '../errors';
 import { MAX_BATCH_MUTATION_COUNT } from '../limits';
-import { idSchema } from '../models/fields';
+import { calendarDateSchema, idSchema } from '../models/fields';
 import { type FieldsByTable, TABLE_NAMES, type TableName } from '../models/tables';
 import { taskCompletionSchema } from '../models/task';
 
@@ -16,6 +16,7 @@ const editSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('delete'), ...targetShape }),
   z.object({ type: z.literal('restore'), ...targetShape }),
   z.object({ type: z.literal('completeTask'), recordId: idSchema, ...taskCompletionSchema.shape }),
+  z.object({ type: z.literal('skipTask'), recordId: idSchema, skippedOn: calendarDateSchema }),
   z.object({ type: z.literal('updateHome'), fields: fieldsSchema }),
 ]);
 

@@ -40,7 +40,9 @@ export function getEditTarget(edit: Edit): RecordReference | null {
 /** The record that `edit` may create. */
 export function getCreatedRecord(edit: Edit): RecordReference | null {
   if (edit.type === 'create') return getEditTarget(edit);
-  if (edit.type === 'completeTask') return { table: 'tasks', id: deriveSuccessorId(edit.recordId) };
+  if (edit.type === 'completeTask' || edit.type === 'skipTask') {
+    return { table: 'tasks', id: deriveSuccessorId(edit.recordId) };
+  }
   return null;
 }
 

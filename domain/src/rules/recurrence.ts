@@ -12,6 +12,7 @@ import type { Home } from '../models/home';
 import { type Recurrence, RECURRENCE_LABELS, type Task } from '../models/task';
 
 type RecurrenceRule = Pick<Task, 'recurrence' | 'interval' | 'odometerInterval'>;
+type MileageRule = Pick<Task, 'dueOdometer' | 'odometerInterval'>;
 type Schedule = Pick<Task, 'due' | 'anchorDay' | 'dueOdometer'>;
 
 interface Period {
@@ -30,6 +31,10 @@ export const RECURRENCE_PERIODS: Record<Exclude<Recurrence, 'none'>, Period> = {
 
 export function isRecurring(task: RecurrenceRule): boolean {
   return task.recurrence !== 'none' || task.odometerInterval !== null;
+}
+
+export function isMileageTask(task: MileageRule): boolean {
+  return task.dueOdometer !== null || task.odometerInterval !== null;
 }
 
 /** The date from which the next occurrence is counted, and the day of month that it keeps. */
@@ -56,10 +61,15 @@ export function computeNextDueDate(task: Task, completedOn: CalendarDate): Calen
   return isCalendarDate(nextDue) ? nextDue : null;
 }
 
-function computeNextDueOdometer(task: Task, odometer: number | null): number | null {
+function computeNextDueOdometer(task: MileageRule, odometer: number | null): number | null {
   const startOdometer = odometer ?? task.dueOdometer;
   if (task.odometerInterval === null || startOdometer === null) return null;
   return Math.min(startOdometer + task.odometerInterval, MAX_ODOMETER);
+}
+
+/** The task's own due reading or, without one, one interval after the car's `odometer`. */
+export function computeFirstDueOdometer(task: MileageRule, odometer: number | null): number | null {
+  return task.dueOdometer ?? computeNextDueOdometer(task, odometer);
 }
 
 /** The schedule that follows completing `task` on `completedOn` at the reading `odometer`. */
@@ -74,6 +84,18 @@ export function computeNextSchedule(
     anchorDay: due === null ? null : getSeriesAnchor(task, completedOn).day,
     dueOdometer: computeNextDueOdometer(task, odometer),
   };
+}
+
+/** The schedule that follows skipping `task` on `skippedOn`, when the car reads `odometer`. */
+export function computeScheduleAfterSkip(
+  task: Task,
+  skippedOn: CalendarDate,
+  odometer: number | null,
+): Schedule {
+  // Counting from a skippedOn before the due date could return the skipped date itself.
+  const isOverdue = task.due !== null && task.due < skippedOn;
+  const recurrenceBasis = isOverdue ? task.recurrenceBasis : 'due';
+  return computeNextSchedule({ ...task, recurrenceBasis }, skippedOn, task.dueOdometer ?? odometer);
 }
 
 /** "Quarterly", "Every 2 weeks" or "Every 5,000 mi or 6 months"; null for a one-time task. */

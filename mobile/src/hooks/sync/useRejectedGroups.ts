@@ -33,6 +33,8 @@ function describeOperation(operation: Operation): string {
       return 'Edited details';
     case 'completeTask':
       return 'Completed task';
+    case 'skipTask':
+      return 'Skipped task';
     default:
       return `${VERB_BY_EDIT_TYPE[operation.type]} ${RECORD_NOUNS[operation.table]}`;
   }
