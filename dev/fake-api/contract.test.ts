@@ -104,6 +104,18 @@ describe.each([
     expect(await home.fetchRecords('items')).toMatchObject([{ name: 'Second' }]);
   });
 
+  it('rejects a replayed mutation again after its cause is gone', async () => {
+    const { home } = await createOwnerWithHome(transport);
+    const itemId = randomUUID();
+    const rename = assignId(buildUpdateEdit('items', itemId, { name: 'Older' }));
+    await home.sendMutations([
+      rename,
+      assignId(buildCreateEdit('items', itemId, { name: 'Newer' })),
+    ]);
+
+    expect(await home.sendMutations([rename])).toMatchObject([{ error: { code: 'not_found' } }]);
+  });
+
   it('returns only the changes after the cursor, deletions included', async () => {
     const { home } = await createOwnerWithHome(transport);
     const itemId = await home.createRecord('items', { name: 'Furnace' });

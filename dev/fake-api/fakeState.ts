@@ -1,4 +1,4 @@
-import { DomainError, type HomeState, type Profile } from '@gable/domain';
+import { DomainError, type HomeState, type Profile, type ResultMap } from '@gable/domain';
 import type { ApiRequest, ApiResponse } from '@gable/mobile/src/services/api/apiTransport';
 
 export interface FakeUser {
@@ -22,7 +22,7 @@ export class FakeState {
   readonly userByEmail = new Map<string, FakeUser>();
   readonly userByToken = new Map<string, FakeUser>();
   readonly homes = new Map<string, HomeState>();
-  readonly appliedMutationIds = new Set<string>();
+  readonly storedResults: ResultMap = new Map();
   private changeController = new AbortController();
 
   /** Aborts at the next change of any home. */

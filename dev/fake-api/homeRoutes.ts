@@ -103,11 +103,11 @@ export const HOME_ROUTES: FakeRoute[] = [
         userId: state.requireUser(request).profile.id,
         now: new Date().toISOString(),
         revision: homeState.home.revision + 1,
-        appliedMutationIds: state.appliedMutationIds,
+        storedResults: state.storedResults,
         foreignRecordIds: new Set(),
       });
-      for (const id of outcome.newMutationIds) state.appliedMutationIds.add(id);
-      if (outcome.newMutationIds.size > 0) state.commitHome(outcome.state);
+      for (const [id, errorCode] of outcome.newResults) state.storedResults.set(id, errorCode);
+      if (outcome.state !== homeState) state.commitHome(outcome.state);
       return { status: 200, body: { results: listMutationResults(mutations, outcome) } };
     },
   },

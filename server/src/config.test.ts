@@ -19,7 +19,7 @@ it('removes the trailing slash of PUBLIC_URL', () => {
 });
 
 it.each([
-  [undefined, false],
+  [undefined, 'loopback'],
   ['false', false],
   ['true', true],
   ['127.0.0.1', '127.0.0.1'],

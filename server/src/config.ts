@@ -15,7 +15,7 @@ const environmentSchema = z.object({
   /** `true`, `false`, or the comma-separated addresses of the proxies. */
   TRUST_PROXY: z
     .union([z.stringbool({ truthy: ['true'], falsy: ['false', ''] }), z.string()])
-    .default(false),
+    .default('loopback'),
 });
 
 export type Config = z.infer<typeof environmentSchema>;

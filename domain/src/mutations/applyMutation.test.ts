@@ -7,6 +7,7 @@ import {
   buildHomeState,
   buildItem,
   buildProject,
+  buildServiceEvent,
   buildTask,
 } from '@gable/dev/testing/builders';
 import { describe, expect, it } from 'vitest';
@@ -164,6 +165,16 @@ describe('part nesting', () => {
 });
 
 describe('odometer', () => {
+  it('follows a correction of the reading that set it', () => {
+    const event = buildServiceEvent({ odometer: 612_400 });
+    const state = buildHomeState({ serviceEvents: [event] }, buildCar({ odometer: 612_400 }));
+
+    expect(
+      applyEdits(state, buildUpdateEdit('serviceEvents', event.id, { odometer: 61_240 })).home
+        .odometer,
+    ).toBe(61_240);
+  });
+
   it.each([
     [62_000, 62_000],
     [50_000, 61_000],

@@ -66,11 +66,14 @@ function applyServiceEventEdit(
   const event = buildEditedRecord(state, 'serviceEvents', edit, context);
   if (!event) return NO_CHANGES;
 
-  const hasNewReading = event.odometer !== state.records.serviceEvents.get(event.id)?.odometer;
-  return {
-    home: hasNewReading ? advanceOdometer(state.home, event.odometer) : undefined,
-    records: { serviceEvents: [event] },
-  };
+  const records = { serviceEvents: [event] };
+  const previousReading = state.records.serviceEvents.get(event.id)?.odometer;
+  if (event.odometer === previousReading) return { records };
+
+  // Correcting the reading that set the car's odometer corrects the odometer, downwards too.
+  const home =
+    previousReading === state.home.odometer ? { ...state.home, odometer: null } : state.home;
+  return { home: advanceOdometer(home, event.odometer), records };
 }
 
 function applyProjectEdit(

@@ -1,19 +1,22 @@
-import { DomainError, parseInput } from '../errors';
+import { DomainError, type ErrorCode, parseInput } from '../errors';
 import { applyMutation } from './applyMutation';
 import { type HomeState, HomeStateDraft } from './homeState';
 import { type MutationContext, type MutationResult, mutationSchema } from './mutation';
 import { getCreatedRecord } from './references';
 
+/** By mutation id: the code of its rejection, or null when it was applied. */
+export type ResultMap = Map<string, ErrorCode | null>;
+
 interface BatchContext extends MutationContext {
-  /** Mutations that an earlier request applied. Replaying one changes nothing. */
-  appliedMutationIds: ReadonlySet<string>;
+  /** The results of earlier requests. A replayed mutation gets the same one and changes nothing. */
+  storedResults: ResultMap;
   /** Record ids that other homes use. */
   foreignRecordIds: ReadonlySet<string>;
 }
 
 export interface BatchOutcome {
   state: HomeState;
-  newMutationIds: Set<string>;
+  newResults: ResultMap;
   errorByMutationId: Map<string, DomainError>;
 }
 
@@ -24,15 +27,18 @@ export function applyMutationBatch(
   context: BatchContext,
 ): BatchOutcome {
   const draft = new HomeStateDraft(state);
-  const newMutationIds = new Set<string>();
+  const newResults: ResultMap = new Map();
   const errorByMutationId = new Map<string, DomainError>();
 
   for (const input of inputs) {
-    const isReplay =
-      context.appliedMutationIds.has(input.id) ||
-      newMutationIds.has(input.id) ||
-      errorByMutationId.has(input.id);
-    if (isReplay) continue;
+    const storedErrorCode = context.storedResults.get(input.id);
+    if (storedErrorCode) {
+      errorByMutationId.set(
+        input.id,
+        new DomainError(storedErrorCode, `mutation ${input.id} was rejected by an earlier request`),
+      );
+    }
+    if (context.storedResults.has(input.id) || newResults.has(input.id)) continue;
     try {
       const mutation = parseInput(mutationSchema, input);
       const createdRecord = getCreatedRecord(mutation);
@@ -43,13 +49,14 @@ export function applyMutationBatch(
         );
       }
       draft.applyChanges(applyMutation(draft.state, mutation, context));
-      newMutationIds.add(input.id);
+      newResults.set(input.id, null);
     } catch (error) {
       if (!(error instanceof DomainError)) throw error;
       errorByMutationId.set(input.id, error);
+      newResults.set(input.id, error.code);
     }
   }
-  return { state: draft.state, newMutationIds, errorByMutationId };
+  return { state: draft.state, newResults, errorByMutationId };
 }
 
 export function listMutationResults(

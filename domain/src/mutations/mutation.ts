@@ -6,8 +6,15 @@ import { calendarDateSchema, idSchema } from '../models/fields';
 import { type FieldsByTable, TABLE_NAMES, type TableName } from '../models/tables';
 import { taskCompletionSchema } from '../models/task';
 
-/** `applyMutation` validates the fields against the schema of their table. */
-const fieldsSchema = z.record(z.string(), z.unknown());
+/**
+ * `applyMutation` validates the fields against the schema of their table. Undefined values are
+ * dropped here as JSON drops them, so that the phone and the server apply the same fields.
+ */
+const fieldsSchema = z
+  .record(z.string(), z.unknown())
+  .overwrite((fields) =>
+    Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined)),
+  );
 const targetShape = { table: z.enum(TABLE_NAMES), recordId: idSchema };
 
 const editSchema = z.discriminatedUnion('type', [

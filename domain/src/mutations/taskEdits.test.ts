@@ -44,6 +44,18 @@ it('resets the anchor day when the due date is edited', () => {
   expect(listTasks(completeOpenTask(state), 'open')[0].due).toBe('2025-03-15');
 });
 
+it('repeats from the current day of month after a weekly task becomes monthly', () => {
+  const task = buildTask({ due: '2025-03-01', anchorDay: 1, recurrence: 'weekly' });
+  const weeklyState = completeOpenTask(buildHomeState({ tasks: [task] }));
+  const edit = buildUpdateEdit('tasks', listTasks(weeklyState, 'open')[0].id, {
+    recurrence: 'monthly',
+  });
+
+  expect(listTasks(completeOpenTask(applyEdits(weeklyState, edit)), 'open')[0].due).toBe(
+    '2025-04-08',
+  );
+});
+
 it('changes nothing when the task is already done', () => {
   const task = buildMonthlyTask();
   const state = completeOpenTask(buildHomeState({ tasks: [task] }));

@@ -79,9 +79,11 @@ export function computeNextSchedule(
   odometer: number | null,
 ): Schedule {
   const due = computeNextDueDate(task, completedOn);
+  const isMonthBased =
+    task.recurrence !== 'none' && RECURRENCE_PERIODS[task.recurrence].unit === 'month';
   return {
     due,
-    anchorDay: due === null ? null : getSeriesAnchor(task, completedOn).day,
+    anchorDay: due !== null && isMonthBased ? getSeriesAnchor(task, completedOn).day : null,
     dueOdometer: computeNextDueOdometer(task, odometer),
   };
 }

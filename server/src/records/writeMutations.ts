@@ -8,6 +8,7 @@ import {
   type HomeRecord,
   type HomeState,
   mutationSchema,
+  type ResultMap,
   TABLE_NAMES,
   type TableName,
 } from '@gable/domain';
@@ -16,22 +17,22 @@ import { toSnakeCase } from 'drizzle-orm/casing';
 
 import { isAnyOf } from '../db/columns';
 import type { Queryable } from '../db/database';
-import { appliedMutations, homes } from '../db/schema/homes';
+import { mutationResults, homes } from '../db/schema/homes';
 import { type HomeCaller, runHomeTransaction } from '../homes/homeTransaction';
 import type { ServerContext } from '../serverContext';
 import { loadEditedRecords } from './loadEditedRecords';
 import { RECORD_TABLES } from './recordTables';
 
-async function findAppliedMutationIds(
+async function findStoredResults(
   transaction: Queryable,
   homeId: string,
   mutationIds: string[],
-): Promise<Set<string>> {
+): Promise<ResultMap> {
   const rows = await transaction
-    .select({ id: appliedMutations.id })
-    .from(appliedMutations)
-    .where(and(eq(appliedMutations.homeId, homeId), isAnyOf(appliedMutations.id, mutationIds)));
-  return new Set(rows.map((row) => row.id));
+    .select()
+    .from(mutationResults)
+    .where(and(eq(mutationResults.homeId, homeId), isAnyOf(mutationResults.id, mutationIds)));
+  return new Map(rows.map((row) => [row.id, row.errorCode]));
 }
 
 async function upsertRecords(
@@ -58,7 +59,7 @@ async function upsertRecords(
   }
 }
 
-/** Applies untrusted mutations in one transaction, which also stores the ids of the applied ones. */
+/** Applies untrusted mutations in one transaction, which also stores their results. */
 export function writeMutations(
   context: ServerContext,
   caller: HomeCaller,
@@ -70,7 +71,7 @@ export function writeMutations(
   return runHomeTransaction(context, caller, async (write) => {
     const { transaction, members, revision, now } = write;
     const home = { ...write.home, revision };
-    const appliedMutationIds = await findAppliedMutationIds(
+    const storedResults = await findStoredResults(
       transaction,
       homeId,
       inputs.map((input) => input.id),
@@ -85,10 +86,16 @@ export function writeMutations(
       userId,
       now,
       revision,
-      appliedMutationIds,
+      storedResults,
       foreignRecordIds,
     });
-    if (outcome.newMutationIds.size === 0) {
+    const resultRows = [...outcome.newResults].map(([id, errorCode]) => ({
+      homeId,
+      id,
+      errorCode,
+    }));
+    if (resultRows.length > 0) await transaction.insert(mutationResults).values(resultRows);
+    if (resultRows.every((row) => row.errorCode !== null)) {
       write.markUnchanged();
       return outcome;
     }
@@ -102,9 +109,7 @@ export function writeMutations(
     if (outcome.state.home !== home) {
       await transaction.update(homes).set(outcome.state.home).where(eq(homes.id, homeId));
     }
-    await transaction
-      .insert(appliedMutations)
-      .values([...outcome.newMutationIds].map((id) => ({ homeId, id })));
+
     return outcome;
   });
 }

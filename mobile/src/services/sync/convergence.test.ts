@@ -65,7 +65,7 @@ function replayOnce(initialState, receivedMutations) {
     userId: user.profile.id,
     now: new Date().toISOString(),
     revision: 0,
-    appliedMutationIds: new Set(),
+    storedResults: new Map(),
     foreignRecordIds: new Set(),
   };
   return applyMutationBatch(initialState, receivedMutations, context).state;

@@ -1,4 +1,5 @@
 import {
+  type ErrorCode,
   HOME_KINDS,
   MAX_HOME_PRICE_CENTS,
   MAX_NAME_LENGTH,
@@ -104,13 +105,16 @@ export const memberships = pgTable(
   ],
 );
 
-export const appliedMutations = pgTable(
-  'applied_mutations',
+/** A replayed mutation gets its stored result, so that it applies at most once and in order. */
+export const mutationResults = pgTable(
+  'mutation_results',
   {
     homeId: uuid()
       .notNull()
       .references(() => homes.id, { onDelete: 'cascade' }),
     id: uuid().notNull(),
+    /** Null when the mutation was applied. */
+    errorCode: text().$type<ErrorCode>(),
   },
   (table) => [primaryKey({ columns: [table.homeId, table.id] })],
 );
