@@ -49,8 +49,15 @@ interface RecordPickerSheetProps {
 const choiceMatcher = createMatcher<RecordChoice>((choice) => [choice.name, choice.detail]);
 
 /** A searchable list of records, in which a new one can be created by typing its name. */
-export function RecordPickerSheet({
-  title,
+export function RecordPickerSheet(props: RecordPickerSheetProps): ReactElement {
+  return (
+    <Sheet title={props.title} onDismiss={props.onDismiss} isTall>
+      <ChoiceList {...props} />
+    </Sheet>
+  );
+}
+
+function ChoiceList({
   source,
   selectedIds,
   isMultiple = false,
@@ -76,7 +83,7 @@ export function RecordPickerSheet({
     createRecord && query === '' ? `Type a name to add your first ${noun}.` : `No ${noun}s found.`;
 
   return (
-    <Sheet title={title} onDismiss={onDismiss} isTall>
+    <>
       <SearchField
         label={`Search ${noun}s`}
         placeholder={createRecord ? 'Search, or type a new name' : 'Search'}
@@ -115,7 +122,7 @@ export function RecordPickerSheet({
         )}
       />
       {isMultiple && <Button label="Done" onPress={onDismiss} />}
-    </Sheet>
+    </>
   );
 }
 

@@ -20,7 +20,10 @@ interface SheetProps {
 /** The part of the screen that stays visible above a tall sheet. */
 const TOP_MARGIN = 56;
 
-/** A bottom sheet, open for as long as it is mounted. It stays above the keyboard. */
+/**
+ * A bottom sheet, open for as long as it is mounted. It stays above the keyboard. A portal forwards
+ * props one commit late, so a controlled input's state belongs in a component inside the sheet.
+ */
 export function Sheet({ title, onDismiss, isTall = false, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();

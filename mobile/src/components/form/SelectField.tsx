@@ -1,4 +1,4 @@
-import { Picker } from '@react-native-picker/picker';
+import { Picker, type PickerProps } from '@react-native-picker/picker';
 import { type ReactElement, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -42,20 +42,14 @@ export function SelectField<Values extends FieldValues, Output>({
     onValueChange?.();
   }
 
-  const picker = (
-    <Picker<string>
-      accessibilityLabel={label}
-      prompt={label}
-      selectedValue={value ?? ''}
-      onValueChange={selectValue}
-      style={!usesSheet && styles.transparentPicker}
-      itemStyle={styles.wheelItem}
-    >
-      {options.map((option) => (
-        <Picker.Item key={option.value} label={option.label} value={option.value ?? ''} />
-      ))}
-    </Picker>
-  );
+  const pickerProps: PickerProps<string> = {
+    accessibilityLabel: label,
+    selectedValue: value ?? '',
+    onValueChange: selectValue,
+    children: options.map((option) => (
+      <Picker.Item key={option.value} label={option.label} value={option.value ?? ''} />
+    )),
+  };
 
   return (
     <FieldFrame label={label} errorMessage={fieldState.error?.message}>
@@ -68,15 +62,34 @@ export function SelectField<Values extends FieldValues, Output>({
           hasError={fieldState.invalid}
           onPress={usesSheet ? () => setIsSheetOpen(true) : undefined}
         />
-        {!usesSheet && picker}
+        {!usesSheet && <Picker {...pickerProps} prompt={label} style={styles.transparentPicker} />}
       </View>
       {isSheetOpen && (
         <Sheet title={label} onDismiss={() => setIsSheetOpen(false)}>
-          {picker}
+          <Wheel {...pickerProps} itemStyle={styles.wheelItem} />
           <Button label="Done" onPress={() => setIsSheetOpen(false)} />
         </Sheet>
       )}
     </FieldFrame>
+  );
+}
+
+/** Holds its own selection, because the iOS wheel springs back when its value arrives late. */
+function Wheel({
+  selectedValue: initialValue,
+  onValueChange,
+  ...props
+}: PickerProps<string>): ReactElement {
+  const [selectedValue, setSelectedValue] = useState(initialValue);
+  return (
+    <Picker
+      {...props}
+      selectedValue={selectedValue}
+      onValueChange={(value, index) => {
+        setSelectedValue(value);
+        onValueChange?.(value, index);
+      }}
+    />
   );
 }
 

@@ -13,7 +13,7 @@ import { useHomeDraft } from './useHomeDraft';
 import { createAmountInputSchema, formatAmountInput } from '../../utils/formValues';
 import { type FormController, useSchemaForm } from '../form/useSchemaForm';
 
-const unitRowSchema = unitFieldsSchema.extend({ unitId: z.string() });
+const unitRowSchema = z.object({ unitId: z.string(), label: z.string().trim() });
 
 const propertyFormSchema = homeFieldsSchema
   .pick({
@@ -31,7 +31,15 @@ const propertyFormSchema = homeFieldsSchema
     units: z.array(unitRowSchema),
   })
   .strip()
-  .superRefine(checkPostalCode);
+  .superRefine(checkPostalCode)
+  .superRefine(({ propertyType, units }, context) => {
+    // Other types hide the unit rows, where an error could not be seen.
+    if (propertyType !== 'multifamily') return;
+    for (const { path, message } of z.array(unitFieldsSchema.strip()).safeParse(units).error
+      ?.issues ?? []) {
+      context.addIssue({ code: 'custom', path: ['units', ...path], message });
+    }
+  });
 
 export interface PropertyFormController extends FormController<typeof propertyFormSchema> {
   leaveForm: () => void;

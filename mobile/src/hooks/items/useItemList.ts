@@ -1,6 +1,6 @@
 import {
   compareStrings,
-  findLiveRecord,
+  describeItemLocation,
   foldText,
   groupByKey,
   groupItemsByLocation,
@@ -59,13 +59,13 @@ export function useItemList(): ItemList {
     const terms = parseSearchTerms(deferredQuery);
     return sortedItems.filter((item) => {
       if (category !== null && item.category !== category) return false;
-      const unitLabel = foldText(findLiveRecord(unitMap, item.unitId)?.label ?? '');
+      const location = foldText(describeItemLocation(item, { items: itemMap, units: unitMap }));
       return itemMatcher.isMatch(
         item,
-        terms.filter((term) => !unitLabel.includes(term)),
+        terms.filter((term) => !location.includes(term)),
       );
     });
-  }, [category, deferredQuery, sortedItems, unitMap]);
+  }, [category, deferredQuery, itemMap, sortedItems, unitMap]);
 
   const groups = useMemo(() => {
     if (sortOrder !== 'location') return [{ title: '', rows: matches }];

@@ -5,12 +5,13 @@ import { useAccount } from '../core/contexts';
 
 /** Pulls every home when the app returns to the foreground, and stops polling in the background. */
 export function useForegroundSync(): void {
-  const { syncLoop } = useAccount();
+  const { editor, syncLoop } = useAccount();
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (status) => {
+      if (status === 'background') editor.closeUndoWindows();
       if (status !== 'inactive') syncLoop.setForeground(status === 'active');
     });
     return () => subscription.remove();
-  }, [syncLoop]);
+  }, [editor, syncLoop]);
 }

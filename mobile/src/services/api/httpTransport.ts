@@ -1,3 +1,4 @@
+import { waitForAbort } from '../../utils/async';
 import {
   type ApiRequest,
   type ApiResponse,
@@ -60,7 +61,9 @@ export function createHttpTransport(baseUrl: string): ApiTransport {
         });
         return { status: response.status, body: undefined };
       }
-      const text = await response.text();
+      // On Android, `text()` never settles when the abort lands just after the body has arrived.
+      const text = await Promise.race([response.text(), waitForAbort(controller.signal)]);
+      if (text === undefined) throw new Error('request was aborted while its body was read');
       const isJson = response.headers.get('content-type')?.startsWith('application/json');
       return { status: response.status, body: isJson ? JSON.parse(text) : undefined };
     } catch (cause) {

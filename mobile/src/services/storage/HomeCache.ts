@@ -207,14 +207,14 @@ export class HomeCache {
     }
   }
 
-  /** A missing or corrupt shard clears the cursor. The other shards show until the next pull. */
+  /** A missing, corrupt or unreadable shard clears the cursor, so that the next pull replaces all. */
   private async loadPartition(partition: Partition, shardKeys: string[]): Promise<ShardEntry[]> {
     const prefix = `${this.shardPrefix}${partition}:`;
     const shards = await readValues(
       this.storage,
       shardKeys.filter((key) => key.startsWith(prefix)),
       shardSchema,
-    );
+    ).catch(() => new Map<string, ShardEntry[]>());
     const shardSet = this.getShardSet(partition);
     for (const [key, entries] of shards)
       shardSet.loadShard(Number(key.slice(prefix.length)), entries);

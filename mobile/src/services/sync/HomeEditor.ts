@@ -5,9 +5,11 @@ import {
   type HomeCreateFields,
   type HomeState,
   HomeStateDraft,
+  mutationSchema,
+  parseInput,
 } from '@gable/domain';
 
-import type { QueueEntry, RejectedChange } from './MutationQueue';
+import { ACCESS_LOST_CODE, type QueueEntry, type RejectedChange } from './MutationQueue';
 import { groupByDependency, type Operation } from './operations';
 import type { Replica } from './Replica';
 import { buildLocalContext, buildNewHomeState } from './visibleState';
@@ -22,7 +24,8 @@ export type UndoFunction = () => Promise<boolean>;
  * and rejects with a DomainError or a StorageWriteError having changed nothing.
  */
 export class HomeEditor {
-  private readonly undoTimers = new Set<ReturnType<typeof setTimeout>>();
+  /** The entries of each save whose undo window is open, with the timer that ends it. */
+  private readonly undoTimers = new Map<QueueEntry[], ReturnType<typeof setTimeout>>();
   private isClosed = false;
 
   constructor(
@@ -50,29 +53,32 @@ export class HomeEditor {
   async saveUndoableEdits(homeId: string, edits: Edit[]): Promise<UndoFunction | null> {
     const entries = await this.enqueueOperations(homeId, this.assignIds(edits), true);
     if (entries.length === 0) return null;
-    const releaseEntries = (): void => {
-      this.replica.queue.releaseEntries(entries);
-      this.requestSync();
-    };
-    const timer = setTimeout(() => {
-      this.undoTimers.delete(timer);
-      releaseEntries();
-    }, UNDO_WINDOW_MS);
-    this.undoTimers.add(timer);
+    this.undoTimers.set(
+      entries,
+      setTimeout(() => this.releaseEntries(entries), UNDO_WINDOW_MS),
+    );
 
     return async () => {
-      if (!this.undoTimers.delete(timer)) return false;
-      clearTimeout(timer);
-      await this.removeWithDependents(homeId, entries).finally(releaseEntries);
+      if (!this.cancelUndoTimer(entries)) return false;
+      await this.removeWithDependents(homeId, entries).finally(() => this.releaseEntries(entries));
       return true;
     };
   }
 
-  /** Queues rejected changes of one home again. They keep their ids, so none applies twice. */
+  /** Sends the held saves now. Timers stop in the background, so they would wait for the next launch. */
+  closeUndoWindows(): void {
+    for (const entries of [...this.undoTimers.keys()]) this.releaseEntries(entries);
+  }
+
+  /** Queues rejected changes of one home again. */
   async retryRejectedChanges(homeId: string, changes: RejectedChange[]): Promise<void> {
     const { queue, queueMutex } = this.replica;
     await queueMutex.runExclusive(async () => {
-      const operations = changes.map((change) => change.operation);
+      // The server repeats a rejection for the same id. A change that was cut off by a loss of
+      // access may have been applied, so it keeps its id.
+      const operations = changes.map(({ operation, errorCode }) =>
+        errorCode === ACCESS_LOST_CODE ? operation : { ...operation, id: this.createId() },
+      );
       await queue.enqueueOperations(homeId, operations, { createdAt: new Date().toISOString() });
       await queue.removeRejectedChanges(changes);
       this.replica.publishHome(homeId);
@@ -91,14 +97,27 @@ export class HomeEditor {
   closeEditor(): Promise<void> {
     return this.replica.queueMutex.runExclusive(() => {
       this.isClosed = true;
-      for (const timer of this.undoTimers) clearTimeout(timer);
+      for (const timer of this.undoTimers.values()) clearTimeout(timer);
       this.undoTimers.clear();
       return Promise.resolve();
     });
   }
 
+  /** Returns whether the undo window was still open. */
+  private cancelUndoTimer(entries: QueueEntry[]): boolean {
+    clearTimeout(this.undoTimers.get(entries));
+    return this.undoTimers.delete(entries);
+  }
+
+  private releaseEntries(entries: QueueEntry[]): void {
+    this.cancelUndoTimer(entries);
+    this.replica.queue.releaseEntries(entries);
+    this.requestSync();
+  }
+
+  /** Parses with the schema that reads the queue back, so that whatever is stored can be loaded. */
   private assignIds(edits: Edit[]): Operation[] {
-    return edits.map((edit) => ({ ...edit, id: this.createId() }));
+    return edits.map((edit) => parseInput(mutationSchema, { ...edit, id: this.createId() }));
   }
 
   private enqueueOperations(

@@ -1,9 +1,4 @@
-import {
-  idSchema,
-  MAX_BATCH_BYTES,
-  MAX_BATCH_MUTATION_COUNT,
-  timestampSchema,
-} from '@gable/domain';
+import { idSchema, MAX_BATCH_MUTATION_COUNT, timestampSchema } from '@gable/domain';
 import { z } from 'zod';
 
 import { type Operation, operationSchema } from './operations';
@@ -106,7 +101,7 @@ export class MutationQueue {
   }
 
   /** The next unsent entries that fit one request. A held entry delays those after it. */
-  getNextBatch(homeId: string): { entries: QueueEntry[]; byteCount: number } {
+  getNextBatch(homeId: string, maxBytes: number): { entries: QueueEntry[]; byteCount: number } {
     const entries: QueueEntry[] = [];
     let byteCount = BATCH_ENVELOPE_BYTES;
     let operationCount = 0;
@@ -114,7 +109,8 @@ export class MutationQueue {
       const entryBytes = countJsonBytes(entry.operations);
       operationCount += entry.operations.length;
       const isFull =
-        operationCount > MAX_BATCH_MUTATION_COUNT || byteCount + entryBytes > MAX_BATCH_BYTES;
+        entries.length > 0 &&
+        (operationCount > MAX_BATCH_MUTATION_COUNT || byteCount + entryBytes > maxBytes);
       if (isFull || this.heldEntries.has(entry)) break;
       entries.push(entry);
       byteCount += entryBytes;

@@ -1,4 +1,4 @@
-import { MAX_LONG_POLL_SECONDS } from '@gable/domain';
+import { MAX_BATCH_BYTES, MAX_LONG_POLL_SECONDS } from '@gable/domain';
 
 import type { QueueEntry } from './MutationQueue';
 import type { Replica } from './Replica';
@@ -14,9 +14,15 @@ import {
 
 const HOME_REJECTION_CODES = ['invalid_input', 'duplicate_id'] as const;
 
+function rejectAllOperations(entries: QueueEntry[], errorCode: string): Map<string, string> {
+  return new Map(entries.flatMap((entry) => entry.operations).map(({ id }) => [id, errorCode]));
+}
+
 /** Exchanges changes between the replica and the server. Its methods must not overlap. */
 export class Synchronizer {
   private isHomeListStale = true;
+  /** Lowered when a proxy in front of the server refuses a batch as too large. */
+  private maxBatchBytes = MAX_BATCH_BYTES;
   private readonly staleHomeIds = new Set<string>();
 
   constructor(
@@ -71,15 +77,24 @@ export class Synchronizer {
   }
 
   private async pushHome(homeId: string, signal?: AbortSignal): Promise<void> {
-    let batch = this.replica.queue.getNextBatch(homeId);
-    while (batch.entries.length > 0) {
-      const errorCodes = await this.sendBatch(homeId, batch.entries, {
-        timeoutMs: computeUploadTimeoutMs(batch.byteCount),
-        signal,
-      });
+    for (;;) {
+      const { entries, byteCount } = this.replica.queue.getNextBatch(homeId, this.maxBatchBytes);
+      if (entries.length === 0) return;
+
+      let errorCodes: Map<string, string>;
+      try {
+        errorCodes = await this.sendBatch(homeId, entries, {
+          timeoutMs: computeUploadTimeoutMs(byteCount),
+          signal,
+        });
+      } catch (error) {
+        if (!hasErrorCode(error, 'payload_too_large')) throw error;
+        this.maxBatchBytes = byteCount / 2;
+        if (entries.length > 1) continue;
+        errorCodes = rejectAllOperations(entries, 'payload_too_large');
+      }
       if (this.replica.isKnownToServer(homeId)) this.staleHomeIds.add(homeId);
-      await this.replica.acknowledgeEntries(homeId, batch.entries, errorCodes);
-      batch = this.replica.queue.getNextBatch(homeId);
+      await this.replica.acknowledgeEntries(homeId, entries, errorCodes);
     }
   }
 
@@ -99,7 +114,7 @@ export class Synchronizer {
       } catch (error) {
         const errorCode = HOME_REJECTION_CODES.find((code) => hasErrorCode(error, code));
         if (!errorCode) throw error;
-        return new Map(operations.map((operation) => [operation.id, errorCode]));
+        return rejectAllOperations(entries, errorCode);
       }
     }
 

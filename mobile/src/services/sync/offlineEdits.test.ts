@@ -122,6 +122,24 @@ describe('the queue', () => {
     expect(listSentBatches().map((batch) => batch.length)).toEqual([69, 1]);
   });
 
+  it('sends smaller batches after a 413 from a proxy', async () => {
+    const { sendRequest } = device.services.apiTransport;
+    device.services.apiTransport.sendRequest = async (request) =>
+      request.body?.mutations.length > 10 ? { status: 413 } : sendRequest(request);
+    device.setOnline(false);
+    for (let count = 0; count < 30; count++) await saveItem({ name: 'Chair' });
+
+    await reconnectAndSync();
+
+    expect(await home.fetchRecords('items')).toHaveLength(30);
+  });
+
+  it('ignores an undefined field', async () => {
+    await saveItem({ name: 'Piano', category: undefined });
+
+    expect(listVisibleRecords('items')).toMatchObject([{ category: 'other' }]);
+  });
+
   it('shows nothing of a save that storage refused', async () => {
     device.storage.isFull = true;
 
@@ -161,6 +179,15 @@ describe('completing a task', () => {
     await account.syncLoop.refreshAll();
 
     expect(listSentBatches()).toEqual([]);
+  });
+
+  it('sends at once when the app leaves the foreground', async () => {
+    await completeTask();
+
+    account.editor.closeUndoWindows();
+    await account.syncLoop.refreshAll();
+
+    expect(listSentBatches()).toMatchObject([[{ type: 'completeTask' }]]);
   });
 
   it('leaves one successor after complete, undo and complete', async () => {
