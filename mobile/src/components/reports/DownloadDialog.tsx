@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+
+import type { FileDownload } from '../../hooks/reports/useFileDownload';
+import { Button } from '../buttons/Button';
+import { IconDialog } from '../dialogs/IconDialog';
+import { ProgressDialog } from '../dialogs/ProgressDialog';
+import { Columns } from '../layout/Columns';
+
+interface DownloadDialogProps {
+  download: FileDownload;
+}
+
+/** The progress or the failure of `download`. Renders nothing while it is idle. */
+export function DownloadDialog({ download }: DownloadDialogProps): ReactElement {
+  const { task, retryDownload } = download;
+  if (task.errorMessage === null) return <ProgressDialog icon="tray-arrow-down" task={task} />;
+
+  return (
+    <IconDialog
+      icon="cloud-alert-outline"
+      tone="danger"
+      title="Couldn’t get the file"
+      message={task.errorMessage}
+      onDismiss={task.clearError}
+    >
+      <Columns minScreenWidth={350}>
+        <Button variant="secondary" label="Close" onPress={task.clearError} />
+        <Button label="Retry" onPress={retryDownload} />
+      </Columns>
+    </IconDialog>
+  );
+}
