@@ -34,6 +34,7 @@ export * from './rules/collections';
 export * from './rules/deletion';
 export * from './rules/documents';
 export * from './rules/expenses';
+export * from './rules/fileNames';
 export * from './rules/homes';
 export * from './rules/inventory';
 export * from './rules/money';
