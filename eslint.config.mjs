@@ -33,7 +33,14 @@ function restrictImports(files, patterns) {
 const appPatterns = [devImports, serverImports, nodeImports, nativeServiceImports];
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.expo/', '.dev-data/', 'mobile/{ios,android}/', 'test-results/']),
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    '.dev-data/',
+    'dev/public/ocr/',
+    'mobile/{ios,android}/',
+    'test-results/',
+  ]),
   expoConfig,
   { settings: { 'import/resolver': { typescript: true } } },
   {

@@ -2,6 +2,7 @@ import { networkInterfaces } from 'node:os';
 
 import { createHttpTransport } from '@gable/mobile/src/services/api/httpTransport';
 
+import { copyOcrAssets } from './copyOcrAssets';
 import { spawnExpo } from './expoCli';
 import { DEMO_EMAIL, seedDemoHousehold } from '../seed/seedDemoHousehold';
 import { buildDevServer } from '../server/buildDevServer';
@@ -42,6 +43,7 @@ async function startDev(): Promise<void> {
   if (profiles.length === 0)
     await seedDemoHousehold(createHttpTransport(`http://127.0.0.1:${PORT}`), DEMO_EMAIL);
 
+  await copyOcrAssets();
   const environment = { EXPO_PUBLIC_API_PORT: PORT };
   const bundlers = [
     spawnExpo('mobile', ['start', '--dev-client', '--port', METRO_PORT], environment),

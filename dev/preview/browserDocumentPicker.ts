@@ -1,7 +1,6 @@
-import type {
-  DocumentPicker,
-  PickedFile,
-} from '@gable/mobile/src/services/device/documentPicker';
+import type { DocumentPicker, PickedFile } from '@gable/mobile/src/services/device/documentPicker';
+
+import { chooseFiles } from './chooseFiles';
 
 function buildPickedFile(file: File): PickedFile {
   const uri = URL.createObjectURL(file);
@@ -15,15 +14,8 @@ function buildPickedFile(file: File): PickedFile {
 }
 
 export const browserDocumentPicker: DocumentPicker = {
-  pickFile: (type) =>
-    new Promise((resolve) => {
-      const input = document.createElement('input');
-      input.type = 'file';
-      input.accept = type === 'pdf' ? 'application/pdf' : '';
-      input.addEventListener('cancel', () => resolve(null));
-      input.addEventListener('change', () =>
-        resolve(input.files?.[0] ? buildPickedFile(input.files[0]) : null),
-      );
-      input.click();
-    }),
+  pickFile: async (type) => {
+    const [file] = await chooseFiles(type === 'pdf' ? 'application/pdf' : '');
+    return file ? buildPickedFile(file) : null;
+  },
 };

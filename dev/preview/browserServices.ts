@@ -9,6 +9,7 @@ import { browserLinks } from './browserLinks';
 import { browserDocumentPicker } from './browserDocumentPicker';
 import { BrowserFileStore } from './BrowserFileStore';
 import { browserSharing } from './browserSharing';
+import { browserScanServices } from './scan/browserScanServices';
 import { assertValidBatch } from '../stand-ins/storageLimits';
 
 /** IndexedDB, because localStorage holds only 5 MB. */
@@ -60,6 +61,7 @@ export function createBrowserServices(apiUrl: string): AppServices {
     haptics: { signalSuccess: () => Promise.resolve() },
     links: browserLinks,
     documentPicker: browserDocumentPicker,
+    ...browserScanServices,
     hideSplashScreen: () => {},
     DatePicker: BrowserDatePicker,
   };

@@ -23,6 +23,10 @@
         max-width: 430px;
         margin: auto;
       }
+      body > div:not(#root) [aria-modal='true'] {
+        max-width: 430px;
+        margin: auto;
+      }
       /* Text fields draw their own focus outline. */
       input,
       textarea {

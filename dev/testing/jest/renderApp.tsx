@@ -4,6 +4,7 @@ import { act, renderAsync } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
 import { createFakeLinks } from './fakeLinks';
+import { createFakeScanServices } from './fakeScanServices';
 import { FakeApi } from '../../fake-api/FakeApi';
 import { TestDevice } from '../TestDevice';
 import { createOwnerWithHome, HOUSE_FIELDS, TestUser } from '../TestUser';
@@ -21,6 +22,7 @@ export function createPhone(api = new FakeApi()) {
     links: createFakeLinks(),
     documentPicker: { pickFile: jest.fn(async () => null) },
     sharing: { shareFile: jest.fn(async () => {}), shareLink: jest.fn(async () => {}) },
+    ...createFakeScanServices(device.services),
     hideSplashScreen: jest.fn(),
     DatePicker: DatePickerStandIn,
   };

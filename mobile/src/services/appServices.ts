@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { ApiTransport } from './api/apiTransport';
+import type { Camera } from './device/camera';
 import type {
   Connectivity,
   DatePickerProps,
@@ -11,7 +12,10 @@ import type {
 } from './device/deviceServices';
 import type { DocumentPicker } from './device/documentPicker';
 import type { FileStore } from './device/fileStore';
+import type { ImageProcessor } from './device/imageProcessor';
+import type { PhotoLibrary } from './device/photoLibrary';
 import type { Sharing } from './device/sharing';
+import type { TextRecognizer } from './device/textRecognizer';
 import type { KeyValueStorage } from './storage/keyValueStorage';
 
 /** What sessions and sync need. None of it depends on React Native. */
@@ -34,6 +38,10 @@ export interface AppServices extends CoreServices {
   sharing: Sharing;
   links: Links;
   documentPicker: DocumentPicker;
+  camera: Camera;
+  photoLibrary: PhotoLibrary;
+  imageProcessor: ImageProcessor;
+  textRecognizer: TextRecognizer;
   hideSplashScreen: () => void;
   DatePicker: ComponentType<DatePickerProps>;
 }

@@ -11,12 +11,15 @@ export interface StackHeaderProps {
   /** Shows a close button in place of the back arrow. */
   isModal?: boolean;
   actions?: IconButtonProps[];
+  /** The default goes back. */
+  onBack?: () => void;
 }
 
 export function StackHeader({
   title,
   isModal = false,
   actions = [],
+  onBack,
 }: StackHeaderProps): ReactElement {
   const navigation = useAppNavigation();
   return (
@@ -24,7 +27,7 @@ export function StackHeader({
       <IconButton
         icon={isModal ? 'close' : 'chevron-left'}
         label={isModal ? 'Close' : 'Back'}
-        onPress={() => navigation.goBack()}
+        onPress={onBack ?? (() => navigation.goBack())}
       />
       <View style={styles.title}>
         {title !== undefined && (

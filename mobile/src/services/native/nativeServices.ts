@@ -8,12 +8,16 @@ import * as SplashScreen from 'expo-splash-screen';
 import { createHttpTransport } from '../api/httpTransport';
 import type { AppServices } from '../appServices';
 import { getApiUrl } from './apiUrl';
+import { nativeCamera } from './camera';
 import { createNativeConnectivity } from './connectivity';
 import { createNativeDocumentPicker } from './documentPicker';
 import { nativeLinks } from './links';
 import { nativeFileStore } from './fileStore';
 import { NativeDatePicker } from './NativeDatePicker';
 import { createNativeSharing } from './sharing';
+import { nativeImageProcessor } from './imageProcessor';
+import { nativePhotoLibrary } from './photoLibrary';
+import { nativeTextRecognizer } from './textRecognizer';
 import { nativeTokenStorage } from './tokenStorage';
 
 export function createNativeServices(): AppServices {
@@ -34,6 +38,10 @@ export function createNativeServices(): AppServices {
     haptics: { signalSuccess: () => notificationAsync(NotificationFeedbackType.Success) },
     links: nativeLinks,
     documentPicker: createNativeDocumentPicker(),
+    camera: nativeCamera,
+    photoLibrary: nativePhotoLibrary,
+    imageProcessor: nativeImageProcessor,
+    textRecognizer: nativeTextRecognizer,
     hideSplashScreen: SplashScreen.hide,
     DatePicker: NativeDatePicker,
   };

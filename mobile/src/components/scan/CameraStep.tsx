@@ -1,0 +1,112 @@
+import { formatCount } from '@gable/domain';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CameraControls } from './CameraControls';
+import { CameraUnavailable } from './CameraUnavailable';
+import { ScanErrorNotice } from './ScanErrorNotice';
+import type { ScanStepsProps } from './ScanSteps';
+import { useServices } from '../../hooks/core/contexts';
+import { useCameraPermission } from '../../hooks/scan/useCameraPermission';
+import type { CameraHandle } from '../../services/device/camera';
+import { DARK_THEME, GUTTER, RADIUS, SPACING } from '../../styles/theme';
+import { Button } from '../buttons/Button';
+import { MediaScreen } from '../layout/MediaScreen';
+import { Text } from '../ui/Text';
+
+export function CameraStep({
+  title,
+  hint,
+  request,
+  session,
+  prompt,
+  onClose,
+}: ScanStepsProps): ReactElement {
+  const { Preview } = useServices().camera;
+  const permission = useCameraPermission();
+  const isFocused = useIsFocused();
+  const cameraRef = useRef<CameraHandle>(null);
+  const lastQrContentRef = useRef<string | null>(null);
+  const [cameraStatus, setCameraStatus] = useState<'starting' | 'ready' | 'failed'>('starting');
+  const [isTorchOn, setIsTorchOn] = useState(false);
+
+  function takePhoto(): void {
+    if (cameraRef.current) session.capturePhoto(cameraRef.current.takePhoto);
+  }
+
+  function reportNewQrCode(content: string): void {
+    if (session.isBusy || content === lastQrContentRef.current) return;
+    lastQrContentRef.current = content;
+    request.onQrCode?.(content);
+  }
+
+  if (permission === 'denied' || cameraStatus === 'failed') {
+    return (
+      <CameraUnavailable
+        title={title}
+        isDenied={permission === 'denied'}
+        session={session}
+        onClose={onClose}
+      />
+    );
+  }
+
+  // Once a document has a page, a code that is printed on it is not a request.
+  const readsQrCodes = request.onQrCode !== undefined && session.pageCount === 0;
+  return (
+    <MediaScreen
+      title={title}
+      onClose={onClose}
+      footer={
+        <CameraControls
+          isReady={cameraStatus === 'ready'}
+          isBusy={session.isBusy}
+          isTorchOn={isTorchOn}
+          onTakePhoto={request.onPages && takePhoto}
+          onOpenLibrary={session.pickFromLibrary}
+          onToggleTorch={() => setIsTorchOn(!isTorchOn)}
+        />
+      }
+    >
+      {permission === 'granted' && isFocused && (
+        <Preview
+          ref={cameraRef}
+          isTorchOn={isTorchOn}
+          onReady={() => setCameraStatus('ready')}
+          onStartError={() => setCameraStatus('failed')}
+          onQrCode={readsQrCodes ? reportNewQrCode : undefined}
+        />
+      )}
+      <View style={styles.overlay}>
+        <ScanErrorNotice message={session.errorMessage} />
+        {session.pageCount > 0 ? (
+          <Button
+            icon="check"
+            label={`Done · ${formatCount(session.pageCount, 'page')}`}
+            onPress={session.finishScan}
+          />
+        ) : (
+          (prompt ?? (
+            <View style={styles.hint}>
+              <Text variant="label" isCentered>
+                {hint}
+              </Text>
+            </View>
+          ))
+        )}
+      </View>
+    </MediaScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', left: GUTTER, right: GUTTER, bottom: GUTTER, gap: SPACING.sm },
+  hint: {
+    alignSelf: 'center',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.round,
+    backgroundColor: DARK_THEME.colors.backdrop,
+  },
+});
