@@ -1,4 +1,5 @@
 import { networkInterfaces } from 'node:os';
+import path from 'node:path';
 
 import { createHttpTransport } from '@gable/mobile/src/services/api/httpTransport';
 
@@ -33,6 +34,12 @@ async function startDev(): Promise<void> {
   const server = await buildDevServer({
     databaseUrl,
     publicUrl: `http://${lanAddress}:${PORT}`,
+    // One directory for each database, because the server deletes files that its database lacks.
+    storageDirectory: path.join(
+      import.meta.dirname,
+      '../../.dev-data',
+      new URL(databaseUrl).pathname,
+    ),
     log: { level: 'warn' },
   });
   await server.listen({ host: HOST, port: Number(PORT) }).catch((error: Error) => {

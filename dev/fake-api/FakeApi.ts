@@ -7,10 +7,11 @@ import {
 } from '@gable/mobile/src/services/api/apiTransport';
 
 import { AUTH_ROUTES } from './authRoutes';
+import { DOCUMENT_FILE_ROUTES } from './documentFileRoutes';
 import { FakeState } from './fakeState';
 import { HOME_ROUTES } from './homeRoutes';
 
-const ROUTES = [...AUTH_ROUTES, ...HOME_ROUTES];
+const ROUTES = [...AUTH_ROUTES, ...HOME_ROUTES, ...DOCUMENT_FILE_ROUTES];
 
 function assertNotAborted(request: ApiRequest): void {
   if (request.signal?.aborted) throw new NetworkError(request, 'aborted');

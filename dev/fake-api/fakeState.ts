@@ -1,6 +1,8 @@
 import { DomainError, type HomeState, type Profile, type ResultMap } from '@gable/domain';
 import type { ApiRequest, ApiResponse } from '@gable/mobile/src/services/api/apiTransport';
 
+import { FakeFileStorage } from './FakeFileStorage';
+
 export interface FakeUser {
   profile: Profile;
   password: string | null;
@@ -22,6 +24,7 @@ export class FakeState {
   readonly userByEmail = new Map<string, FakeUser>();
   readonly userByToken = new Map<string, FakeUser>();
   readonly homes = new Map<string, HomeState>();
+  readonly files = new FakeFileStorage();
   readonly storedResults: ResultMap = new Map();
   private changeController = new AbortController();
 

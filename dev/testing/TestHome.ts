@@ -5,6 +5,7 @@ import {
   buildUpdateEdit,
   type ChangesPage,
   createHomeState,
+  deriveFileKey,
   type Edit,
   type FieldsByTable,
   type HomeState,
@@ -16,9 +17,13 @@ import {
   type RecordByTable,
   splitIntoChunks,
   type TableName,
+  type UploadKind,
 } from '@gable/domain';
 import type { ApiClient } from '@gable/mobile/src/services/api/ApiClient';
+import { uploadFile } from '@gable/mobile/src/services/api/documentFilesApi';
 import { fetchChanges, postMutations } from '@gable/mobile/src/services/api/homesApi';
+
+import { SAMPLE_JPEG } from './sampleFiles';
 
 /** Reads and writes one home through the API, as another phone would. */
 export class TestHome {
@@ -63,6 +68,33 @@ export class TestHome {
 
   deleteRecord(table: TableName, recordId: string): Promise<void> {
     return this.saveEdits([{ type: 'delete', table, recordId }]);
+  }
+
+  /** Returns the page's key. */
+  addPage(documentId: string, jpeg: Uint8Array = SAMPLE_JPEG): Promise<string> {
+    return this.addFile(documentId, 'page', jpeg);
+  }
+
+  addPdf(documentId: string, pdf: Uint8Array): Promise<string> {
+    return this.addFile(documentId, 'pdf', pdf);
+  }
+
+  async addFile(
+    documentId: string,
+    kind: UploadKind,
+    bytes: Uint8Array,
+    idempotencyKey: string = randomUUID(),
+  ): Promise<string> {
+    const file = new Blob([new Uint8Array(bytes)]);
+    await uploadFile(this.api, { documentId, kind, file, idempotencyKey });
+    return deriveFileKey(documentId, idempotencyKey);
+  }
+
+  /** The body of a successful GET. Throws an ApiError for any other status. */
+  async downloadFile(path: string): Promise<Buffer> {
+    const chunks: Uint8Array[] = [];
+    await this.api.sendRequest({ method: 'GET', path, onChunk: (chunk) => chunks.push(chunk) });
+    return Buffer.concat(chunks);
   }
 
   fetchChanges(cursor: string | null = null, timeoutSeconds = 0): Promise<ChangesPage> {

@@ -97,6 +97,8 @@ export function buildDocument(overrides: Partial<HomeDocument> = {}): HomeDocume
     title: 'Receipt',
     pageKeys: [],
     pdfKey: null,
+    pdfPageCount: null,
+    pdfFailure: null,
     createdBy: TEST_USER_ID,
     ...overrides,
   };

@@ -1,5 +1,8 @@
 import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { createServer } from 'node:net';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 
 import type { ApiTransport } from '@gable/mobile/src/services/api/apiTransport';
 import { createHttpTransport } from '@gable/mobile/src/services/api/httpTransport';
@@ -14,6 +17,7 @@ export interface TestServer {
   server: Server;
   url: string;
   databaseUrl: string;
+  storageDirectory: string;
   transport: ApiTransport;
   runQuery: (text: string, values?: unknown[]) => Promise<Record<string, unknown>[]>;
   stopServer: () => Promise<void>;
@@ -31,10 +35,13 @@ export async function findFreePort(): Promise<number> {
 /** The real server on a loopback port. Unless `databaseUrl` is given, it has its own database. */
 export async function startTestServer(overrides: Partial<ServerOptions> = {}): Promise<TestServer> {
   const databaseUrl = overrides.databaseUrl ?? (await createTemporaryDatabase());
+  const storageDirectory =
+    overrides.storageDirectory ?? (await mkdtemp(path.join(tmpdir(), 'gable-storage-')));
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
   const server = await buildDevServer({
     databaseUrl,
+    storageDirectory,
     publicUrl: url,
     log: { level: 'error' },
     ...overrides,
@@ -45,10 +52,12 @@ export async function startTestServer(overrides: Partial<ServerOptions> = {}): P
     server,
     url,
     databaseUrl,
+    storageDirectory,
     transport: createHttpTransport(url),
     runQuery: (text, values) => runQuery(databaseUrl, text, values),
     stopServer: async () => {
       await server.close();
+      if (!overrides.storageDirectory) await rm(storageDirectory, { recursive: true, force: true });
       if (!overrides.databaseUrl) await dropDatabase(databaseUrl);
     },
   };

@@ -21,6 +21,14 @@ export const MAX_BATCH_MUTATION_COUNT = 100;
 export const MAX_BATCH_BYTES = 2 * MEGABYTE;
 export const MAX_LONG_POLL_SECONDS = 25;
 
+export const MAX_PAGE_COUNT = 20;
+export const MAX_PAGE_MEGABYTES = 10;
+export const MAX_PAGE_BYTES = MAX_PAGE_MEGABYTES * MEGABYTE;
+export const MAX_PAGE_PIXEL_COUNT = 50_000_000;
+export const MAX_PDF_MEGABYTES = 25;
+export const MAX_PDF_BYTES = MAX_PDF_MEGABYTES * MEGABYTE;
+export const PDF_RENDER_TIMEOUT_MS = 40_000;
+
 export const RESTORE_WINDOW_DAYS = 30;
 
 export const MAX_CSV_MEGABYTES = 5;

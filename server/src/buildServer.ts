@@ -1,5 +1,6 @@
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
 import { MAX_BATCH_BYTES } from '@gable/domain';
 import Fastify from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
@@ -7,6 +8,14 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { createAuthenticator, registerAuthentication } from './auth/authentication';
 import { registerAuthRoutes } from './auth/authRoutes';
 import { openDatabase } from './db/database';
+import { registerPageRoutes } from './document-pages/pageRoutes';
+import { PageStorage } from './document-pages/PageStorage';
+import { PdfRenderer, type PdfRendererOptions } from './document-pages/PdfRenderer';
+import { registerPdfRoutes } from './document-pages/pdfRoutes';
+import {
+  type AllowanceBytesByPlan,
+  DEFAULT_ALLOWANCE_BYTES,
+} from './document-pages/storageAllowance';
 import { ChangeNotifier } from './homes/ChangeNotifier';
 import { registerChangesRoute } from './homes/changesRoute';
 import { registerHomeRoutes } from './homes/homeRoutes';
@@ -22,6 +31,10 @@ export interface ServerOptions {
   /** A migrated database. */
   databaseUrl: string;
   publicUrl: string;
+  /** Holds pages and PDFs. It is created when missing. */
+  storageDirectory: string;
+  allowanceBytesByPlan?: AllowanceBytesByPlan;
+  pdfRenderer?: PdfRendererOptions;
   trustProxy?: boolean | string;
   log: LogOptions;
 }
@@ -41,13 +54,18 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
     db,
     changeNotifier,
     authenticator: createAuthenticator(db),
+    pageStorage: new PageStorage(options.storageDirectory),
+    pdfRenderer: new PdfRenderer(options.pdfRenderer),
+    allowanceBytesByPlan: options.allowanceBytesByPlan ?? DEFAULT_ALLOWANCE_BYTES,
     publicUrl: options.publicUrl,
   };
+  server.addHook('onReady', () => context.pageStorage.createDirectories());
   server.addHook('onReady', () => changeNotifier.startListening());
   server.addHook('preClose', () => changeNotifier.stopListening());
   server.addHook('onClose', () => db.$client.end());
 
   await server.register(helmet);
+  await server.register(multipart, { limits: { files: 1, fields: 10, fieldSize: 1024 } });
   await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
   server.addHook('onRequest', (_request, reply, done) => {
     // The phones' HTTP stacks cache on disk whatever a response does not forbid.
@@ -64,5 +82,7 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
   registerHomeRoutes(server, context);
   registerChangesRoute(server, context);
   registerRecordRoutes(server, context);
+  registerPageRoutes(server, context);
+  registerPdfRoutes(server, context);
   return server;
 }

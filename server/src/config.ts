@@ -1,5 +1,11 @@
 import { z } from 'zod';
 
+import { DEFAULT_ALLOWANCE_BYTES, GIGABYTE } from './document-pages/storageAllowance';
+
+const gigabytesSchema = z.coerce
+  .number('must be a number')
+  .int('must be an integer')
+  .min(1, 'must be at least 1');
 const requiredTextSchema = z.string('is required').min(1, 'is required');
 
 const environmentSchema = z.object({
@@ -10,6 +16,9 @@ const environmentSchema = z.object({
   SMTP_URL: requiredTextSchema.regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://'),
   MAIL_FROM: requiredTextSchema,
   STORAGE_DIRECTORY: requiredTextSchema,
+  /** The storage allowance of each plan. */
+  FREE_STORAGE_GB: gigabytesSchema.default(DEFAULT_ALLOWANCE_BYTES.free / GIGABYTE),
+  PLUS_STORAGE_GB: gigabytesSchema.default(DEFAULT_ALLOWANCE_BYTES.plus / GIGABYTE),
   HOST: requiredTextSchema.default('127.0.0.1'),
   PORT: z.coerce.number('must be a number').int().min(0).max(65_535).default(3000),
   /** `true`, `false`, or the comma-separated addresses of the proxies. */

@@ -46,6 +46,9 @@ for (const { tableName, path } of RECORD_RESOURCES) {
   inputByRoute[`PATCH ${path}/{id}`] = { body: fields };
 }
 
+parameterByResource.pages = await home.addPage(parameterByResource.documents);
+inputByRoute['PUT /documents/{id}/page-order'] = { body: { pageKeys: [] } };
+
 const allRoutes = Object.entries(server.swagger().paths).flatMap(([path, operations]) =>
   Object.keys(operations).map((method) => `${method.toUpperCase()} ${path}`),
 );

@@ -1,6 +1,7 @@
 import { buildServer } from './buildServer';
 import { parseConfig } from './config';
 import { migrateDatabase } from './db/migrate';
+import { GIGABYTE } from './document-pages/storageAllowance';
 
 async function startServer(): Promise<void> {
   const config = parseConfig(process.env);
@@ -8,6 +9,11 @@ async function startServer(): Promise<void> {
   const server = await buildServer({
     databaseUrl: config.DATABASE_URL,
     publicUrl: config.PUBLIC_URL,
+    storageDirectory: config.STORAGE_DIRECTORY,
+    allowanceBytesByPlan: {
+      free: config.FREE_STORAGE_GB * GIGABYTE,
+      plus: config.PLUS_STORAGE_GB * GIGABYTE,
+    },
     trustProxy: config.TRUST_PROXY,
     log: { level: 'info' },
   });

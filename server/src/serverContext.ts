@@ -5,6 +5,9 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 
 import type { Authenticator } from './auth/authentication';
 import type { Database } from './db/database';
+import type { PageStorage } from './document-pages/PageStorage';
+import type { PdfRenderer } from './document-pages/PdfRenderer';
+import type { AllowanceBytesByPlan } from './document-pages/storageAllowance';
 import type { ChangeNotifier } from './homes/ChangeNotifier';
 
 export type Server = FastifyInstance<
@@ -20,6 +23,9 @@ export interface ServerContext {
   db: Database;
   changeNotifier: ChangeNotifier;
   authenticator: Authenticator;
+  pageStorage: PageStorage;
+  pdfRenderer: PdfRenderer;
+  allowanceBytesByPlan: AllowanceBytesByPlan;
   /** The server's address as users reach it, with no trailing slash. */
   publicUrl: string;
 }

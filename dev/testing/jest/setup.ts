@@ -1,6 +1,8 @@
-import { afterEach, jest } from '@jest/globals';
+import { afterAll, afterEach, jest } from '@jest/globals';
 import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
+
+import { removeFakeApiFiles } from '../../fake-api/FakeFileStorage';
 
 // These libraries measure or animate native views, which Jest does not have.
 jest.mock('react-native-keyboard-controller', () =>
@@ -26,6 +28,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 configure({ asyncUtilTimeout: 15_000 });
+
+afterAll(removeFakeApiFiles);
 
 afterEach(() => {
   jest.useRealTimers();

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { MAX_OCR_TEXT_LENGTH } from '../limits';
+import { MAX_LINKED_RECORD_COUNT, MAX_OCR_TEXT_LENGTH } from '../limits';
 import {
   amountCentsSchema,
   calendarDateSchema,
@@ -35,6 +35,16 @@ export const DOCUMENT_TYPE_LABELS: Record<DocumentType, string> = {
   photo: 'Photo',
 };
 
+export const PDF_FAILURES = ['damaged', 'password_protected', 'too_complex'] as const;
+
+export type PdfFailure = (typeof PDF_FAILURES)[number];
+
+export const PDF_FAILURE_MESSAGES: Record<PdfFailure, string> = {
+  damaged: 'This PDF looks damaged, so it has no preview. The original is saved.',
+  password_protected: 'This PDF needs a password, so it has no preview. The original is saved.',
+  too_complex: 'This PDF is too complex to preview. The original is saved.',
+};
+
 /** Recognized text is never a reason to refuse a document, so it is repaired instead. */
 export function sanitizeOcrText(text: string): string {
   return truncateText(text, MAX_OCR_TEXT_LENGTH).replace(/(?!\n)[\p{Cc}\p{Cs}]/gu, ' ');
@@ -59,8 +69,17 @@ export const documentSchema = recordMetadataSchema.extend({
   ocrText: z.string(),
   pageKeys: z.array(z.string()),
   pdfKey: z.string().nullable(),
+  /** The original's page count, of which `pageKeys` may hold only the first. */
+  pdfPageCount: z.int().nullable(),
+  /** Why the PDF has no rendered pages. */
+  pdfFailure: z.enum(PDF_FAILURES).nullable(),
   /** Null once the author's account is deleted. */
   createdBy: idSchema.nullable(),
+});
+
+export const uploadedPageSchema = z.object({ key: z.string() });
+export const pageOrderSchema = z.strictObject({
+  pageKeys: z.array(z.string()).max(MAX_LINKED_RECORD_COUNT),
 });
 
 export type DocumentFields = z.infer<typeof documentFieldsSchema>;

@@ -80,6 +80,8 @@ export const RECORD_BUILDERS: { [Table in TableName]: RecordBuilder<RecordByTabl
       ...parseInput(documentCreateSchema, input),
       pageKeys: [],
       pdfKey: null,
+      pdfPageCount: null,
+      pdfFailure: null,
       createdBy: userId,
     }),
     updateRecord: (document, input) => ({

@@ -1,4 +1,12 @@
-import { DomainError, type ErrorCode, MAX_PART_DEPTH, RESTORE_WINDOW_DAYS } from '@gable/domain';
+import {
+  DomainError,
+  type ErrorCode,
+  MAX_PAGE_COUNT,
+  MAX_PAGE_MEGABYTES,
+  MAX_PART_DEPTH,
+  MAX_PDF_MEGABYTES,
+  RESTORE_WINDOW_DAYS,
+} from '@gable/domain';
 
 import { ApiError } from '../services/api/ApiClient';
 import { NetworkError } from '../services/api/apiTransport';
@@ -20,6 +28,12 @@ const MESSAGE_BY_ERROR_CODE: Record<string, string> = {
   invalid_status_transition: 'Only a scheduled project can be marked done or cancelled.',
   restore_window_expired: `It was deleted more than ${RESTORE_WINDOW_DAYS} days ago.`,
   payload_too_large: 'It’s too large to send.',
+  invalid_jpeg: 'This page’s image is damaged. Scan it again.',
+  invalid_pdf: 'This file isn’t a PDF.',
+  page_count_exceeded: `A document can have up to ${MAX_PAGE_COUNT} pages.`,
+  page_too_large: `This page is too large. A page can be up to ${MAX_PAGE_MEGABYTES} MB.`,
+  pdf_too_large: `This PDF is too large. A PDF can be up to ${MAX_PDF_MEGABYTES} MB.`,
+  storage_allowance_exceeded: 'The storage for this home is full. Its owner needs more space.',
   rate_limited: 'Too many tries. Wait a few minutes, then try again.',
   internal_error: 'Gable’s server is having trouble. Try again in a moment.',
   [ACCESS_LOST_CODE]: 'You no longer have access to this home.',

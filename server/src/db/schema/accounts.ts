@@ -1,7 +1,10 @@
+import { PLAN_IDS } from '@gable/domain';
 import { sql } from 'drizzle-orm';
-import { check, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { check, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { isoTimestamp, NOW } from '../columns';
+
+export const planId = pgEnum('plan_id', PLAN_IDS);
 
 export const profiles = pgTable(
   'profiles',
@@ -12,6 +15,7 @@ export const profiles = pgTable(
     /** Null for an account that signs in by emailed link only. */
     passwordHash: text(),
     emailVerifiedAt: isoTimestamp(),
+    planId: planId().notNull().default('free'),
     createdAt: isoTimestamp().notNull().default(NOW),
   },
   (table) => [check('profiles_email_lower_case', sql`${table.email} = lower(${table.email})`)],

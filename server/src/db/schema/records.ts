@@ -5,6 +5,7 @@ import {
   MAX_AMOUNT_CENTS,
   MAX_NAME_LENGTH,
   MAX_RECURRENCE_INTERVAL,
+  PDF_FAILURES,
   PROJECT_STATUSES,
   RECURRENCE_BASES,
   RECURRENCES,
@@ -34,6 +35,7 @@ import { homes } from './homes';
 
 export const itemCategory = pgEnum('item_category', ITEM_CATEGORIES);
 export const documentType = pgEnum('document_type', DOCUMENT_TYPES);
+export const pdfFailure = pgEnum('pdf_failure', PDF_FAILURES);
 export const recurrence = pgEnum('recurrence', RECURRENCES);
 export const recurrenceBasis = pgEnum('recurrence_basis', RECURRENCE_BASES);
 export const taskStatus = pgEnum('task_status', TASK_STATUSES);
@@ -148,6 +150,8 @@ export const documents = pgTable(
     type: documentType().notNull(),
     pageKeys: text().array().notNull(),
     pdfKey: text(),
+    pdfPageCount: integer(),
+    pdfFailure: pdfFailure(),
     ocrText: text().notNull(),
     docDate: date(),
     amountCents: integer(),
