@@ -69,6 +69,11 @@ export function formatMonthAndYear(date: CalendarDate): string {
   return dayjs(date).format('MMM YYYY');
 }
 
+/** "January" for 1. */
+export function formatMonthName(month: number): string {
+  return dayjs(new Date(2000, month - 1)).format('MMMM');
+}
+
 /** "Sat" */
 export function formatWeekday(date: CalendarDate): string {
   return dayjs(date).format('ddd');

@@ -1,7 +1,17 @@
 import { FORM_OPTIONS, Stack } from './Stack';
+import { ContractorDetailScreen } from '../screens/contractors/ContractorDetailScreen';
+import { ContractorFormScreen } from '../screens/contractors/ContractorFormScreen';
+import { ContractorListScreen } from '../screens/contractors/ContractorListScreen';
 import { DocumentDetailScreen } from '../screens/documents/DocumentDetailScreen';
+import { ExpenseDetailScreen } from '../screens/expenses/ExpenseDetailScreen';
+import { ExpenseFormScreen } from '../screens/expenses/ExpenseFormScreen';
+import { ExpenseListScreen } from '../screens/expenses/ExpenseListScreen';
+import { PurchasePriceFormScreen } from '../screens/expenses/PurchasePriceFormScreen';
 import { ItemDetailScreen } from '../screens/items/ItemDetailScreen';
 import { ItemFormScreen } from '../screens/items/ItemFormScreen';
+import { ProjectDetailScreen } from '../screens/projects/ProjectDetailScreen';
+import { ProjectFormScreen } from '../screens/projects/ProjectFormScreen';
+import { ProjectListScreen } from '../screens/projects/ProjectListScreen';
 import { ServiceEventDetailScreen } from '../screens/service-events/ServiceEventDetailScreen';
 import { ServiceEventFormScreen } from '../screens/service-events/ServiceEventFormScreen';
 import { HomeSettingsScreen } from '../screens/settings/HomeSettingsScreen';
@@ -17,6 +27,11 @@ export const HOME_BROWSE_SCREENS = (
     <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
     <Stack.Screen name="ServiceEventDetail" component={ServiceEventDetailScreen} />
     <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
+    <Stack.Screen name="ExpenseList" component={ExpenseListScreen} />
+    <Stack.Screen name="ExpenseDetail" component={ExpenseDetailScreen} />
+    <Stack.Screen name="ContractorList" component={ContractorListScreen} />
+    <Stack.Screen name="ContractorDetail" component={ContractorDetailScreen} />
+    <Stack.Screen name="ProjectList" component={ProjectListScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />
     <Stack.Screen name="HomeSettings" component={HomeSettingsScreen} />
     <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
@@ -29,5 +44,15 @@ export const HOME_FORM_SCREENS = (
     <Stack.Screen name="ItemForm" component={ItemFormScreen} />
     <Stack.Screen name="ServiceEventForm" component={ServiceEventFormScreen} />
     <Stack.Screen name="TaskForm" component={TaskFormScreen} />
+    <Stack.Screen name="ExpenseForm" component={ExpenseFormScreen} />
+    <Stack.Screen name="PurchasePriceForm" component={PurchasePriceFormScreen} />
+    <Stack.Screen name="ContractorForm" component={ContractorFormScreen} />
+    <Stack.Screen name="ProjectForm" component={ProjectFormScreen} />
+    {/* Its pinned buttons replace the tab bar, as a form's do. */}
+    <Stack.Screen
+      name="ProjectDetail"
+      component={ProjectDetailScreen}
+      options={{ animation: 'default' }}
+    />
   </Stack.Group>
 );

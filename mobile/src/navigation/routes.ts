@@ -1,4 +1,4 @@
-import type { ServiceEventFields, TaskFields } from '@gable/domain';
+import type { ExpenseFields, ServiceEventFields, TaskFields } from '@gable/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -35,6 +35,19 @@ export type RouteParams = {
   ServiceEventForm: { serviceEventId?: string; initialFields?: Partial<ServiceEventFields> };
 
   DocumentDetail: { documentId: string };
+
+  ExpenseList: undefined;
+  ExpenseDetail: { expenseId: string };
+  ExpenseForm: { expenseId?: string; initialFields?: Partial<ExpenseFields> };
+  PurchasePriceForm: undefined;
+
+  ContractorList: undefined;
+  ContractorDetail: { contractorId: string };
+  ContractorForm: { contractorId?: string };
+
+  ProjectList: undefined;
+  ProjectDetail: { projectId: string };
+  ProjectForm: { projectId?: string };
 
   TaskList: undefined;
   TaskDetail: { taskId: string };

@@ -2,6 +2,7 @@ import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIco
 import {
   type CatalogEntry,
   findCatalogEntry,
+  type ExpenseCategory,
   type Home,
   type Item,
   type ItemCategory,
@@ -53,3 +54,16 @@ export function getCatalogEntryAppearance({ icon, category }: CatalogEntry): App
 }
 
 export const SERVICE_EVENT_APPEARANCE: Appearance = { icon: 'wrench', tone: 'accent' };
+export const CONTRACTOR_APPEARANCE: Appearance = { icon: 'account-hard-hat', tone: 'info' };
+export const PROJECT_APPEARANCE: Appearance = { icon: 'clipboard-text', tone: 'purple' };
+
+export const EXPENSE_APPEARANCES: Record<ExpenseCategory, Appearance> = {
+  repair: { icon: 'hammer-wrench', tone: 'orange' },
+  maintenance: { icon: 'broom', tone: 'success' },
+  capital_improvement: { icon: 'home-plus', tone: 'accent' },
+  insurance: { icon: 'shield-check', tone: 'purple' },
+  tax: { icon: 'bank', tone: 'danger' },
+  utility: { icon: 'flash', tone: 'warning' },
+  vehicle: { icon: 'car', tone: 'info' },
+  other: { icon: 'cash', tone: 'muted' },
+};

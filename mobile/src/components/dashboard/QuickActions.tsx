@@ -7,7 +7,7 @@ import { Columns } from '../layout/Columns';
 export function QuickActions(): ReactElement {
   const navigation = useAppNavigation();
   return (
-    <Columns>
+    <Columns weights={[3, 3, 4.2]}>
       <Button
         icon="plus"
         label="Item"
@@ -20,6 +20,13 @@ export function QuickActions(): ReactElement {
         label="Task"
         accessibilityLabel="Add task"
         onPress={() => navigation.navigate('TaskForm', {})}
+      />
+      <Button
+        variant="secondary"
+        icon="plus"
+        label="Expense"
+        accessibilityLabel="Add expense"
+        onPress={() => navigation.navigate('ExpenseForm', {})}
       />
     </Columns>
   );

@@ -9,6 +9,7 @@ import { ChoiceChips } from '../ui/ChipRow';
 interface ChipFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
   options: Option<string | null>[];
   hint?: string;
+  onValueChange?: () => void;
 }
 
 /** Chooses one of a few options with a single tap. */
@@ -18,6 +19,7 @@ export function ChipField<Values extends FieldValues, Output>({
   label,
   options,
   hint,
+  onValueChange,
 }: ChipFieldProps<Values, Output>): ReactElement {
   const { field, fieldState } = useController({ control, name });
   return (
@@ -26,7 +28,10 @@ export function ChipField<Values extends FieldValues, Output>({
         label={label}
         options={options}
         value={field.value}
-        onChange={field.onChange}
+        onChange={(value) => {
+          field.onChange(value);
+          onValueChange?.();
+        }}
         isWrapping
       />
     </FieldFrame>

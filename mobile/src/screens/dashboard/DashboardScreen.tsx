@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { DueTaskCards } from '../../components/dashboard/DueTaskCards';
 import { ExpirationCard } from '../../components/dashboard/ExpirationCard';
 import { QuickActions } from '../../components/dashboard/QuickActions';
+import { YearToDatePanel } from '../../components/expenses/YearToDatePanel';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { TabScreen } from '../../components/layout/TabScreen';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
@@ -23,6 +24,7 @@ export function DashboardScreen(): ReactElement {
       }}
     >
       <ScrollContent>
+        <YearToDatePanel />
         <QuickActions />
         <DueTaskCards />
         <ExpirationCard />

@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { ContractorsMenuRow } from '../../components/contractors/ContractorsMenuRow';
 import { MenuRow, MenuSection } from '../../components/data/Menu';
+import { ExpensesMenuRow } from '../../components/expenses/ExpensesMenuRow';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { TabScreen } from '../../components/layout/TabScreen';
+import { ProjectsMenuRow } from '../../components/projects/ProjectsMenuRow';
 import { useSignOut } from '../../hooks/auth/useSignOut';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 
@@ -13,6 +16,13 @@ export function MoreScreen(): ReactElement {
   return (
     <TabScreen title="More" needsRecords={false}>
       <ScrollContent>
+        <MenuSection title="Money">
+          <ExpensesMenuRow />
+        </MenuSection>
+        <MenuSection title="Work">
+          <ContractorsMenuRow />
+          <ProjectsMenuRow />
+        </MenuSection>
         <MenuSection title="Account">
           <MenuRow icon="cog" label="Settings" onPress={() => navigation.navigate('Settings')} />
           <MenuRow

@@ -1,0 +1,63 @@
+import { findLiveRecord } from './deletion';
+import { listAncestors } from './parts';
+import type { Expense, ExpenseFields } from '../models/expense';
+import type { ServiceEvent, ServiceEventFields } from '../models/serviceEvent';
+import type { RecordMaps } from '../mutations/homeState';
+
+/** The expense that is linked to the service event or, failing that, to one of its documents. */
+export function findServiceExpense(
+  expenses: readonly Expense[],
+  { id, documentIds }: Pick<ServiceEvent, 'id' | 'documentIds'>,
+): Expense | undefined {
+  return (
+    expenses.find((expense) => expense.serviceEventId === id) ??
+    expenses.find(({ documentId }) => documentId !== null && documentIds.includes(documentId))
+  );
+}
+
+/** What a new expense takes from the service event. Null when the event has no cost, or cost 0. */
+export function buildServiceExpenseFields(
+  event: ServiceEventFields & { id: string },
+  { contractors, items }: Pick<RecordMaps, 'contractors' | 'items'>,
+): Partial<ExpenseFields> | null {
+  if (!event.costCents) return null;
+  const contractor = findLiveRecord(contractors, event.contractorId);
+  const item = findLiveRecord(items, event.itemId);
+  const itemWithUnit = item && [item, ...listAncestors(items, item)].find(({ unitId }) => unitId);
+  return {
+    serviceEventId: event.id,
+    date: event.date,
+    amountCents: event.costCents,
+    note: event.description,
+    vendor: contractor?.name ?? '',
+    contractorId: contractor?.id ?? null,
+    unitId: itemWithUnit?.unitId ?? null,
+  };
+}
+
+/**
+ * The changes that an edit of a service event carries over to its expense. A field of the expense
+ * that already differed from `oldEvent` was set on purpose, and keeps its value.
+ */
+export function buildServiceExpenseChanges(
+  expense: Expense,
+  oldEvent: ServiceEventFields,
+  newEvent: ServiceEventFields,
+  contractors: RecordMaps['contractors'],
+): Partial<ExpenseFields> {
+  const getVendor = (event: ServiceEventFields): string =>
+    contractors.get(event.contractorId ?? '')?.name ?? '';
+  const isCarriedOver = (field: keyof ServiceEventFields, expenseValue: unknown): boolean =>
+    expenseValue === oldEvent[field] && expenseValue !== newEvent[field];
+
+  const changes: Partial<ExpenseFields> = {};
+  if (newEvent.costCents !== null && isCarriedOver('costCents', expense.amountCents)) {
+    changes.amountCents = newEvent.costCents;
+  }
+  if (isCarriedOver('date', expense.date)) changes.date = newEvent.date;
+  if (isCarriedOver('contractorId', expense.contractorId)) {
+    changes.contractorId = newEvent.contractorId;
+    if (expense.vendor === getVendor(oldEvent)) changes.vendor = getVendor(newEvent);
+  }
+  return changes;
+}

@@ -1,0 +1,82 @@
+import { formatAmount, formatShortDate, type Project } from '@gable/domain';
+import type { ReactElement } from 'react';
+
+import { Button } from '../../components/buttons/Button';
+import { TextButton } from '../../components/buttons/TextButton';
+import { ContractorCard } from '../../components/contractors/ContractorCard';
+import { Card } from '../../components/data/Card';
+import { RecordTitle } from '../../components/data/RecordTitle';
+import { Columns } from '../../components/layout/Columns';
+import { DeletedRecordScreen } from '../../components/layout/DeletedRecordScreen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { StackScreen } from '../../components/layout/StackScreen';
+import { LinkedItemsCard } from '../../components/projects/LinkedItemsCard';
+import { PlanTile } from '../../components/projects/PlanTile';
+import { StatusProgress } from '../../components/projects/StatusProgress';
+import { Text } from '../../components/ui/Text';
+import { useAppNavigation } from '../../hooks/core/useAppNavigation';
+import { useCurrency, useRecord } from '../../hooks/core/useOpenHome';
+import { useDeleteRecord } from '../../hooks/core/useRecordActions';
+import { useToday } from '../../hooks/core/useToday';
+import { useCloseProject } from '../../hooks/projects/useCloseProject';
+import type { RouteProps } from '../../navigation/routes';
+
+const MIN_SIDE_BY_SIDE_WIDTH = 340;
+
+export function ProjectDetailScreen({ route }: RouteProps<'ProjectDetail'>): ReactElement {
+  const project = useRecord('projects', route.params.projectId);
+  return project ? <ProjectDetail project={project} /> : <DeletedRecordScreen table="projects" />;
+}
+
+function ProjectDetail({ project }: { project: Project }): ReactElement {
+  const { id: projectId, title, scope, status, estimateCents, scheduledDate } = project;
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const currency = useCurrency();
+  const deleteRecord = useDeleteRecord();
+  const closeProject = useCloseProject(project);
+  const editProject = (): void => navigation.navigate('ProjectForm', { projectId });
+  const isScheduled = status === 'scheduled';
+
+  return (
+    <StackScreen
+      title="Project"
+      actions={[{ icon: 'pencil-outline', label: 'Edit project', onPress: editProject }]}
+      footer={isScheduled && <Button label="Mark done" onPress={() => closeProject('done')} />}
+    >
+      <ScrollContent>
+        <RecordTitle title={title} />
+        <StatusProgress status={status} />
+        <Columns minScreenWidth={MIN_SIDE_BY_SIDE_WIDTH}>
+          <PlanTile
+            label="Estimate"
+            value={estimateCents === null ? null : formatAmount(estimateCents, currency)}
+            placeholder="Add estimate"
+            onPress={editProject}
+          />
+          <PlanTile
+            label="Scheduled"
+            value={scheduledDate && formatShortDate(scheduledDate, today)}
+            placeholder="Set a date"
+            onPress={editProject}
+          />
+        </Columns>
+        {scope !== '' && (
+          <Card>
+            <Text selectable>{scope}</Text>
+          </Card>
+        )}
+        <ContractorCard contractorId={project.contractorId} />
+        <LinkedItemsCard itemIds={project.itemIds} />
+        {isScheduled && (
+          <TextButton label="Cancel project" onPress={() => closeProject('cancelled')} />
+        )}
+        <TextButton
+          tone="danger"
+          label="Delete project"
+          onPress={() => deleteRecord('projects', projectId, title)}
+        />
+      </ScrollContent>
+    </StackScreen>
+  );
+}
