@@ -1,7 +1,8 @@
-import { sortNewestFirst } from './calendarDate';
+import { type CalendarDate, sortNewestFirst } from './calendarDate';
 import { findLiveRecord, listLiveRecords } from './deletion';
 import type { Item } from '../models/item';
-import type { ServiceEvent } from '../models/serviceEvent';
+import type { ServiceEvent, ServiceEventFields } from '../models/serviceEvent';
+import type { Task } from '../models/task';
 
 /** The service events of a home, newest first. A deleted item's events are hidden with it. */
 export function listServiceHistory(
@@ -12,5 +13,25 @@ export function listServiceHistory(
     listLiveRecords(serviceEvents).filter(
       (event) => event.itemId === null || findLiveRecord(items, event.itemId),
     ),
+  );
+}
+
+/** The service event that records doing `task` on `date` at the reading `odometer`. */
+export function buildTaskServiceFields(
+  { title, itemId, contractorId }: Task,
+  date: CalendarDate,
+  odometer: number | null,
+): Partial<ServiceEventFields> {
+  return { description: title, date, itemId, contractorId, odometer };
+}
+
+/** The event among `serviceEvents` that has the done `task`'s completion date, item and title. */
+export function findTaskServiceEvent(
+  task: Task,
+  serviceEvents: readonly ServiceEvent[],
+): ServiceEvent | undefined {
+  return serviceEvents.find(
+    ({ date, itemId, description }) =>
+      date === task.completedOn && itemId === task.itemId && description.startsWith(task.title),
   );
 }

@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { Portal } from 'react-native-paper';
 
 import { ConfirmationHost } from '../components/dialogs/ConfirmationHost';
+import { OdometerPromptHost } from '../components/odometer/OdometerPromptHost';
 import { buildNavigationTheme } from '../styles/theme';
 import { useAppTheme } from '../styles/themedStyles';
 
@@ -13,7 +14,7 @@ export function NavigationRoot({ children }: { children: ReactNode }): ReactElem
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
       <Portal.Host>
-        {children}
+        <OdometerPromptHost>{children}</OdometerPromptHost>
         <ConfirmationHost />
       </Portal.Host>
     </NavigationContainer>

@@ -9,11 +9,14 @@ import { ExpenseListScreen } from '../screens/expenses/ExpenseListScreen';
 import { PurchasePriceFormScreen } from '../screens/expenses/PurchasePriceFormScreen';
 import { ItemDetailScreen } from '../screens/items/ItemDetailScreen';
 import { ItemFormScreen } from '../screens/items/ItemFormScreen';
+import { MaintenanceChecklistScreen } from '../screens/maintenance/MaintenanceChecklistScreen';
+import { MaintenanceReviewScreen } from '../screens/maintenance/MaintenanceReviewScreen';
 import { ProjectDetailScreen } from '../screens/projects/ProjectDetailScreen';
 import { ProjectFormScreen } from '../screens/projects/ProjectFormScreen';
 import { ProjectListScreen } from '../screens/projects/ProjectListScreen';
 import { ServiceEventDetailScreen } from '../screens/service-events/ServiceEventDetailScreen';
 import { ServiceEventFormScreen } from '../screens/service-events/ServiceEventFormScreen';
+import { ServiceHistoryScreen } from '../screens/service-history/ServiceHistoryScreen';
 import { HomeSettingsScreen } from '../screens/settings/HomeSettingsScreen';
 import { RecentlyDeletedScreen } from '../screens/settings/RecentlyDeletedScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -26,6 +29,7 @@ export const HOME_BROWSE_SCREENS = (
     <Stack.Screen name="DocumentDetail" component={DocumentDetailScreen} />
     <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
     <Stack.Screen name="ServiceEventDetail" component={ServiceEventDetailScreen} />
+    <Stack.Screen name="ServiceHistory" component={ServiceHistoryScreen} />
     <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
     <Stack.Screen name="ExpenseList" component={ExpenseListScreen} />
     <Stack.Screen name="ExpenseDetail" component={ExpenseDetailScreen} />
@@ -42,6 +46,12 @@ export const HOME_BROWSE_SCREENS = (
 export const HOME_FORM_SCREENS = (
   <Stack.Group screenOptions={FORM_OPTIONS}>
     <Stack.Screen name="ItemForm" component={ItemFormScreen} />
+    <Stack.Screen name="MaintenanceChecklist" component={MaintenanceChecklistScreen} />
+    <Stack.Screen
+      name="MaintenanceReview"
+      component={MaintenanceReviewScreen}
+      options={{ animation: 'default' }}
+    />
     <Stack.Screen name="ServiceEventForm" component={ServiceEventFormScreen} />
     <Stack.Screen name="TaskForm" component={TaskFormScreen} />
     <Stack.Screen name="ExpenseForm" component={ExpenseFormScreen} />

@@ -29,8 +29,12 @@ export type RouteParams = {
 
   ItemList: undefined;
   ItemDetail: { itemId: string };
-  ItemForm: { itemId?: string; parentItemId?: string };
+  ItemForm: { itemId?: string; parentItemId?: string; initialName?: string };
 
+  MaintenanceChecklist: undefined;
+  MaintenanceReview: { entryNames: string[] } | { itemId: string };
+
+  ServiceHistory: undefined;
   ServiceEventDetail: { serviceEventId: string };
   ServiceEventForm: { serviceEventId?: string; initialFields?: Partial<ServiceEventFields> };
 

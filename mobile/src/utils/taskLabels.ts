@@ -1,7 +1,9 @@
 import {
   type CalendarDate,
   countDaysBetween,
+  describeRecurrence,
   formatCount,
+  formatDate,
   formatDistance,
   formatShortDate,
   formatWeekday,
@@ -13,6 +15,7 @@ import {
   UPCOMING_TASK_DAYS,
 } from '@gable/domain';
 
+import type { Fact } from '../components/data/FactList';
 import type { BadgeProps } from '../components/ui/Badge';
 import type { Tone } from '../styles/theme';
 
@@ -49,4 +52,17 @@ export function buildDueBadge(task: Task, home: Home, today: CalendarDate): Badg
     return buildOdometerBadge(task.dueOdometer, home, urgency);
   }
   return task.due === null ? null : buildDateBadge(task.due, today);
+}
+
+export function listScheduleFacts(task: Task, home: Home): Fact[] {
+  const repeatsFromCompletion = task.recurrence !== 'none' && task.recurrenceBasis === 'completion';
+  return [
+    { label: 'Due', value: task.due && formatDate(task.due) },
+    {
+      label: task.due === null ? 'Due at' : 'Or, if sooner, at',
+      value: task.dueOdometer !== null && formatDistance(task.dueOdometer, home),
+    },
+    { label: 'Repeats', value: describeRecurrence(task, home) },
+    { label: 'Repeats from', value: repeatsFromCompletion && 'The day it’s finished' },
+  ];
 }

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 
 import { Card } from './Card';
 import { Section } from './Section';
-import { Text } from '../ui/Text';
+import { LinkedText } from '../ui/LinkedText';
 
 export function NotesSection({ notes }: { notes: string | null }): ReactElement | null {
   if (!notes) return null;
   return (
     <Section title="Notes">
       <Card>
-        <Text selectable>{notes}</Text>
+        <LinkedText text={notes} />
       </Card>
     </Section>
   );

@@ -8,6 +8,7 @@ import { Section } from '../data/Section';
 import { RemovableRow } from '../form/RemovableRow';
 import { TextField } from '../form/TextField';
 import { Columns } from '../layout/Columns';
+import { SpecLabelChips } from '../maintenance/SpecLabelChips';
 import { Text } from '../ui/Text';
 
 export function SpecFields({ form: { control } }: Pick<ItemFormController, 'form'>): ReactElement {
@@ -46,6 +47,14 @@ export function SpecFields({ form: { control } }: Pick<ItemFormController, 'form
           </Columns>
         </RemovableRow>
       ))}
+      {rows.length < MAX_SPEC_COUNT && (
+        <SpecLabelChips
+          control={control}
+          onSelect={(label) =>
+            append({ label, value: '' }, { focusName: `specs.${rows.length}.value` })
+          }
+        />
+      )}
       {rows.length < MAX_SPEC_COUNT ? (
         <Button
           variant="secondary"

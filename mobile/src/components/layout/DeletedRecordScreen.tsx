@@ -3,17 +3,15 @@ import type { ReactElement } from 'react';
 
 import { ScrollContent } from './ScrollContent';
 import { StackScreen } from './StackScreen';
-import { useAccountState } from '../../hooks/core/contexts';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
-import { useHomeId } from '../../hooks/core/useOpenHome';
+import { useIsHomeLoading } from '../../hooks/core/useOpenHome';
 import { EmptyState } from '../data/EmptyState';
 import { LoadingState } from '../data/LoadingState';
 
 /** Shown in place of a detail whose record was deleted while it was open. */
 export function DeletedRecordScreen({ table }: { table: TableName }): ReactElement {
   const navigation = useAppNavigation();
-  const homeId = useHomeId();
-  const isLoading = useAccountState((state) => state.loadingHomeIds.has(homeId));
+  const isLoading = useIsHomeLoading();
   if (isLoading)
     return (
       <StackScreen>

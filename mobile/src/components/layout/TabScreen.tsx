@@ -3,8 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Screen } from './Screen';
 import { SyncBanner } from './SyncBanner';
 import { TabHeader, type TabHeaderProps } from './TabHeader';
-import { useAccountState } from '../../hooks/core/contexts';
-import { useHomeId, useHomeState } from '../../hooks/core/useOpenHome';
+import { useHomeState, useIsHomeLoading } from '../../hooks/core/useOpenHome';
 import type { FabProps } from '../buttons/Fab';
 import { LoadingState } from '../data/LoadingState';
 
@@ -22,9 +21,8 @@ export function TabScreen({
   children,
   ...headerProps
 }: TabScreenProps): ReactElement {
-  const homeId = useHomeId();
   const homeName = useHomeState((state) => state.home.name);
-  const isLoading = useAccountState((state) => needsRecords && state.loadingHomeIds.has(homeId));
+  const isLoading = useIsHomeLoading() && needsRecords;
 
   return (
     <Screen

@@ -1,17 +1,26 @@
-import { RECURRENCE_LABELS, RECURRENCE_PERIODS, RECURRENCES } from '@gable/domain';
+import {
+  RECURRENCE_BASES,
+  RECURRENCE_LABELS,
+  RECURRENCE_PERIODS,
+  RECURRENCES,
+} from '@gable/domain';
 import { type ReactElement, useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import { MileageFields } from './MileageFields';
 import type { TaskFormController } from '../../hooks/tasks/useTaskForm';
 import { buildOptions } from '../../utils/options';
 import { ChipField } from '../form/ChipField';
 import { TextField } from '../form/TextField';
 
 const RECURRENCE_OPTIONS = buildOptions(RECURRENCES, RECURRENCE_LABELS);
+const BASIS_OPTIONS = buildOptions(RECURRENCE_BASES, {
+  due: 'The due date',
+  completion: 'The day I finish it',
+});
 
-export function RecurrenceFields({
-  form: { control, setValue },
-}: Pick<TaskFormController, 'form'>): ReactElement {
+export function RecurrenceFields({ form }: Pick<TaskFormController, 'form'>): ReactElement {
+  const { control, setValue } = form;
   const [recurrence, interval] = useWatch({ control, name: ['recurrence', 'interval'] });
 
   // An invalid value in the hidden field would block saving with no visible error.
@@ -32,6 +41,15 @@ export function RecurrenceFields({
           suffix={RECURRENCE_PERIODS[recurrence].noun + (interval === '1' ? '' : 's')}
         />
       )}
+      {recurrence !== 'none' && (
+        <ChipField
+          control={control}
+          name="recurrenceBasis"
+          label="Repeat from"
+          options={BASIS_OPTIONS}
+        />
+      )}
+      <MileageFields form={form} />
     </>
   );
 }

@@ -30,6 +30,8 @@ export function SwipeToComplete({ onComplete, children }: SwipeToCompleteProps):
     <Swipeable
       ref={swipeableRef}
       leftThreshold={SWIPE_THRESHOLD}
+      // On Android the absent right actions measure a tiny width, which any left swipe would open.
+      rightThreshold={Number.MAX_SAFE_INTEGER}
       overshootLeft={false}
       onSwipeableWillOpen={handleOpen}
       childrenContainerStyle={styles.row}

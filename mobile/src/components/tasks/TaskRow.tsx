@@ -6,7 +6,7 @@ import { SwipeToComplete } from './SwipeToComplete';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useHome, useMemberName, useRecord } from '../../hooks/core/useOpenHome';
 import { useToday } from '../../hooks/core/useToday';
-import { useCompleteTask } from '../../hooks/tasks/useCompleteTask';
+import { useCompleteRowTask } from '../../hooks/tasks/useCompleteRowTask';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../styles/theme';
 import { useAppTheme } from '../../styles/themedStyles';
 import { buildDueBadge } from '../../utils/taskLabels';
@@ -20,7 +20,7 @@ export const TaskRow = memo(function TaskRow({ task }: { task: Task }): ReactEle
   const { colors } = useAppTheme();
   const home = useHome();
   const badge = buildDueBadge(task, home, useToday());
-  const completeTask = useCompleteTask();
+  const completeTask = useCompleteRowTask();
   const item = useRecord('items', task.itemId);
   const contractor = useRecord('contractors', task.contractorId);
   const assigneeName = useMemberName(task.assigneeId);

@@ -19,7 +19,10 @@ export interface AppRuntime {
 export const RuntimeContext = createContext<AppRuntime | null>(null);
 export const AccountContext = createContext<Account | null>(null);
 
-function useRequiredContext<Value>(context: Context<Value | null>, contextName: string): Value {
+export function useRequiredContext<Value>(
+  context: Context<Value | null>,
+  contextName: string,
+): Value {
   const value = useContext(context);
   if (value === null) throw new Error(`${contextName} has no provider`);
   return value;

@@ -31,6 +31,12 @@ export function useHomeId(): string {
   return useHomeState((state) => state.home.id);
 }
 
+/** True until the open home's records have been read from storage or pulled for the first time. */
+export function useIsHomeLoading(): boolean {
+  const homeId = useHomeId();
+  return useAccountState((state) => state.loadingHomeIds.has(homeId));
+}
+
 export function useCurrency(): Currency {
   return useHomeState((state) => getCurrency(state.home.country));
 }

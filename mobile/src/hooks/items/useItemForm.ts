@@ -13,6 +13,8 @@ import { useHome } from '../core/useOpenHome';
 import { useSaveEdits } from '../core/useRecordActions';
 import { useRecordDraft } from '../form/useRecordDraft';
 import { type FormController, useSchemaForm } from '../form/useSchemaForm';
+import { useCatalogCategory } from '../maintenance/useCatalogCategory';
+import { useOfferItemTasks } from '../maintenance/useItemSuggestion';
 
 /** Turns label and value rows into an item's specs. An empty row is dropped. */
 const specRowsSchema = z
@@ -47,13 +49,18 @@ function getDefaultCategory(isCar: boolean, isPart: boolean): ItemCategory {
   return isPart ? 'part' : 'appliance';
 }
 
-export function useItemForm({ itemId, parentItemId }: RouteParams['ItemForm']): ItemFormController {
+export function useItemForm({
+  itemId,
+  parentItemId,
+  initialName = '',
+}: RouteParams['ItemForm']): ItemFormController {
   const home = useHome();
   const saveEdits = useSaveEdits();
+  const offerItemTasks = useOfferItemTasks();
   const { recordId, initialRecord, buildEdits } = useRecordDraft('items', itemId);
   const fields = initialRecord ?? {
     ...ITEM_DEFAULTS,
-    name: '',
+    name: initialName,
     category: getDefaultCategory(home.kind === 'car', parentItemId !== undefined),
     parentItemId: parentItemId ?? null,
   };
@@ -63,5 +70,14 @@ export function useItemForm({ itemId, parentItemId }: RouteParams['ItemForm']): 
     specs: listSpecs(fields),
   });
 
-  return { form, itemId: recordId, saveValues: (values) => saveEdits(buildEdits(values)) };
+  useCatalogCategory(form, initialRecord || parentItemId ? null : fields.category);
+
+  return {
+    form,
+    itemId: recordId,
+    saveValues: async (values) => {
+      await saveEdits(buildEdits(values));
+      if (!initialRecord) offerItemTasks(recordId);
+    },
+  };
 }

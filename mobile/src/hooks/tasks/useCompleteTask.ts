@@ -1,53 +1,54 @@
-import {
-  type CalendarDate,
-  deriveSuccessorId,
-  formatDistance,
-  formatShortDate,
-  type HomeState,
-  joinParts,
-  type Task,
-} from '@gable/domain';
+import { buildTaskServiceFields, isMileageTask, type Task } from '@gable/domain';
 
-import type { UndoFunction } from '../../services/sync/HomeEditor';
-import { useAccount, useFeedback, useServices } from '../core/contexts';
+import { useCloseOccurrence } from './useCloseOccurrence';
+import type { SnackbarAction } from '../../stores/feedbackStore';
 import { useActionRunner } from '../core/useActionRunner';
+import { useAppNavigation } from '../core/useAppNavigation';
+import { useHome } from '../core/useOpenHome';
 import { useToday } from '../core/useToday';
+import { useOdometerPrompt } from '../odometer/useOdometerPrompt';
 
-function describeCompletion(task: Task, state: HomeState | undefined, today: CalendarDate): string {
-  const successor = state?.records.tasks.get(deriveSuccessorId(task.id));
-  if (!state || !successor) return `${task.title} done`;
-  const nextSchedule = joinParts(
-    [
-      successor.due && formatShortDate(successor.due, today),
-      successor.dueOdometer !== null && formatDistance(successor.dueOdometer, state.home),
-    ],
-    ' or ',
-  );
-  return joinParts([`${task.title} done`, nextSchedule], '. Next: ');
-}
-
-/** Returns the function that completes a task and offers Undo for five seconds. */
-export function useCompleteTask(): (task: Task) => void {
-  const { editor, store } = useAccount();
-  const { haptics, reportError } = useServices();
-  const { showSnackbar } = useFeedback();
-  const runAction = useActionRunner();
+/**
+ * Returns the function that completes a task of the open home. A mileage task first asks for the
+ * car's reading. `onConfirm` runs before the save, and not when the user cancels that dialog.
+ */
+export function useCompleteTask(): (task: Task, onConfirm?: () => void) => void {
+  const navigation = useAppNavigation();
+  const home = useHome();
   const today = useToday();
+  const runAction = useActionRunner();
+  const closeOccurrence = useCloseOccurrence();
+  const openOdometerPrompt = useOdometerPrompt();
+  const isCar = home.kind === 'car';
 
-  async function undoCompletion(undoSave: UndoFunction): Promise<void> {
-    const isUndone = await undoSave();
-    if (!isUndone) showSnackbar('It’s too late to undo that.');
+  function listServiceActions(task: Task, odometer: number | null): SnackbarAction[] {
+    if (!isCar && task.itemId === null && task.contractorId === null) return [];
+    const initialFields = buildTaskServiceFields(task, today, odometer);
+    return [
+      {
+        label: 'Log service',
+        onPress: () => navigation.navigate('ServiceEventForm', { initialFields }),
+      },
+    ];
   }
 
-  return (task) =>
-    runAction(async () => {
-      const undoSave = await editor.saveUndoableEdits(task.homeId, [
-        { type: 'completeTask', recordId: task.id, completedOn: today },
-      ]);
-      if (!undoSave) return;
-      haptics.signalSuccess().catch(reportError);
-      showSnackbar(describeCompletion(task, store.getState().homes.get(task.homeId), today), [
-        { label: 'Undo', onPress: () => runAction(() => undoCompletion(undoSave)) },
-      ]);
+  return (task, onConfirm) => {
+    function saveCompletion(odometer?: number): Promise<void> {
+      onConfirm?.();
+      return closeOccurrence(
+        task,
+        { type: 'completeTask', recordId: task.id, completedOn: today, odometer },
+        listServiceActions(task, odometer ?? null),
+      );
+    }
+
+    if (!isCar || !isMileageTask(task)) return runAction(saveCompletion);
+    openOdometerPrompt({
+      car: home,
+      title: task.title,
+      message: 'What did the odometer read when this was done?',
+      saveLabel: 'Complete',
+      onSave: saveCompletion,
     });
+  };
 }

@@ -7,6 +7,8 @@ import { QuickActions } from '../../components/dashboard/QuickActions';
 import { YearToDatePanel } from '../../components/expenses/YearToDatePanel';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { TabScreen } from '../../components/layout/TabScreen';
+import { ChecklistCard } from '../../components/maintenance/ChecklistCard';
+import { CarSummaryCard } from '../../components/odometer/CarSummaryCard';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useHome } from '../../hooks/core/useOpenHome';
 
@@ -26,6 +28,8 @@ export function DashboardScreen(): ReactElement {
       <ScrollContent>
         <YearToDatePanel />
         <QuickActions />
+        {home.kind === 'car' && <CarSummaryCard />}
+        <ChecklistCard />
         <DueTaskCards />
         <ExpirationCard />
       </ScrollContent>

@@ -17,6 +17,7 @@ import { Columns } from '../../components/layout/Columns';
 import { DeletedRecordScreen } from '../../components/layout/DeletedRecordScreen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { StackScreen } from '../../components/layout/StackScreen';
+import { SuggestedTasksCard } from '../../components/maintenance/SuggestedTasksCard';
 import { ServiceEventRow } from '../../components/service-events/ServiceEventRow';
 import { TaskRow } from '../../components/tasks/TaskRow';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
@@ -127,6 +128,7 @@ function ItemDetail({ item }: { item: Item }): ReactElement {
               message="Add a task to keep up with its maintenance."
             />
           )}
+          <SuggestedTasksCard item={item} />
         </Section>
         <TextButton
           tone="danger"

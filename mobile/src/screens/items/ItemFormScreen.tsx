@@ -35,7 +35,13 @@ export function ItemFormScreen({ route: { params } }: RouteProps<'ItemForm'>): R
       form={form}
       onSave={saveValues}
     >
-      <TextField control={control} name="name" label="Name" nextName="location" autoFocus={isNew} />
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        nextName="location"
+        autoFocus={isNew && !params.initialName}
+      />
       <SelectField control={control} name="category" label="Category" options={CATEGORY_OPTIONS} />
       <UnitField control={control} name="unitId" label="Unit" />
       <LocationField form={form} />

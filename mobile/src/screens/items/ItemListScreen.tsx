@@ -15,6 +15,7 @@ import { OptionSheet } from '../../components/dialogs/OptionSheet';
 import { buildCategoryBadge, ItemRow } from '../../components/items/ItemRow';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { TabScreen } from '../../components/layout/TabScreen';
+import { StarterItemChips } from '../../components/maintenance/StarterItemChips';
 import { Badge } from '../../components/ui/Badge';
 import { ChoiceChips } from '../../components/ui/ChipRow';
 import { SearchField } from '../../components/ui/SearchField';
@@ -83,7 +84,9 @@ export function ItemListScreen(): ReactElement {
             title="No items yet"
             message="Keep model numbers, filter sizes and warranties where you can find them."
             action={{ icon: 'plus', label: 'Add item', onPress: addItem }}
-          />
+          >
+            <StarterItemChips />
+          </EmptyState>
         </ScrollContent>
       </TabScreen>
     );

@@ -23,6 +23,18 @@ export function MoreScreen(): ReactElement {
           <ContractorsMenuRow />
           <ProjectsMenuRow />
         </MenuSection>
+        <MenuSection title="Maintenance">
+          <MenuRow
+            icon="wrench"
+            label="Service history"
+            onPress={() => navigation.navigate('ServiceHistory')}
+          />
+          <MenuRow
+            icon="format-list-checks"
+            label="Suggested maintenance"
+            onPress={() => navigation.navigate('MaintenanceChecklist')}
+          />
+        </MenuSection>
         <MenuSection title="Account">
           <MenuRow icon="cog" label="Settings" onPress={() => navigation.navigate('Settings')} />
           <MenuRow

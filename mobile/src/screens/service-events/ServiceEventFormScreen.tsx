@@ -34,7 +34,7 @@ export function ServiceEventFormScreen({
         name="description"
         label="What was done"
         multiline
-        autoFocus={isNew}
+        autoFocus={isNew && !params.initialFields?.description}
       />
       <FieldPair>
         <DatePickerField control={control} name="date" label="Date" isRequired />

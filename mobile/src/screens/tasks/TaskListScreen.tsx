@@ -1,6 +1,7 @@
 import { formatInteger } from '@gable/domain';
 import { type ReactElement, useState } from 'react';
 
+import { TextButton } from '../../components/buttons/TextButton';
 import { EmptyState, type EmptyStateProps } from '../../components/data/EmptyState';
 import { GroupedList } from '../../components/data/GroupedList';
 import { TabScreen } from '../../components/layout/TabScreen';
@@ -62,7 +63,14 @@ export function TaskListScreen(): ReactElement {
           <EmptyState
             {...EMPTY_STATES[listName]}
             action={{ icon: 'plus', label: 'Add task', onPress: addTask }}
-          />
+          >
+            {listName !== 'done' && (
+              <TextButton
+                label="See suggested maintenance"
+                onPress={() => navigation.navigate('MaintenanceChecklist')}
+              />
+            )}
+          </EmptyState>
         }
       />
     </TabScreen>

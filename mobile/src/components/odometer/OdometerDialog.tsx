@@ -1,0 +1,83 @@
+import { formatDistance, getOdometerUnit, type Home, odometerSchema } from '@gable/domain';
+import type { ReactElement } from 'react';
+import { FormProvider, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+
+import { usePendingAction } from '../../hooks/core/usePendingAction';
+import { useSchemaForm } from '../../hooks/form/useSchemaForm';
+import type { OdometerPrompt } from '../../hooks/odometer/useOdometerPrompt';
+import { createIntegerInputSchema, formatIntegerInput } from '../../utils/formValues';
+import { Button } from '../buttons/Button';
+import { IconDialog } from '../dialogs/IconDialog';
+import { TextField } from '../form/TextField';
+import { Columns } from '../layout/Columns';
+import { ActionErrorNotice } from '../ui/Notice';
+
+interface OdometerDialogProps extends OdometerPrompt {
+  onClose: () => void;
+}
+
+const readingInputSchema = createIntegerInputSchema(odometerSchema);
+const odometerFormSchema = z.object({ odometer: readingInputSchema });
+
+/** Shows the difference from the last reading, which makes a mistyped digit visible. */
+function describeReading(text: string, car: Home): string | undefined {
+  if (car.odometer === null) return undefined;
+  const difference = (readingInputSchema.safeParse(text).data ?? car.odometer) - car.odometer;
+  if (difference === 0) return `Last reading: ${formatDistance(car.odometer, car)}`;
+  const distance = formatDistance(Math.abs(difference), car);
+  return difference > 0
+    ? `${distance} since the last reading`
+    : `${distance} less than the last reading`;
+}
+
+export function OdometerDialog({
+  car,
+  title,
+  message,
+  saveLabel,
+  onSave,
+  onClose,
+}: OdometerDialogProps): ReactElement {
+  const form = useSchemaForm(odometerFormSchema, { odometer: formatIntegerInput(car.odometer) });
+  const text = useWatch({ control: form.control, name: 'odometer' });
+  const submission = usePendingAction(
+    form.handleSubmit(async ({ odometer }) => {
+      await onSave(odometer);
+      onClose();
+    }),
+  );
+
+  return (
+    <IconDialog
+      icon="speedometer"
+      tone="accent"
+      title={title}
+      message={message}
+      onDismiss={onClose}
+    >
+      <FormProvider {...form}>
+        <TextField
+          control={form.control}
+          name="odometer"
+          label="Odometer"
+          inputMode="numeric"
+          autoFocus
+          selectTextOnFocus
+          suffix={getOdometerUnit(car)}
+          hint={describeReading(text, car)}
+          onSubmitEditing={submission.startAction}
+        />
+      </FormProvider>
+      <ActionErrorNotice action={submission} />
+      <Columns>
+        <Button variant="secondary" label="Cancel" onPress={onClose} />
+        <Button
+          label={saveLabel}
+          isPending={submission.isPending}
+          onPress={submission.startAction}
+        />
+      </Columns>
+    </IconDialog>
+  );
+}

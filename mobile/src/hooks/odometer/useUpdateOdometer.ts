@@ -1,0 +1,22 @@
+import { buildOdometerEdits } from '@gable/domain';
+
+import { useOdometerPrompt } from './useOdometerPrompt';
+import { useHome, useRecords } from '../core/useOpenHome';
+import { useSaveEdits } from '../core/useRecordActions';
+
+/** Returns the function that asks for the open car's reading and saves it. */
+export function useUpdateOdometer(): () => void {
+  const car = useHome();
+  const tasks = useRecords('tasks');
+  const saveEdits = useSaveEdits();
+  const openPrompt = useOdometerPrompt();
+
+  return () =>
+    openPrompt({
+      car,
+      title: 'Update odometer',
+      message: 'The reading decides which tasks are due by mileage.',
+      saveLabel: 'Save',
+      onSave: (odometer) => saveEdits(buildOdometerEdits(odometer, tasks)),
+    });
+}

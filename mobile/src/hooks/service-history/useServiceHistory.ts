@@ -1,0 +1,46 @@
+import {
+  formatAmount,
+  getYear,
+  groupByKey,
+  listServiceHistory,
+  type ServiceEvent,
+  sumValues,
+} from '@gable/domain';
+import { useMemo } from 'react';
+
+import type { ListGroup } from '../../components/data/GroupedList';
+import { useCurrency, useRecordMap } from '../core/useOpenHome';
+
+/** The service events of the open home and of all its items, newest first. */
+export function useServiceHistory(): ServiceEvent[] {
+  const serviceEvents = useRecordMap('serviceEvents');
+  const items = useRecordMap('items');
+  return useMemo(() => listServiceHistory(serviceEvents, items), [items, serviceEvents]);
+}
+
+interface ServiceHistoryList {
+  /** One group per year. */
+  groups: ListGroup<ServiceEvent>[];
+  eventCount: number;
+  /** Undefined when no event has a cost. */
+  totalCostText: string | undefined;
+}
+
+export function useServiceHistoryList(): ServiceHistoryList {
+  const events = useServiceHistory();
+  const currency = useCurrency();
+
+  return useMemo(() => {
+    function formatTotalCost(rows: ServiceEvent[]): string | undefined {
+      const totalCents = sumValues(rows, (event) => event.costCents);
+      return totalCents > 0 ? formatAmount(totalCents, currency) : undefined;
+    }
+
+    const groups = [...groupByKey(events, (event) => getYear(event.date))].map(([year, rows]) => ({
+      title: String(year),
+      value: formatTotalCost(rows),
+      rows,
+    }));
+    return { groups, eventCount: events.length, totalCostText: formatTotalCost(events) };
+  }, [currency, events]);
+}

@@ -1,0 +1,49 @@
+import { formatCount } from '@gable/domain';
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '../../components/data/EmptyState';
+import { GroupedList } from '../../components/data/GroupedList';
+import { LoadingState } from '../../components/data/LoadingState';
+import { SummaryStrip } from '../../components/data/SummaryStrip';
+import { StackScreen } from '../../components/layout/StackScreen';
+import { ServiceEventRow } from '../../components/service-events/ServiceEventRow';
+import { useAppNavigation } from '../../hooks/core/useAppNavigation';
+import { useHome, useIsHomeLoading } from '../../hooks/core/useOpenHome';
+import { useServiceHistoryList } from '../../hooks/service-history/useServiceHistory';
+
+export function ServiceHistoryScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const home = useHome();
+  const isLoading = useIsHomeLoading();
+  const { groups, eventCount, totalCostText } = useServiceHistoryList();
+  const logAction = {
+    label: 'Log service',
+    onPress: (): void => navigation.navigate('ServiceEventForm', {}),
+  };
+
+  return (
+    <StackScreen title="Service history" fab={eventCount > 0 ? logAction : undefined}>
+      {isLoading ? (
+        <LoadingState />
+      ) : (
+        <GroupedList
+          groups={groups}
+          renderRow={(event) => <ServiceEventRow event={event} showsItem />}
+          header={
+            eventCount > 0 && (
+              <SummaryStrip label={formatCount(eventCount, 'service')} value={totalCostText} />
+            )
+          }
+          emptyState={
+            <EmptyState
+              icon="wrench-outline"
+              title="No service logged"
+              message={`Repairs and tune-ups of this ${home.kind} and its items show up here.`}
+              action={{ icon: 'plus', ...logAction }}
+            />
+          }
+        />
+      )}
+    </StackScreen>
+  );
+}
