@@ -37,8 +37,17 @@ export function buildOutback(seed: SeedBuilder): HomeCreateFields {
     odometer: 61_100,
     costCents: 6000,
   });
+  const oilId = seed.addRecord('items', {
+    name: 'Engine oil',
+    category: 'vehicle_part',
+    brand: 'Idemitsu',
+    specs: { 'Oil type': '0W-20', Capacity: '5.1 qt' },
+    reorderUrl: 'https://example.com/oil/0w-20',
+  });
   seed.addRecord('tasks', {
     title: 'Change the oil',
+    itemId: oilId,
+    notes: 'Book at https://example.com/eastside-auto.',
     due: seed.getDate(32),
     recurrence: 'monthly',
     interval: 6,
