@@ -16,6 +16,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   part_depth_exceeded: 409,
   invalid_status_transition: 409,
   restore_window_expired: 410,
+  share_expired: 410,
   payload_too_large: 413,
   page_too_large: 413,
   pdf_too_large: 413,

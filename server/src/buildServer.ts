@@ -26,6 +26,7 @@ import { registerOpenApi } from './http/openApi';
 import { registerSchemaCompilers } from './http/schemas';
 import { registerRecordRoutes } from './records/recordRoutes';
 import type { Server, ServerContext } from './serverContext';
+import { registerShareRoutes } from './shares/shareRoutes';
 
 export interface ServerOptions {
   /** A migrated database. */
@@ -82,6 +83,7 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
   registerHomeRoutes(server, context);
   registerChangesRoute(server, context);
   registerRecordRoutes(server, context);
+  registerShareRoutes(server, context);
   registerPageRoutes(server, context);
   registerPdfRoutes(server, context);
   return server;

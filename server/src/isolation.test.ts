@@ -10,7 +10,13 @@ const { server, transport } = await setUpTestServer();
 const { home } = await createOwnerWithHome(transport);
 const nonMember = await TestUser.signUp(transport);
 
-const PUBLIC_ROUTES = ['GET /health', 'GET /openapi.json', 'POST /auth/login', 'POST /auth/signup'];
+const PUBLIC_ROUTES = [
+  'GET /health',
+  'GET /openapi.json',
+  'GET /share/{token}',
+  'POST /auth/login',
+  'POST /auth/signup',
+];
 
 /** These name no home or record, and act on the caller's own account. */
 const ACCOUNT_ROUTES = ['GET /homes', 'GET /me', 'POST /auth/logout', 'POST /homes'];

@@ -4,6 +4,9 @@ import type { Expense, ExpenseFields } from '../models/expense';
 import type { ServiceEvent, ServiceEventFields } from '../models/serviceEvent';
 import type { RecordMaps } from '../mutations/homeState';
 
+/** The fields of a service event that its expense repeats. */
+export type ServiceBill = Pick<ServiceEventFields, 'costCents' | 'date' | 'contractorId'>;
+
 /** The expense that is linked to the service event or, failing that, to one of its documents. */
 export function findServiceExpense(
   expenses: readonly Expense[],
@@ -41,13 +44,13 @@ export function buildServiceExpenseFields(
  */
 export function buildServiceExpenseChanges(
   expense: Expense,
-  oldEvent: ServiceEventFields,
-  newEvent: ServiceEventFields,
+  oldEvent: ServiceBill,
+  newEvent: ServiceBill,
   contractors: RecordMaps['contractors'],
 ): Partial<ExpenseFields> {
-  const getVendor = (event: ServiceEventFields): string =>
+  const getVendor = (event: ServiceBill): string =>
     contractors.get(event.contractorId ?? '')?.name ?? '';
-  const isCarriedOver = (field: keyof ServiceEventFields, expenseValue: unknown): boolean =>
+  const isCarriedOver = (field: keyof ServiceBill, expenseValue: unknown): boolean =>
     expenseValue === oldEvent[field] && expenseValue !== newEvent[field];
 
   const changes: Partial<ExpenseFields> = {};

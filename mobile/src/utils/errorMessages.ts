@@ -27,6 +27,7 @@ const MESSAGE_BY_ERROR_CODE: Record<string, string> = {
   part_depth_exceeded: `Parts can be nested up to ${MAX_PART_DEPTH} levels deep.`,
   invalid_status_transition: 'Only a scheduled project can be marked done or cancelled.',
   restore_window_expired: `It was deleted more than ${RESTORE_WINDOW_DAYS} days ago.`,
+  share_expired: 'This link has expired.',
   payload_too_large: 'It’s too large to send.',
   invalid_jpeg: 'This page’s image is damaged. Scan it again.',
   invalid_pdf: 'This file isn’t a PDF.',

@@ -1,4 +1,5 @@
-import { SERVICE_EVENT_DEFAULTS, serviceEventFieldsSchema } from '@gable/domain';
+import { parseAmountCents, SERVICE_EVENT_DEFAULTS, serviceEventFieldsSchema } from '@gable/domain';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { RouteParams } from '../../navigation/routes';
@@ -10,6 +11,7 @@ import {
 } from '../../utils/formValues';
 import { useSaveEdits } from '../core/useRecordActions';
 import { useToday } from '../core/useToday';
+import { type ExpenseOffer, useExpenseOffer } from '../expenses/useExpenseOffer';
 import { useRecordDraft } from '../form/useRecordDraft';
 import { type FormController, useSchemaForm } from '../form/useSchemaForm';
 
@@ -21,13 +23,17 @@ const serviceEventFormSchema = z.object({
   odometer: createIntegerInputSchema(shape.odometer),
 });
 
+interface ServiceEventFormController extends FormController<typeof serviceEventFormSchema> {
+  expenseOffer: ExpenseOffer;
+}
+
 export function useServiceEventForm({
   serviceEventId,
   initialFields,
-}: RouteParams['ServiceEventForm']): FormController<typeof serviceEventFormSchema> {
+}: RouteParams['ServiceEventForm']): ServiceEventFormController {
   const today = useToday();
   const saveEdits = useSaveEdits();
-  const { initialRecord, buildEdits } = useRecordDraft('serviceEvents', serviceEventId);
+  const { recordId, initialRecord, buildEdits } = useRecordDraft('serviceEvents', serviceEventId);
   const fields = initialRecord ?? {
     ...SERVICE_EVENT_DEFAULTS,
     description: '',
@@ -40,5 +46,18 @@ export function useServiceEventForm({
     odometer: formatIntegerInput(fields.odometer),
   });
 
-  return { form, saveValues: (values) => saveEdits(buildEdits(values)) };
+  const [costText, date, contractorId, documentIds] = useWatch({
+    control: form.control,
+    name: ['costCents', 'date', 'contractorId', 'documentIds'],
+  });
+  const expenseOffer = useExpenseOffer(
+    { id: recordId, costCents: parseAmountCents(costText), date, contractorId, documentIds },
+    initialRecord,
+  );
+
+  return {
+    form,
+    expenseOffer,
+    saveValues: (values) => saveEdits([...buildEdits(values), ...expenseOffer.buildEdits(values)]),
+  };
 }

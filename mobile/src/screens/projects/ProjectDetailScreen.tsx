@@ -12,13 +12,16 @@ import { ScrollContent } from '../../components/layout/ScrollContent';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { LinkedItemsCard } from '../../components/projects/LinkedItemsCard';
 import { PlanTile } from '../../components/projects/PlanTile';
+import { SharedLinkSection } from '../../components/projects/SharedLinkSection';
 import { StatusProgress } from '../../components/projects/StatusProgress';
+import { ActionErrorNotice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useCurrency, useRecord } from '../../hooks/core/useOpenHome';
 import { useDeleteRecord } from '../../hooks/core/useRecordActions';
 import { useToday } from '../../hooks/core/useToday';
 import { useCloseProject } from '../../hooks/projects/useCloseProject';
+import { useProjectShare } from '../../hooks/projects/useProjectShare';
 import type { RouteProps } from '../../navigation/routes';
 
 const MIN_SIDE_BY_SIDE_WIDTH = 340;
@@ -35,6 +38,7 @@ function ProjectDetail({ project }: { project: Project }): ReactElement {
   const currency = useCurrency();
   const deleteRecord = useDeleteRecord();
   const closeProject = useCloseProject(project);
+  const share = useProjectShare(project);
   const editProject = (): void => navigation.navigate('ProjectForm', { projectId });
   const isScheduled = status === 'scheduled';
 
@@ -42,7 +46,28 @@ function ProjectDetail({ project }: { project: Project }): ReactElement {
     <StackScreen
       title="Project"
       actions={[{ icon: 'pencil-outline', label: 'Edit project', onPress: editProject }]}
-      footer={isScheduled && <Button label="Mark done" onPress={() => closeProject('done')} />}
+      footer={
+        <>
+          <ActionErrorNotice action={share.creation} />
+          <ActionErrorNotice action={share.revocation} />
+          <Columns weights={[3, 4]}>
+            {isScheduled && (
+              <Button
+                variant="secondary"
+                icon="check"
+                label="Mark done"
+                onPress={() => closeProject('done')}
+              />
+            )}
+            <Button
+              icon="export-variant"
+              label="Share with pro"
+              isPending={share.creation.isPending}
+              onPress={share.confirmCreation}
+            />
+          </Columns>
+        </>
+      }
     >
       <ScrollContent>
         <RecordTitle title={title} />
@@ -68,6 +93,7 @@ function ProjectDetail({ project }: { project: Project }): ReactElement {
         )}
         <ContractorCard contractorId={project.contractorId} />
         <LinkedItemsCard itemIds={project.itemIds} />
+        <SharedLinkSection share={share} />
         {isScheduled && (
           <TextButton label="Cancel project" onPress={() => closeProject('cancelled')} />
         )}

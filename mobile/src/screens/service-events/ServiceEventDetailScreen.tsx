@@ -2,10 +2,12 @@ import { formatAmount, formatDate, formatDistance, type ServiceEvent } from '@ga
 import type { ReactElement } from 'react';
 
 import { TextButton } from '../../components/buttons/TextButton';
+import { ContractorCard } from '../../components/contractors/ContractorCard';
 import { RowCard } from '../../components/data/Card';
 import { FactList } from '../../components/data/FactList';
 import { NotesSection } from '../../components/data/NotesSection';
 import { RecordTitle } from '../../components/data/RecordTitle';
+import { ServiceExpenseSection } from '../../components/expenses/ServiceExpenseSection';
 import { ItemRow } from '../../components/items/ItemRow';
 import { DeletedRecordScreen } from '../../components/layout/DeletedRecordScreen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
@@ -66,7 +68,9 @@ function ServiceEventDetail({ event }: { event: ServiceEvent }): ReactElement {
           ]}
         />
         <RowCard>{item && <ItemRow item={item} />}</RowCard>
+        <ContractorCard contractorId={event.contractorId} />
         <NotesSection notes={otherLines.join('\n').trim()} />
+        <ServiceExpenseSection event={event} />
         <TextButton
           tone="danger"
           label="Delete service record"

@@ -1,6 +1,8 @@
 import { getOdometerUnit } from '@gable/domain';
 import type { ReactElement } from 'react';
 
+import { ContractorField } from '../../components/contractors/ContractorField';
+import { ExpenseOfferFields } from '../../components/expenses/ExpenseOfferFields';
 import { AmountField } from '../../components/form/AmountField';
 import { DatePickerField } from '../../components/form/DatePickerField';
 import { FieldPair } from '../../components/form/FieldPair';
@@ -15,7 +17,7 @@ import type { RouteProps } from '../../navigation/routes';
 export function ServiceEventFormScreen({
   route: { params },
 }: RouteProps<'ServiceEventForm'>): ReactElement {
-  const { form, saveValues } = useServiceEventForm(params);
+  const { form, expenseOffer, saveValues } = useServiceEventForm(params);
   const { control } = form;
   const home = useHome();
   const currency = useCurrency();
@@ -40,6 +42,7 @@ export function ServiceEventFormScreen({
         <DatePickerField control={control} name="date" label="Date" isRequired />
         <AmountField control={control} name="costCents" label="Cost" currency={currency} />
       </FieldPair>
+      <ExpenseOfferFields offer={expenseOffer} />
       {home.kind === 'car' && (
         <TextField
           control={control}
@@ -56,6 +59,7 @@ export function ServiceEventFormScreen({
         source={itemChoices}
         placeholder={`The ${home.kind} itself`}
       />
+      <ContractorField control={control} name="contractorId" label="Contractor" />
     </FormScreen>
   );
 }

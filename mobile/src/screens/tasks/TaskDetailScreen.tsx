@@ -2,6 +2,7 @@ import type { Task } from '@gable/domain';
 import type { ReactElement } from 'react';
 
 import { TextButton } from '../../components/buttons/TextButton';
+import { ContractorCard } from '../../components/contractors/ContractorCard';
 import { FactList } from '../../components/data/FactList';
 import { NotesSection } from '../../components/data/NotesSection';
 import { RecordTitle } from '../../components/data/RecordTitle';
@@ -53,6 +54,7 @@ function TaskDetail({ task }: { task: Task }): ReactElement {
           facts={[...listScheduleFacts(task, home), { label: 'Assigned to', value: assigneeName }]}
         />
 
+        <ContractorCard contractorId={task.contractorId} />
         <NotesSection notes={task.notes} />
         {item && <TaskItemSection item={item} />}
         <TextButton

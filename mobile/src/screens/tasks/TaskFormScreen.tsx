@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ContractorField } from '../../components/contractors/ContractorField';
 import { DatePickerField } from '../../components/form/DatePickerField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { RecordPickerField } from '../../components/form/RecordPickerField';
@@ -38,6 +39,7 @@ export function TaskFormScreen({ route: { params } }: RouteProps<'TaskForm'>): R
         options={[{ value: null, label: 'Anyone' }, ...memberOptions]}
       />
       <RecordPickerField control={control} name="itemId" label="Item" source={itemChoices} />
+      <ContractorField control={control} name="contractorId" label="Contractor" />
       <TextField control={control} name="notes" label="Notes" multiline />
     </FormScreen>
   );
