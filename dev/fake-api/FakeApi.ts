@@ -10,9 +10,16 @@ import { AUTH_ROUTES } from './authRoutes';
 import { DOCUMENT_FILE_ROUTES } from './documentFileRoutes';
 import { FakeState } from './fakeState';
 import { HOME_ROUTES } from './homeRoutes';
+import { REPORT_ROUTES } from './reportRoutes';
 import { SHARE_ROUTES } from './shareRoutes';
 
-const ROUTES = [...AUTH_ROUTES, ...HOME_ROUTES, ...SHARE_ROUTES, ...DOCUMENT_FILE_ROUTES];
+const ROUTES = [
+  ...AUTH_ROUTES,
+  ...HOME_ROUTES,
+  ...SHARE_ROUTES,
+  ...DOCUMENT_FILE_ROUTES,
+  ...REPORT_ROUTES,
+];
 
 function assertNotAborted(request: ApiRequest): void {
   if (request.signal?.aborted) throw new NetworkError(request, 'aborted');

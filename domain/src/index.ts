@@ -15,6 +15,7 @@ export * from './models/membership';
 export * from './models/plan';
 export * from './models/profile';
 export * from './models/project';
+export * from './models/report';
 export * from './models/serviceEvent';
 export * from './models/share';
 export * from './models/tables';

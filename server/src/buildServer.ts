@@ -16,6 +16,7 @@ import {
   type AllowanceBytesByPlan,
   DEFAULT_ALLOWANCE_BYTES,
 } from './document-pages/storageAllowance';
+import { registerExportRoute } from './exports/exportRoute';
 import { ChangeNotifier } from './homes/ChangeNotifier';
 import { registerChangesRoute } from './homes/changesRoute';
 import { registerHomeRoutes } from './homes/homeRoutes';
@@ -25,6 +26,7 @@ import { buildLoggerOptions, type LogOptions } from './http/logging';
 import { registerOpenApi } from './http/openApi';
 import { registerSchemaCompilers } from './http/schemas';
 import { registerRecordRoutes } from './records/recordRoutes';
+import { registerReportRoutes } from './reports/reportRoutes';
 import type { Server, ServerContext } from './serverContext';
 import { registerShareRoutes } from './shares/shareRoutes';
 
@@ -86,5 +88,7 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
   registerShareRoutes(server, context);
   registerPageRoutes(server, context);
   registerPdfRoutes(server, context);
+  registerReportRoutes(server, context);
+  registerExportRoute(server, context);
   return server;
 }

@@ -37,6 +37,7 @@ const parameterByResource = { homes: home.id };
 
 /** What makes each request valid, so that only the membership check can refuse it. */
 const inputByRoute = {
+  'GET /homes/{id}/reports/tax-year': { query: { year: '2025' } },
   'PATCH /homes/{id}': { body: { name: 'Renamed' } },
   'POST /homes/{id}/mutations': {
     body: { mutations: [{ id: randomUUID(), type: 'updateHome', fields: { name: 'Renamed' } }] },
