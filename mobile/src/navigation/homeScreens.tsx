@@ -7,6 +7,7 @@ import { ExpenseDetailScreen } from '../screens/expenses/ExpenseDetailScreen';
 import { ExpenseFormScreen } from '../screens/expenses/ExpenseFormScreen';
 import { ExpenseListScreen } from '../screens/expenses/ExpenseListScreen';
 import { PurchasePriceFormScreen } from '../screens/expenses/PurchasePriceFormScreen';
+import { CsvImportScreen } from '../screens/imports/CsvImportScreen';
 import { ItemDetailScreen } from '../screens/items/ItemDetailScreen';
 import { ItemFormScreen } from '../screens/items/ItemFormScreen';
 import { MaintenanceChecklistScreen } from '../screens/maintenance/MaintenanceChecklistScreen';
@@ -14,6 +15,7 @@ import { MaintenanceReviewScreen } from '../screens/maintenance/MaintenanceRevie
 import { ProjectDetailScreen } from '../screens/projects/ProjectDetailScreen';
 import { ProjectFormScreen } from '../screens/projects/ProjectFormScreen';
 import { ProjectListScreen } from '../screens/projects/ProjectListScreen';
+import { ReportsScreen } from '../screens/reports/ReportsScreen';
 import { ServiceEventDetailScreen } from '../screens/service-events/ServiceEventDetailScreen';
 import { ServiceEventFormScreen } from '../screens/service-events/ServiceEventFormScreen';
 import { ServiceHistoryScreen } from '../screens/service-history/ServiceHistoryScreen';
@@ -36,6 +38,7 @@ export const HOME_BROWSE_SCREENS = (
     <Stack.Screen name="ContractorList" component={ContractorListScreen} />
     <Stack.Screen name="ContractorDetail" component={ContractorDetailScreen} />
     <Stack.Screen name="ProjectList" component={ProjectListScreen} />
+    <Stack.Screen name="Reports" component={ReportsScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />
     <Stack.Screen name="HomeSettings" component={HomeSettingsScreen} />
     <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
@@ -54,6 +57,7 @@ export const HOME_FORM_SCREENS = (
     />
     <Stack.Screen name="ServiceEventForm" component={ServiceEventFormScreen} />
     <Stack.Screen name="TaskForm" component={TaskFormScreen} />
+    <Stack.Screen name="CsvImport" component={CsvImportScreen} />
     <Stack.Screen name="ExpenseForm" component={ExpenseFormScreen} />
     <Stack.Screen name="PurchasePriceForm" component={PurchasePriceFormScreen} />
     <Stack.Screen name="ContractorForm" component={ContractorFormScreen} />

@@ -27,6 +27,9 @@ export type RouteParams = {
   HomeSettings: undefined;
   RecentlyDeleted: undefined;
 
+  Reports: undefined;
+  CsvImport: undefined;
+
   ItemList: undefined;
   ItemDetail: { itemId: string };
   ItemForm: { itemId?: string; parentItemId?: string; initialName?: string };

@@ -1,4 +1,5 @@
 import {
+  CsvFileError,
   DomainError,
   type ErrorCode,
   MAX_PAGE_COUNT,
@@ -46,7 +47,7 @@ export function describeErrorCode(code: string): string {
 
 /** Whether `error` is a refusal or an outage, as opposed to a fault of the app. */
 export function isExpectedError(error: unknown): boolean {
-  return [NetworkError, ApiError, DomainError, StorageWriteError].some(
+  return [NetworkError, ApiError, DomainError, StorageWriteError, CsvFileError].some(
     (errorClass) => error instanceof errorClass,
   );
 }
@@ -58,6 +59,7 @@ export function describeError(error: unknown): string {
       ? 'This is taking too long. Check your connection and try again.'
       : 'You’re offline. This needs a connection.';
   }
+  if (error instanceof CsvFileError) return error.userMessage;
   if (error instanceof StorageWriteError)
     return 'Couldn’t save on this phone. Free up some space and try again.';
   if (error instanceof ApiError || error instanceof DomainError) {

@@ -8,6 +8,7 @@ import {
 } from '@gable/domain';
 import { type ReactElement, useState } from 'react';
 
+import { TextButton } from '../../components/buttons/TextButton';
 import { EmptyState } from '../../components/data/EmptyState';
 import { GroupedList } from '../../components/data/GroupedList';
 import { SummaryStrip } from '../../components/data/SummaryStrip';
@@ -86,6 +87,10 @@ export function ItemListScreen(): ReactElement {
             action={{ icon: 'plus', label: 'Add item', onPress: addItem }}
           >
             <StarterItemChips />
+            <TextButton
+              label="Import a spreadsheet"
+              onPress={() => navigation.navigate('CsvImport')}
+            />
           </EmptyState>
         </ScrollContent>
       </TabScreen>

@@ -18,6 +18,11 @@ export function MoreScreen(): ReactElement {
       <ScrollContent>
         <MenuSection title="Money">
           <ExpensesMenuRow />
+          <MenuRow
+            icon="file-chart"
+            label="Reports and export"
+            onPress={() => navigation.navigate('Reports')}
+          />
         </MenuSection>
         <MenuSection title="Work">
           <ContractorsMenuRow />
