@@ -2,6 +2,7 @@ import type { HomeState, Profile } from '@gable/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { RejectedChange } from '../services/sync/MutationQueue';
+import { isUnsent, type Upload } from '../services/uploads/uploads';
 
 /** `failing`: the server answers with errors, or the phone cannot store what it sends. */
 export type ConnectionStatus = 'online' | 'offline' | 'failing';
@@ -19,6 +20,8 @@ export interface AccountState {
   /** Holds only the homes that have unsent changes. */
   unsentCountByHomeId: ReadonlyMap<string, number>;
   rejectedChanges: RejectedChange[];
+  /** The upload queue of every home, in order. */
+  uploads: Upload[];
   /** The homes that left the phone, until the user has been told. */
   lostHomeNames: string[];
   connectionStatus: ConnectionStatus;
@@ -35,11 +38,21 @@ export function createAccountStore(profile: Profile): AccountStore {
     openHomeId: null,
     unsentCountByHomeId: new Map(),
     rejectedChanges: [],
+    uploads: [],
     lostHomeNames: [],
     connectionStatus: 'online',
   }));
 }
 
 export function selectUnsentCount(state: AccountState): number {
-  return [...state.unsentCountByHomeId.values()].reduce((total, count) => total + count, 0);
+  const editCount = [...state.unsentCountByHomeId.values()].reduce(
+    (total, count) => total + count,
+    0,
+  );
+  return editCount + state.uploads.filter(isUnsent).length;
+}
+
+/** The number of edits and uploads under "Not synced". */
+export function selectRejectedCount({ rejectedChanges, uploads }: AccountState): number {
+  return rejectedChanges.length + uploads.filter((upload) => upload.status === 'failed').length;
 }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAccountState } from '../../hooks/core/contexts';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
-import { selectUnsentCount } from '../../stores/accountStore';
+import { selectRejectedCount, selectUnsentCount } from '../../stores/accountStore';
 import { GUTTER, SPACING } from '../../styles/theme';
 import { Notice } from '../ui/Notice';
 
@@ -15,7 +15,7 @@ export function SyncBanner(): ReactElement | null {
   const routeName = useRoute().name;
   const connectionStatus = useAccountState((state) => state.connectionStatus);
   const unsentCount = useAccountState(selectUnsentCount);
-  const rejectedCount = useAccountState((state) => state.rejectedChanges.length);
+  const rejectedCount = useAccountState(selectRejectedCount);
   const showsRejections = rejectedCount > 0 && routeName !== 'NotSynced';
   if (connectionStatus === 'online' && !showsRejections) return null;
 

@@ -1,6 +1,6 @@
 import { formatCount } from '@gable/domain';
 
-import { selectUnsentCount } from '../../stores/accountStore';
+import { selectRejectedCount, selectUnsentCount } from '../../stores/accountStore';
 import { useAccount, useFeedback, useSessionManager } from '../core/contexts';
 import { useActionRunner } from '../core/useActionRunner';
 
@@ -13,7 +13,7 @@ export function useSignOut(): () => void {
 
   async function confirmAndSignOut(): Promise<void> {
     const state = store.getState();
-    const unsyncedCount = selectUnsentCount(state) + state.rejectedChanges.length;
+    const unsyncedCount = selectUnsentCount(state) + selectRejectedCount(state);
     const isConfirmed = await requestConfirmation({
       icon: 'logout',
       title: 'Sign out?',

@@ -9,11 +9,12 @@ import { Columns } from '../../components/layout/Columns';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
+import { useFailedUploadGroups } from '../../hooks/sync/useFailedUploadGroups';
 import { type RejectedGroup, useRejectedGroups } from '../../hooks/sync/useRejectedGroups';
 import { SPACING } from '../../styles/theme';
 
 export function NotSyncedScreen(): ReactElement {
-  const groups = useRejectedGroups();
+  const groups = [...useRejectedGroups(), ...useFailedUploadGroups()];
   return (
     <StackScreen title="Not synced">
       <VirtualList

@@ -30,11 +30,20 @@ async function readChunks(
   onChunk: NonNullable<ApiRequest['onChunk']>,
 ): Promise<void> {
   if (!response.body) return;
-  const totalByteCount = Number(response.headers.get('content-length')) || null;
+  const { headers } = response;
+  // The length of a compressed body says nothing about the decoded bytes.
+  const totalByteCount = headers.has('content-encoding')
+    ? null
+    : Number(headers.get('content-length')) || null;
+  let byteCount = 0;
   const reader = response.body.getReader();
   for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
+    byteCount += chunk.value.byteLength;
     onChunk(chunk.value, totalByteCount);
   }
+  // On Android a dropped connection can end the body without an error.
+  if (totalByteCount !== null && byteCount !== totalByteCount)
+    throw new Error(`response body ended after ${byteCount} of ${totalByteCount} bytes`);
 }
 
 export function createHttpTransport(baseUrl: string): ApiTransport {

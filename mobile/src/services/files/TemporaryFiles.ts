@@ -1,4 +1,4 @@
-import { truncateText } from '@gable/domain';
+import { toFileBaseName } from '@gable/domain';
 
 import { getTemporaryDirectory } from './filePaths';
 import type { TaskGroup } from './TaskGroup';
@@ -7,9 +7,6 @@ import type { ApiClient } from '../api/ApiClient';
 import type { ApiRequest } from '../api/apiTransport';
 import type { CoreServices } from '../appServices';
 import type { FilePath, LocalFile } from '../device/fileStore';
-
-/** At three bytes a character, this keeps a name under the file systems' 255 bytes. */
-const MAX_BASE_NAME_LENGTH = 78;
 
 export interface DownloadProgress {
   receivedByteCount: number;
@@ -20,11 +17,7 @@ export interface DownloadProgress {
 /** `fileName` may hold the user's text, such as the title of a document. */
 function sanitizeFileName(fileName: string): string {
   const extension = /\.\w{1,5}$/.exec(fileName)?.[0] ?? '';
-  const baseName = fileName
-    .slice(0, fileName.length - extension.length)
-    .replace(/[\p{Cc}\s"#%*/:<>?[\\\]^`{|}]+/gu, ' ')
-    .replace(/^[. ]+/, '');
-  return (truncateText(baseName, MAX_BASE_NAME_LENGTH).trim() || 'Gable') + extension;
+  return toFileBaseName(fileName.slice(0, fileName.length - extension.length)) + extension;
 }
 
 /**

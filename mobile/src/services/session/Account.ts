@@ -3,9 +3,8 @@ import { idSchema, type Profile } from '@gable/domain';
 import { type AccountStore, createAccountStore } from '../../stores/accountStore';
 import type { ApiClient } from '../api/ApiClient';
 import type { CoreServices } from '../appServices';
-import { getCacheDirectory } from '../files/filePaths';
-import { TaskGroup } from '../files/TaskGroup';
-import { TemporaryFiles } from '../files/TemporaryFiles';
+import { AccountFiles } from '../files/AccountFiles';
+import type { TemporaryFiles } from '../files/TemporaryFiles';
 import { readValue, removeKeysWithPrefix, writeValue } from '../storage/keyValueStorage';
 import { getAccountPrefix, getCachePrefix, getOpenHomeKey } from '../storage/storageKeys';
 import { HomeEditor } from '../sync/HomeEditor';
@@ -19,7 +18,7 @@ export class Account {
   readonly editor: HomeEditor;
   readonly syncLoop: SyncLoop;
   readonly temporaryFiles: TemporaryFiles;
-  private readonly fileTasks = new TaskGroup();
+  readonly files: AccountFiles;
   private readonly replica: Replica;
   private readonly userId: string;
   private backgroundLoad: Promise<void> = Promise.resolve();
@@ -38,7 +37,8 @@ export class Account {
       this.replica,
       services.reportError,
     );
-    this.temporaryFiles = new TemporaryFiles(services, api, this.fileTasks, profile.id);
+    this.files = new AccountFiles(services, api, this.replica, this.syncLoop);
+    this.temporaryFiles = this.files.temporaryFiles;
     this.editor = new HomeEditor(this.replica, services.createId, () =>
       this.syncLoop.requestSync(),
     );
@@ -50,11 +50,12 @@ export class Account {
     const openHomeId = await readValue(storage, getOpenHomeKey(this.userId), idSchema);
     this.store.setState({ openHomeId: openHomeId ?? null });
     await this.replica.loadInitialData();
-    await this.temporaryFiles.removeFiles().catch(reportError);
+    await this.files.loadUploads();
 
-    this.backgroundLoad = this.replica
-      .loadRemainingData()
-      .then(() => this.syncLoop.startLoop(), reportError);
+    this.backgroundLoad = this.replica.loadRemainingData().then(() => {
+      this.syncLoop.startLoop();
+      this.files.startBackgroundWork();
+    }, reportError);
     this.unsubscribeConnectivity = connectivity.subscribeToChanges((isOnline) => {
       // The system's report is a hint. The request that follows decides the status.
       if (!isOnline) this.store.setState({ connectionStatus: 'offline' });
@@ -75,20 +76,19 @@ export class Account {
   async closeAccount(): Promise<void> {
     this.unsubscribeConnectivity?.();
     await this.backgroundLoad;
-    await this.syncLoop.stopLoop();
+    await Promise.all([this.files.stopBackgroundWork(), this.syncLoop.stopLoop()]);
     await this.editor.closeEditor();
-    await this.fileTasks.closeGroup();
   }
 
   /** Removes what the server can send again, and keeps the unsent changes. */
   async removeCachedData(): Promise<void> {
     await removeKeysWithPrefix(this.services.storage, getCachePrefix(this.userId));
     await this.services.storage.multiRemove([getOpenHomeKey(this.userId)]);
-    await this.services.fileStore.deleteDirectory(getCacheDirectory(this.userId));
+    await this.files.removeCachedFiles();
   }
 
   async removeAllData(): Promise<void> {
     await removeKeysWithPrefix(this.services.storage, getAccountPrefix(this.userId));
-    await this.services.fileStore.deleteDirectory(getCacheDirectory(this.userId));
+    await this.files.removeAllFiles();
   }
 }

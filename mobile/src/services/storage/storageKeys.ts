@@ -22,6 +22,14 @@ export function getRejectedPrefix(userId: string): string {
   return `${getAccountPrefix(userId)}rejected:`;
 }
 
+export function getUploadPrefix(userId: string): string {
+  return `${getAccountPrefix(userId)}upload:`;
+}
+
+export function getUploadResultPrefix(userId: string): string {
+  return `${getAccountPrefix(userId)}uploadResult:`;
+}
+
 /** Pads `sequence`, so that keys sort in numeric order. */
 export function formatSequence(sequence: number): string {
   return String(sequence).padStart(10, '0');

@@ -17,6 +17,8 @@ export class Replica {
   readonly queue: MutationQueue;
   /** Guards the queue, which user edits and sync both change. */
   readonly queueMutex = new Mutex();
+  /** True once `GET /homes` has answered since launch, so that a missing home is a lost one. */
+  hasServerHomeList = false;
   private readonly caches = new Map<string, HomeCache>();
   private readonly userId: string;
 
@@ -58,6 +60,12 @@ export class Replica {
 
   getCursor(homeId: string): string | null {
     return this.caches.get(homeId)?.cursor ?? null;
+  }
+
+  /** The server's records without the pending mutations. Undefined until all of them are here. */
+  getServerState(homeId: string): HomeState | undefined {
+    const cache = this.caches.get(homeId);
+    return cache?.isComplete ? cache.state : undefined;
   }
 
   isKnownToServer(homeId: string): boolean {
@@ -108,6 +116,7 @@ export class Replica {
       if (isListed || includesHomeCreation(this.queue.listUnsentOperations(homeId))) continue;
       await this.removeLostHome(homeId);
     }
+    this.hasServerHomeList = true;
     this.store.setState({ hasHomeList: true });
   }
 

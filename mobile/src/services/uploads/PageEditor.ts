@@ -1,0 +1,131 @@
+import {
+  assertPageCount,
+  deriveFileKey,
+  DomainError,
+  type HomeDocument,
+  type UploadKind,
+} from '@gable/domain';
+
+import type { UploadQueue } from './UploadQueue';
+import {
+  type DocumentReference,
+  getUploadedFile,
+  listVisiblePageKeys,
+  type Upload,
+  type UploadEntry,
+  type UploadOperation,
+} from './uploads';
+import type { AccountStore } from '../../stores/accountStore';
+import type { CoreServices } from '../appServices';
+import type { TaskGroup } from '../files/TaskGroup';
+
+/**
+ * The app's only way to change the files of a saved document. A change resolves once it is in
+ * storage and in the store, and otherwise changes nothing.
+ */
+export class PageEditor {
+  constructor(
+    private readonly services: CoreServices,
+    private readonly store: AccountStore,
+    private readonly queue: UploadQueue,
+    private readonly tasks: TaskGroup,
+  ) {}
+
+  /** Copies the JPEGs, because the system may delete them from its cache before they are sent. */
+  addPages(target: DocumentReference, uris: string[]): Promise<void> {
+    return this.changeQueue(() => {
+      assertPageCount(this.listPageKeys(target).length + uris.length);
+      return this.enqueueFiles(target, 'page', uris);
+    });
+  }
+
+  addPdf(target: DocumentReference, uri: string): Promise<void> {
+    return this.changeQueue(() => this.enqueueFiles(target, 'pdf', [uri]));
+  }
+
+  removePage(target: DocumentReference, key: string): Promise<void> {
+    return this.changeQueue(async () => {
+      const upload = this.queue.listUploads().find((entry) => getUploadedFile(entry)?.key === key);
+      // The server may have a page that is still waiting, if its response was lost.
+      if (upload?.status !== 'failed')
+        await this.enqueueOperation(target, { type: 'removePage', key });
+      if (upload) await this.queue.removeUploads([upload]);
+    });
+  }
+
+  reorderPages(target: DocumentReference, pageKeys: string[]): Promise<void> {
+    return this.changeQueue(() =>
+      this.enqueueOperation(target, { type: 'reorderPages', pageKeys }),
+    );
+  }
+
+  retryFailedUploads(target: DocumentReference): Promise<void> {
+    return this.changeQueue(async () => {
+      const pageKeys = this.listPageKeys(target);
+      await this.queue.removeResults(this.listFailedUploads(target));
+      // The server appends a retried page after the pages that were uploaded meanwhile.
+      if (this.listPageKeys(target).join() !== pageKeys.join())
+        await this.enqueueOperation(target, { type: 'reorderPages', pageKeys });
+    });
+  }
+
+  discardFailedUploads(target: DocumentReference): Promise<void> {
+    return this.changeQueue(() => this.queue.removeUploads(this.listFailedUploads(target)));
+  }
+
+  private changeQueue(applyChange: () => Promise<void>): Promise<void> {
+    return this.tasks.runTask(() => this.queue.mutex.runExclusive(applyChange));
+  }
+
+  private listFailedUploads({ documentId }: DocumentReference): Upload[] {
+    return this.queue
+      .listUploads()
+      .filter((upload) => upload.documentId === documentId && upload.status === 'failed');
+  }
+
+  private getDocument({ homeId, documentId }: DocumentReference): HomeDocument {
+    const document = this.store.getState().homes.get(homeId)?.records.documents.get(documentId);
+    if (!document)
+      throw new DomainError('not_found', `document ${documentId} is not on this device`);
+    return document;
+  }
+
+  private listPageKeys(target: DocumentReference): string[] {
+    return listVisiblePageKeys(this.getDocument(target), this.queue.listUploads());
+  }
+
+  private buildEntry(
+    target: DocumentReference,
+    id: string,
+    operation: UploadOperation,
+  ): UploadEntry {
+    const { homeId, id: documentId, title } = this.getDocument(target);
+    const homeName = this.store.getState().homes.get(homeId)?.home.name ?? '';
+    return { id, homeId, documentId, homeName, documentTitle: title, operation };
+  }
+
+  private enqueueOperation(target: DocumentReference, operation: UploadOperation): Promise<void> {
+    return this.queue.appendEntries([this.buildEntry(target, this.services.createId(), operation)]);
+  }
+
+  private async enqueueFiles(
+    target: DocumentReference,
+    kind: UploadKind,
+    uris: string[],
+  ): Promise<void> {
+    const entries: UploadEntry[] = [];
+    try {
+      for (const uri of uris) {
+        const id = this.services.createId();
+        const key = deriveFileKey(target.documentId, id);
+        entries.push(this.buildEntry(target, id, { type: 'addFile', kind, key }));
+        const path = this.queue.getFilePath({ ...target, key, variant: kind });
+        await this.services.fileStore.copyFile(uri, path);
+      }
+      await this.queue.appendEntries(entries);
+    } catch (error) {
+      await this.queue.deleteUnqueuedFiles();
+      throw error;
+    }
+  }
+}
