@@ -8,6 +8,7 @@ import { spawnExpo } from './expoCli';
 import { DEMO_EMAIL, seedDemoHousehold } from '../seed/seedDemoHousehold';
 import { buildDevServer } from '../server/buildDevServer';
 import { getDevDatabaseUrl, prepareDatabase } from '../server/databases';
+import { consoleMailer } from '../server/mailbox';
 import { runQuery, SetupError } from '../server/runQuery';
 import { TEST_PASSWORD } from '../testing/TestUser';
 
@@ -40,6 +41,7 @@ async function startDev(): Promise<void> {
       '../../.dev-data',
       new URL(databaseUrl).pathname,
     ),
+    mailer: consoleMailer,
     log: { level: 'warn' },
   });
   await server.listen({ host: HOST, port: Number(PORT) }).catch((error: Error) => {

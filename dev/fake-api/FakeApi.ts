@@ -6,15 +6,19 @@ import {
   NetworkError,
 } from '@gable/mobile/src/services/api/apiTransport';
 
+import { ACCOUNT_ROUTES } from './accountRoutes';
 import { AUTH_ROUTES } from './authRoutes';
 import { DOCUMENT_FILE_ROUTES } from './documentFileRoutes';
 import { FakeState } from './fakeState';
 import { HOME_ROUTES } from './homeRoutes';
+import { MEMBER_ROUTES } from './memberRoutes';
 import { REPORT_ROUTES } from './reportRoutes';
 import { SHARE_ROUTES } from './shareRoutes';
 
 const ROUTES = [
   ...AUTH_ROUTES,
+  ...ACCOUNT_ROUTES,
+  ...MEMBER_ROUTES,
   ...HOME_ROUTES,
   ...SHARE_ROUTES,
   ...DOCUMENT_FILE_ROUTES,

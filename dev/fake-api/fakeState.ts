@@ -3,6 +3,8 @@ import type { ApiRequest, ApiResponse } from '@gable/mobile/src/services/api/api
 
 import { FakeFileStorage } from './FakeFileStorage';
 
+import { FakeAccounts } from './fakeAccounts';
+
 export interface FakeUser {
   profile: Profile;
   password: string | null;
@@ -23,6 +25,7 @@ export interface FakeRoute {
 export class FakeState {
   readonly userByEmail = new Map<string, FakeUser>();
   readonly userByToken = new Map<string, FakeUser>();
+  readonly accounts = new FakeAccounts();
   readonly homes = new Map<string, HomeState>();
   readonly files = new FakeFileStorage();
   readonly storedResults: ResultMap = new Map();

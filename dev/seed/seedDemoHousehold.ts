@@ -3,10 +3,12 @@ import type { ApiTransport } from '@gable/mobile/src/services/api/apiTransport';
 
 import { buildCivic, buildOutback } from './cars';
 import { buildHouse } from './house';
+import { seedMembers } from './members';
 import { SeedBuilder } from './SeedBuilder';
 import { buildTriplex } from './triplex';
+import { createConfirmedUser } from '../testing/households';
 import type { TestHome } from '../testing/TestHome';
-import { TestUser } from '../testing/TestUser';
+import type { TestUser } from '../testing/TestUser';
 
 export const DEMO_EMAIL = 'alex@example.com';
 
@@ -33,10 +35,12 @@ export async function seedDemoHousehold(
   transport: ApiTransport,
   email?: string,
 ): Promise<DemoHousehold> {
-  const user = await TestUser.signUp(transport, { email });
+  const user = await createConfirmedUser(transport, { email });
+  const house = await seedHome(user, buildHouse);
+  await seedMembers(transport, user, house);
   return {
     user,
-    house: await seedHome(user, buildHouse),
+    house,
     triplex: await seedHome(user, buildTriplex),
     outback: await seedHome(user, buildOutback),
     civic: await seedHome(user, buildCivic),

@@ -5,6 +5,11 @@ import cors from '@fastify/cors';
 import { buildServer, type ServerOptions } from '@gable/server/buildServer';
 import type { Server } from '@gable/server/serverContext';
 
+import { Mailbox, registerMailboxRoute } from './mailbox';
+
+/** Without `mailer`, mail goes to the mailbox only. */
+type DevServerOptions = Omit<ServerOptions, 'mailer'> & Partial<Pick<ServerOptions, 'mailer'>>;
+
 const { resolve: resolveModule } = createRequire(import.meta.url);
 
 /** Runs the PDF process from its TypeScript source, so that development needs no build. */
@@ -13,10 +18,12 @@ const PDF_PROCESS_ARGUMENTS = [
   resolveModule('@gable/server/document-pages/pdfProcess'),
 ];
 
-/** The production server, plus CORS for the browser preview. */
-export async function buildDevServer(options: ServerOptions): Promise<Server> {
+/** The production server, plus CORS for the browser preview and a mailbox. */
+export async function buildDevServer(options: DevServerOptions): Promise<Server> {
+  const mailbox = new Mailbox(options.mailer);
   const server = await buildServer({
     ...options,
+    mailer: mailbox,
     pdfRenderer: { nodeArguments: PDF_PROCESS_ARGUMENTS, ...options.pdfRenderer },
   });
   await server.register(cors, {
@@ -25,5 +32,6 @@ export async function buildDevServer(options: ServerOptions): Promise<Server> {
     exposedHeaders: ['content-disposition'],
     maxAge: 3600,
   });
+  registerMailboxRoute(server, mailbox, options.databaseUrl);
   return server;
 }

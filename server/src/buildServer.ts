@@ -5,8 +5,11 @@ import { MAX_BATCH_BYTES } from '@gable/domain';
 import Fastify from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 
+import { registerAccountPages } from './accounts/accountPages';
+import { registerAccountRoutes } from './accounts/accountRoutes';
 import { createAuthenticator, registerAuthentication } from './auth/authentication';
 import { registerAuthRoutes } from './auth/authRoutes';
+import { registerMagicLinkRoutes } from './auth/magicLinkRoutes';
 import { openDatabase } from './db/database';
 import { registerPageRoutes } from './document-pages/pageRoutes';
 import { PageStorage } from './document-pages/PageStorage';
@@ -19,12 +22,17 @@ import {
 import { registerExportRoute } from './exports/exportRoute';
 import { ChangeNotifier } from './homes/ChangeNotifier';
 import { registerChangesRoute } from './homes/changesRoute';
+import { registerHomeDeletionRoute } from './homes/homeDeletionRoute';
 import { registerHomeRoutes } from './homes/homeRoutes';
 import { registerErrorHandlers, sendErrorResponse } from './http/errorHandlers';
 import { registerHealthRoute } from './http/healthRoute';
 import { buildLoggerOptions, type LogOptions } from './http/logging';
 import { registerOpenApi } from './http/openApi';
 import { registerSchemaCompilers } from './http/schemas';
+import { registerJobRunner } from './jobs/jobRunner';
+import type { Mailer } from './mail/mailer';
+import { registerMemberRoutes } from './members/memberRoutes';
+import { registerEntitlementsRoute } from './plans/entitlementsRoute';
 import { registerRecordRoutes } from './records/recordRoutes';
 import { registerReportRoutes } from './reports/reportRoutes';
 import type { Server, ServerContext } from './serverContext';
@@ -34,6 +42,7 @@ export interface ServerOptions {
   /** A migrated database. */
   databaseUrl: string;
   publicUrl: string;
+  mailer: Mailer;
   /** Holds pages and PDFs. It is created when missing. */
   storageDirectory: string;
   allowanceBytesByPlan?: AllowanceBytesByPlan;
@@ -57,6 +66,7 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
     db,
     changeNotifier,
     authenticator: createAuthenticator(db),
+    mailer: options.mailer,
     pageStorage: new PageStorage(options.storageDirectory),
     pdfRenderer: new PdfRenderer(options.pdfRenderer),
     allowanceBytesByPlan: options.allowanceBytesByPlan ?? DEFAULT_ALLOWANCE_BYTES,
@@ -66,6 +76,7 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
   server.addHook('onReady', () => changeNotifier.startListening());
   server.addHook('preClose', () => changeNotifier.stopListening());
   server.addHook('onClose', () => db.$client.end());
+  registerJobRunner(server, context);
 
   await server.register(helmet);
   await server.register(multipart, { limits: { files: 1, fields: 10, fieldSize: 1024 } });
@@ -82,7 +93,13 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
 
   registerHealthRoute(server, context);
   registerAuthRoutes(server, context);
+  registerMagicLinkRoutes(server, context);
+  registerAccountRoutes(server, context);
+  registerAccountPages(server, context);
+  registerEntitlementsRoute(server, context);
   registerHomeRoutes(server, context);
+  registerHomeDeletionRoute(server, context);
+  registerMemberRoutes(server, context);
   registerChangesRoute(server, context);
   registerRecordRoutes(server, context);
   registerShareRoutes(server, context);

@@ -1,25 +1,43 @@
 import { randomUUID } from 'node:crypto';
 
+import { createHousehold, inviteToHome } from '@gable/dev/testing/households';
 import { setUpTestServer } from '@gable/dev/testing/setUpTestServer';
-import { createOwnerWithHome, TestUser } from '@gable/dev/testing/TestUser';
+import { TestUser } from '@gable/dev/testing/TestUser';
 import { expect, it } from 'vitest';
 
 import { RECORD_RESOURCES } from './records/recordResources';
 
 const { server, transport } = await setUpTestServer();
-const { home } = await createOwnerWithHome(transport);
+const { owner, home, membershipId } = await createHousehold(transport);
 const nonMember = await TestUser.signUp(transport);
 
 const PUBLIC_ROUTES = [
+  'GET /dev/mail',
   'GET /health',
+  'GET /join',
+  'GET /privacy',
+  'GET /sign-in',
   'GET /openapi.json',
   'GET /share/{token}',
   'POST /auth/login',
+  'POST /auth/magic',
+  'POST /auth/magic/redeem',
   'POST /auth/signup',
 ];
 
 /** These name no home or record, and act on the caller's own account. */
-const ACCOUNT_ROUTES = ['GET /homes', 'GET /me', 'POST /auth/logout', 'POST /homes'];
+const ACCOUNT_ROUTES = [
+  'GET /homes',
+  'GET /invites',
+  'GET /me',
+  'PATCH /me',
+  'DELETE /me',
+  'PUT /me/password',
+  'GET /me/sessions',
+  'GET /me/entitlements',
+  'POST /auth/logout',
+  'POST /homes',
+];
 
 const FIELDS_BY_TABLE = {
   units: { label: 'Upstairs' },
@@ -33,12 +51,21 @@ const FIELDS_BY_TABLE = {
 };
 
 /** The value for a route's path parameter, by the first segment of its path. */
-const parameterByResource = { homes: home.id };
+const parameterByResource = {
+  homes: home.id,
+  members: membershipId,
+  invites: await inviteToHome(owner, home, 'robin@example.com'),
+  me: (await owner.sendRequest('GET', '/me/sessions')).body.data[0].id,
+};
 
 /** What makes each request valid, so that only the membership check can refuse it. */
 const inputByRoute = {
   'GET /homes/{id}/reports/tax-year': { query: { year: '2025' } },
   'PATCH /homes/{id}': { body: { name: 'Renamed' } },
+  'DELETE /homes/{id}': { body: { confirmationName: home.name } },
+  'POST /invites': { body: { homeId: home.id, email: nonMember.profile.email } },
+  'GET /members': { query: { homeId: home.id } },
+  'PATCH /members/{id}': { body: { role: 'owner' } },
   'POST /homes/{id}/mutations': {
     body: { mutations: [{ id: randomUUID(), type: 'updateHome', fields: { name: 'Renamed' } }] },
   },

@@ -2,6 +2,8 @@ import { buildServer } from './buildServer';
 import { parseConfig } from './config';
 import { migrateDatabase } from './db/migrate';
 import { GIGABYTE } from './document-pages/storageAllowance';
+import { createSmtpMailer } from './mail/mailer';
+import { runCommand } from './runCommand';
 
 async function startServer(): Promise<void> {
   const config = parseConfig(process.env);
@@ -9,6 +11,7 @@ async function startServer(): Promise<void> {
   const server = await buildServer({
     databaseUrl: config.DATABASE_URL,
     publicUrl: config.PUBLIC_URL,
+    mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     storageDirectory: config.STORAGE_DIRECTORY,
     allowanceBytesByPlan: {
       free: config.FREE_STORAGE_GB * GIGABYTE,
@@ -24,9 +27,4 @@ async function startServer(): Promise<void> {
   await server.listen({ host: config.HOST, port: config.PORT });
 }
 
-try {
-  await startServer();
-} catch (error) {
-  console.error(error instanceof Error && error.message ? error.message : error);
-  process.exit(1);
-}
+await runCommand(startServer);

@@ -9,6 +9,7 @@ import type { PageStorage } from './document-pages/PageStorage';
 import type { PdfRenderer } from './document-pages/PdfRenderer';
 import type { AllowanceBytesByPlan } from './document-pages/storageAllowance';
 import type { ChangeNotifier } from './homes/ChangeNotifier';
+import type { Mailer } from './mail/mailer';
 
 export type Server = FastifyInstance<
   HttpServer,
@@ -23,6 +24,7 @@ export interface ServerContext {
   db: Database;
   changeNotifier: ChangeNotifier;
   authenticator: Authenticator;
+  mailer: Mailer;
   pageStorage: PageStorage;
   pdfRenderer: PdfRenderer;
   allowanceBytesByPlan: AllowanceBytesByPlan;

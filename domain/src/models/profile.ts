@@ -8,6 +8,7 @@ export const profileSchema = z.object({
   email: z.string(),
   displayName: z.string(),
   emailVerifiedAt: timestampSchema.nullable(),
+  hasPassword: z.boolean(),
   createdAt: timestampSchema,
 });
 
@@ -22,7 +23,7 @@ const newPasswordSchema = passwordTextSchema.min(
 const displayNameSchema = shortTextSchema.min(1, 'Enter your name.');
 
 /** Names the session in the list of signed-in devices. */
-const deviceNameSchema = shortTextSchema.optional();
+export const deviceNameSchema = shortTextSchema.optional();
 
 export const signUpSchema = z.strictObject({
   displayName: displayNameSchema,
@@ -39,7 +40,30 @@ export const loginSchema = z.strictObject({
 
 export const credentialsSchema = z.object({ token: z.string(), profile: profileSchema });
 
+/** `email` can change only until it is confirmed. */
+export const profileUpdateSchema = z
+  .strictObject({ displayName: displayNameSchema, email: emailSchema })
+  .partial();
+
+export const passwordChangeSchema = z.strictObject({
+  /** Not needed shortly after the session redeemed a magic link. */
+  currentPassword: currentPasswordSchema.optional(),
+  newPassword: newPasswordSchema,
+});
+
+export const deviceSessionSchema = z.object({
+  id: idSchema,
+  deviceName: z.string(),
+  createdAt: timestampSchema,
+  /** Accurate to an hour. */
+  lastUsedAt: timestampSchema,
+  isCurrent: z.boolean(),
+});
+
 export type Profile = z.infer<typeof profileSchema>;
+export type ProfileUpdate = z.infer<typeof profileUpdateSchema>;
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;
+export type DeviceSession = z.infer<typeof deviceSessionSchema>;
 export type SignUpInput = z.infer<typeof signUpSchema>;
 export type LoginInput = z.infer<typeof loginSchema>;
 export type Credentials = z.infer<typeof credentialsSchema>;

@@ -1,13 +1,7 @@
-import {
-  credentialsSchema,
-  DomainError,
-  loginSchema,
-  profileSchema,
-  signUpSchema,
-} from '@gable/domain';
+import { credentialsSchema, loginSchema, signUpSchema } from '@gable/domain';
 import { eq } from 'drizzle-orm';
 
-import { profiles, sessions } from '../db/schema/accounts';
+import { sessions } from '../db/schema/accounts';
 import type { Server, ServerContext } from '../serverContext';
 import { createAccount, logInWithPassword } from './passwordLogin';
 
@@ -24,7 +18,8 @@ export function registerAuthRoutes(server: Server, context: ServerContext): void
         response: { 201: credentialsSchema },
       },
     },
-    async (request, reply) => reply.status(201).send(await createAccount(context, request.body)),
+    async (request, reply) =>
+      reply.status(201).send(await createAccount(context, request.body, request.ip)),
   );
 
   server.post(
@@ -46,19 +41,6 @@ export function registerAuthRoutes(server: Server, context: ServerContext): void
     async (request, reply) => {
       await db.delete(sessions).where(eq(sessions.id, request.session.id));
       return reply.status(204).send();
-    },
-  );
-
-  server.get(
-    '/me',
-    { schema: { summary: "Get the caller's profile", response: { 200: profileSchema } } },
-    async (request) => {
-      const [profile] = await db
-        .select()
-        .from(profiles)
-        .where(eq(profiles.id, request.session.userId));
-      if (!profile) throw new DomainError('unauthorized', 'account was deleted');
-      return profile;
     },
   );
 }

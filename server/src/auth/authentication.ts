@@ -26,6 +26,15 @@ declare module 'fastify' {
 
 const SESSION_IDLE_DAYS = 90;
 
+export const IS_SESSION_LIVE = gt(
+  sessions.lastUsedAt,
+  sql`now() - make_interval(days => ${SESSION_IDLE_DAYS})`,
+);
+
+export function readBearerToken(request: FastifyRequest): string | undefined {
+  return /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+}
+
 export interface Authenticator {
   /** The session of the request's bearer token, or null. */
   findSession: (request: FastifyRequest) => Promise<Session | null>;
@@ -53,16 +62,11 @@ export function createAuthenticator(db: Database): Authenticator {
       isLastUseStale: sql<boolean>`${sessions.lastUsedAt} < now() - interval '1 hour'`,
     })
     .from(sessions)
-    .where(
-      and(
-        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
-        gt(sessions.lastUsedAt, sql`now() - make_interval(days => ${SESSION_IDLE_DAYS})`),
-      ),
-    )
+    .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), IS_SESSION_LIVE))
     .prepare('find_session');
 
   async function findSession(request: FastifyRequest): Promise<Session | null> {
-    const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    const token = readBearerToken(request);
     if (!token) return null;
     const [session] = await sessionQuery.execute({ tokenHash: hashToken(token) });
     if (session?.isLastUseStale) {

@@ -1,6 +1,9 @@
 import { type Credentials, DomainError, type LoginInput, type SignUpInput } from '@gable/domain';
 import { eq } from 'drizzle-orm';
 
+import { lockProfileRow, toProfile } from '../accounts/profileRows';
+import { attachInvites } from '../members/inviteAttachment';
+import { requestMagicLink } from './magicLinks';
 import { runTransaction } from '../db/database';
 import { profiles } from '../db/schema/accounts';
 import type { ServerContext } from '../serverContext';
@@ -19,10 +22,22 @@ const FAILED_LOGINS_PER_IP: RateLimit = {
   windowSeconds: 15 * 60,
 };
 
+const SIGN_UPS_PER_IP: RateLimit = {
+  name: 'signup_ip',
+  maxAttemptCount: 500,
+  windowSeconds: 60 * 60,
+};
+
+function createInvalidCredentialsError(): DomainError {
+  return new DomainError('invalid_credentials', 'email or password is incorrect');
+}
+
 export async function createAccount(
   { db }: ServerContext,
   input: SignUpInput,
+  ipAddress: string,
 ): Promise<Credentials> {
+  await countAttempt(db, SIGN_UPS_PER_IP, ipAddress);
   const passwordHash = await hashPassword(input.password);
   return runTransaction(db, async (transaction) => {
     const [profile] = await transaction
@@ -35,7 +50,10 @@ export async function createAccount(
         email: 'This email already has an account. Sign in instead.',
       });
     }
-    return { profile, token: await createSession(transaction, profile.id, input.deviceName) };
+    await attachInvites(transaction, profile);
+    await requestMagicLink(transaction, { email: profile.email, purpose: 'confirm_email' });
+    const token = await createSession(transaction, profile.id, input.deviceName);
+    return { token, profile: toProfile(profile) };
   });
 }
 
@@ -49,11 +67,15 @@ export async function logInWithPassword(
 
   const [profile] = await db.select().from(profiles).where(eq(profiles.email, input.email));
   const isCorrectPassword = await verifyPassword(profile?.passwordHash ?? null, input.password);
-  if (!profile || !isCorrectPassword) {
-    throw new DomainError('invalid_credentials', 'email or password is incorrect');
-  }
+  if (!profile || !isCorrectPassword) throw createInvalidCredentialsError();
 
   await refundAttempt(db, FAILED_LOGINS_PER_IP, ipAddress);
   await refundAttempt(db, FAILED_LOGINS_PER_EMAIL, input.email);
-  return { profile, token: await createSession(db, profile.id, input.deviceName) };
+  return runTransaction(db, async (transaction) => {
+    // A password that was replaced or removed during its verification must not create a session.
+    const { passwordHash } = await lockProfileRow(transaction, profile.id);
+    if (passwordHash !== profile.passwordHash) throw createInvalidCredentialsError();
+    const token = await createSession(transaction, profile.id, input.deviceName);
+    return { token, profile: toProfile(profile) };
+  });
 }

@@ -9,6 +9,8 @@ export interface RateLimit {
   name: string;
   maxAttemptCount: number;
   windowSeconds: number;
+  /** Names the limit to the user. */
+  fieldErrors?: Record<string, string>;
 }
 
 /** Hashed, so that the table holds no email or IP address as text. */
@@ -39,6 +41,7 @@ export async function countAttempt(
     throw new DomainError(
       'rate_limited',
       `${limit.name} allows ${limit.maxAttemptCount} attempts in ${limit.windowSeconds} s; retry after ${counter.expiresAt}`,
+      limit.fieldErrors,
     );
   }
 }

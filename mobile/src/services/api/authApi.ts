@@ -2,8 +2,10 @@ import {
   type Credentials,
   credentialsSchema,
   type LoginInput,
-  type Profile,
-  profileSchema,
+  type MagicLinkRequest,
+  type Redemption,
+  type RedemptionInput,
+  redemptionSchema,
   type SignUpInput,
 } from '@gable/domain';
 
@@ -21,6 +23,14 @@ export async function postLogout(api: ApiClient): Promise<void> {
   await api.sendRequest({ method: 'POST', path: '/auth/logout' });
 }
 
-export function fetchProfile(api: ApiClient): Promise<Profile> {
-  return api.fetchJson(profileSchema, { method: 'GET', path: '/me' });
+export async function postMagicLink(api: ApiClient, request: MagicLinkRequest): Promise<void> {
+  await api.sendRequest({ method: 'POST', path: '/auth/magic', body: request });
+}
+
+export function postRedemption(api: ApiClient, input: RedemptionInput): Promise<Redemption> {
+  return api.fetchJson(redemptionSchema, {
+    method: 'POST',
+    path: '/auth/magic/redeem',
+    body: input,
+  });
 }

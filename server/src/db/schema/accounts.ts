@@ -1,4 +1,4 @@
-import { PLAN_IDS } from '@gable/domain';
+import { MAGIC_LINK_PURPOSES, PLAN_IDS } from '@gable/domain';
 import { sql } from 'drizzle-orm';
 import { check, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
@@ -32,8 +32,27 @@ export const sessions = pgTable(
     deviceName: text().notNull(),
     createdAt: isoTimestamp().notNull().default(NOW),
     lastUsedAt: isoTimestamp().notNull().default(NOW),
+    /** Until then, this session can set a password without the current one. */
+    passwordResetExpiresAt: isoTimestamp(),
   },
   (table) => [index().on(table.userId)],
+);
+
+export const magicLinkPurpose = pgEnum('magic_link_purpose', MAGIC_LINK_PURPOSES);
+
+/** A link is expired and has no hashes until its mail job activates it. */
+export const magicLinks = pgTable(
+  'magic_links',
+  {
+    id: uuid().primaryKey(),
+    email: text().notNull(),
+    purpose: magicLinkPurpose().notNull(),
+    tokenHash: text().unique('magic_links_token_hash_unique'),
+    codeHash: text(),
+    codeAttemptCount: integer().notNull().default(0),
+    expiresAt: isoTimestamp().notNull().default(NOW),
+  },
+  (table) => [index().on(table.email)],
 );
 
 /** Fixed-window counters, in the database so that every instance sees the same count. */

@@ -90,10 +90,12 @@ export const memberships = pgTable(
     role: membershipRole().notNull(),
     status: membershipStatus().notNull(),
     invitedEmail: text(),
+    inviterId: uuid().references(() => profiles.id, { onDelete: 'set null' }),
     createdAt: isoTimestamp().notNull().default(NOW),
   },
   (table) => [
     uniqueIndex('memberships_home_user').on(table.homeId, table.userId),
+    uniqueIndex('memberships_invited_email_home').on(table.invitedEmail, table.homeId),
     uniqueIndex('memberships_one_owner')
       .on(table.homeId)
       .where(sql`${table.role} = 'owner'`),

@@ -1,0 +1,23 @@
+import { DomainError } from '../errors';
+import { foldText } from './text';
+import type { Home } from '../models/home';
+import type { Member } from '../models/membership';
+
+export function assertOwner(home: Home, userId: string): void {
+  if (home.ownerId !== userId) {
+    throw new DomainError('owner_only', `account ${userId} does not own home ${home.id}`);
+  }
+}
+
+/** Whether `userId` owns the home and it has other members, which blocks deleting the account. */
+export function isSharedByOwner(
+  { home, members }: { home: Home; members: Member[] },
+  userId: string,
+): boolean {
+  return home.ownerId === userId && members.length > 1;
+}
+
+/** Whether `typedText` confirms a deletion. Case, accents and apostrophes vary by keyboard. */
+export function matchesConfirmation(typedText: string, expectedText: string): boolean {
+  return typedText.trim() !== '' && foldText(typedText.trim()) === foldText(expectedText);
+}

@@ -1,0 +1,87 @@
+import { assertOwner, DomainError, type Membership } from '@gable/domain';
+import { and, eq, isNotNull } from 'drizzle-orm';
+
+import { getMembership } from './memberQueries';
+import { homes, memberships } from '../db/schema/homes';
+import { projects, tasks } from '../db/schema/records';
+import { type HomeWrite, runHomeTransaction } from '../homes/homeTransaction';
+import type { ServerContext } from '../serverContext';
+
+/** Runs `writeChanges` in the membership's home, with the membership as it is under the home's lock. */
+async function runMembershipTransaction<Result>(
+  context: ServerContext,
+  membershipId: string,
+  userId: string,
+  writeChanges: (write: HomeWrite, membership: Membership) => Promise<Result>,
+): Promise<Result> {
+  const { homeId } = await getMembership(context.db, membershipId, userId);
+  return runHomeTransaction(context, { homeId, userId }, async (write) =>
+    writeChanges(write, await getMembership(write.transaction, membershipId, userId)),
+  );
+}
+
+async function revokeMember(
+  { transaction, home, revision, now }: HomeWrite,
+  userId: string,
+): Promise<void> {
+  await transaction
+    .update(memberships)
+    .set({ status: 'revoked' })
+    .where(and(eq(memberships.homeId, home.id), eq(memberships.userId, userId)));
+  await transaction
+    .update(tasks)
+    .set({ assigneeId: null, revision, updatedAt: now })
+    .where(and(eq(tasks.homeId, home.id), eq(tasks.assigneeId, userId), eq(tasks.status, 'open')));
+  // Every member's phone holds the share tokens, which would keep working without a membership.
+  await transaction
+    .update(projects)
+    .set({ shareToken: null, shareExpires: null, revision, updatedAt: now })
+    .where(and(eq(projects.homeId, home.id), isNotNull(projects.shareToken)));
+}
+
+/** The owner revokes a member or cancels an invite; a member leaves. */
+export function removeMembership(
+  context: ServerContext,
+  membershipId: string,
+  userId: string,
+): Promise<void> {
+  return runMembershipTransaction(context, membershipId, userId, async (write, membership) => {
+    if (membership.userId !== userId) assertOwner(write.home, userId);
+    if (membership.role === 'owner') {
+      throw new DomainError('owner_cannot_leave', `membership ${membershipId} has the role owner`);
+    }
+    if (membership.status === 'active' && membership.userId !== null) {
+      await revokeMember(write, membership.userId);
+    } else {
+      await write.transaction.delete(memberships).where(eq(memberships.id, membershipId));
+    }
+  });
+}
+
+/** Makes an active member the owner. The previous owner stays as a member. */
+export function transferOwnership(
+  context: ServerContext,
+  membershipId: string,
+  userId: string,
+): Promise<Membership> {
+  return runMembershipTransaction(context, membershipId, userId, async (write, membership) => {
+    const { transaction, home } = write;
+    assertOwner(home, userId);
+    if (membership.status !== 'active' || membership.userId === null) {
+      throw new DomainError('invite_pending', `membership ${membershipId} has the status invited`);
+    }
+    await transaction
+      .update(memberships)
+      .set({ role: 'member' })
+      .where(and(eq(memberships.homeId, home.id), eq(memberships.role, 'owner')));
+    await transaction
+      .update(memberships)
+      .set({ role: 'owner' })
+      .where(eq(memberships.id, membershipId));
+    await transaction
+      .update(homes)
+      .set({ ownerId: membership.userId })
+      .where(eq(homes.id, home.id));
+    return { ...membership, role: 'owner' };
+  });
+}
