@@ -1,5 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
-import { withGradleProperties } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  withAndroidManifest,
+  withEntitlementsPlist,
+  withGradleProperties,
+} from 'expo/config-plugins';
 
 const STORAGE_SIZE_PROPERTY = 'AsyncStorage_db_size_in_MB';
 
@@ -16,7 +21,29 @@ function withLargerAsyncStorage(config: ExpoConfig): ExpoConfig {
   }));
 }
 
+/** Reminders are local, but the expo-notifications plugin adds the push entitlement regardless. */
+function withoutPushEntitlement(config: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(config, (plistConfig) => {
+    delete plistConfig.modResults['aps-environment'];
+    return plistConfig;
+  });
+}
+
+/** expo-notifications links Firebase Messaging, which by default registers the phone on launch. */
+function withoutFirebaseAutoInit(config: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(config, (manifestConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
+    for (const name of [
+      'firebase_messaging_auto_init_enabled',
+      'firebase_analytics_collection_enabled',
+    ]) {
+      AndroidConfig.Manifest.addMetaDataItemToMainApplication(application, name, 'false');
+    }
+    return manifestConfig;
+  });
+}
+
 /** Adds to app.json the native settings that it cannot express. */
 export default function extendConfig({ config }: { config: ExpoConfig }): ExpoConfig {
-  return withLargerAsyncStorage(config);
+  return withoutFirebaseAutoInit(withoutPushEntitlement(withLargerAsyncStorage(config)));
 }

@@ -11,6 +11,7 @@ import { AUTH_ROUTES } from './authRoutes';
 import { DOCUMENT_FILE_ROUTES } from './documentFileRoutes';
 import { FakeState } from './fakeState';
 import { HOME_ROUTES } from './homeRoutes';
+import { LABEL_ROUTES } from './labelRoutes';
 import { MEMBER_ROUTES } from './memberRoutes';
 import { REPORT_ROUTES } from './reportRoutes';
 import { SHARE_ROUTES } from './shareRoutes';
@@ -20,6 +21,7 @@ const ROUTES = [
   ...ACCOUNT_ROUTES,
   ...MEMBER_ROUTES,
   ...HOME_ROUTES,
+  ...LABEL_ROUTES,
   ...SHARE_ROUTES,
   ...DOCUMENT_FILE_ROUTES,
   ...REPORT_ROUTES,

@@ -10,6 +10,7 @@ import { browserDocumentPicker } from './browserDocumentPicker';
 import { BrowserFileStore } from './BrowserFileStore';
 import { browserSharing } from './browserSharing';
 import { browserScanServices } from './scan/browserScanServices';
+import { MemoryNotifications } from '../stand-ins/MemoryNotifications';
 import { assertValidBatch } from '../stand-ins/storageLimits';
 
 /** IndexedDB, because localStorage holds only 5 MB. */
@@ -60,6 +61,10 @@ export function createBrowserServices(apiUrl: string): AppServices {
     reportError: (error) => console.error(error),
     haptics: { signalSuccess: () => Promise.resolve() },
     links: browserLinks,
+    // `?blockNotifications` in the preview's address shows the denied state.
+    notifications: new MemoryNotifications(
+      new URLSearchParams(location.search).has('blockNotifications') ? 'blocked' : 'requestable',
+    ),
     documentPicker: browserDocumentPicker,
     ...browserScanServices,
     hideSplashScreen: () => {},

@@ -17,6 +17,7 @@ import { type AppRuntime, RuntimeContext } from './hooks/core/contexts';
 import { TodayContext, useLocalDate } from './hooks/core/useToday';
 import { SessionNavigator } from './navigation/SessionNavigator';
 import type { AppServices } from './services/appServices';
+import { ReminderScheduler } from './services/reminders/ReminderScheduler';
 import { SessionManager } from './services/session/SessionManager';
 import { createDestinationStore } from './stores/destinationStore';
 import { createFeedbackStore } from './stores/feedbackStore';
@@ -40,6 +41,7 @@ function createRuntime(services: AppServices): AppRuntime {
     sessionManager: new SessionManager(services),
     feedbackStore: createFeedbackStore(),
     destinationStore: createDestinationStore(),
+    reminderScheduler: new ReminderScheduler(services),
   };
 }
 

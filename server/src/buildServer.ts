@@ -30,6 +30,7 @@ import { buildLoggerOptions, type LogOptions } from './http/logging';
 import { registerOpenApi } from './http/openApi';
 import { registerSchemaCompilers } from './http/schemas';
 import { registerJobRunner } from './jobs/jobRunner';
+import { registerLabelRoutes } from './labels/labelRoutes';
 import type { Mailer } from './mail/mailer';
 import { registerMemberRoutes } from './members/memberRoutes';
 import { registerEntitlementsRoute } from './plans/entitlementsRoute';
@@ -102,6 +103,7 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
   registerMemberRoutes(server, context);
   registerChangesRoute(server, context);
   registerRecordRoutes(server, context);
+  registerLabelRoutes(server, context);
   registerShareRoutes(server, context);
   registerPageRoutes(server, context);
   registerPdfRoutes(server, context);

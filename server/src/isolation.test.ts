@@ -14,6 +14,7 @@ const nonMember = await TestUser.signUp(transport);
 const PUBLIC_ROUTES = [
   'GET /dev/mail',
   'GET /health',
+  'GET /label/{id}',
   'GET /join',
   'GET /privacy',
   'GET /sign-in',
@@ -82,6 +83,8 @@ for (const { tableName, path } of RECORD_RESOURCES) {
 
 parameterByResource.pages = await home.addPage(parameterByResource.documents);
 inputByRoute['PUT /documents/{id}/page-order'] = { body: { pageKeys: [] } };
+
+inputByRoute['POST /homes/{id}/labels'] = { body: { itemIds: [parameterByResource.items] } };
 
 const allRoutes = Object.entries(server.swagger().paths).flatMap(([path, operations]) =>
   Object.keys(operations).map((method) => `${method.toUpperCase()} ${path}`),

@@ -6,6 +6,7 @@ import { TextInput } from 'react-native';
 import { createFakeLinks } from './fakeLinks';
 import { createFakeScanServices } from './fakeScanServices';
 import { FakeApi } from '../../fake-api/FakeApi';
+import { MemoryNotifications } from '../../stand-ins/MemoryNotifications';
 import { TestDevice } from '../TestDevice';
 import { createOwnerWithHome, HOUSE_FIELDS, TestUser } from '../TestUser';
 
@@ -20,6 +21,7 @@ export function createPhone(api = new FakeApi()) {
     ...device.services,
     haptics: { signalSuccess: jest.fn(async () => {}) },
     links: createFakeLinks(),
+    notifications: new MemoryNotifications(),
     documentPicker: { pickFile: jest.fn(async () => null) },
     sharing: { shareFile: jest.fn(async () => {}), shareLink: jest.fn(async () => {}) },
     ...createFakeScanServices(device.services),

@@ -1,4 +1,5 @@
 import { idSchema } from '../models/fields';
+import type { HomeState } from '../mutations/homeState';
 
 /** The path on the server, and in the app's URL scheme, that precedes an item's id. */
 export const ITEM_LINK_PATH = '/label';
@@ -22,4 +23,12 @@ export function buildItemAppLink(itemId: string): string {
  */
 export function parseItemLink(text: string): string | null {
   return idSchema.safeParse(ITEM_LINK_PATTERN.exec(text.trim())?.[1]).data ?? null;
+}
+
+/** A link does not name its item's home, so the item is looked up in each of the user's `homes`. */
+export function findItemHomeId(
+  homes: ReadonlyMap<string, HomeState>,
+  itemId: string,
+): string | undefined {
+  return [...homes.values()].find(({ records }) => records.items.has(itemId))?.home.id;
 }

@@ -8,6 +8,7 @@ export function parseSearchTerms(query: string): string[] {
 export interface Matcher<Value> {
   /** The non-empty searchable texts of `record`. */
   listTexts: (record: Value) => string[];
+  getFoldedText: (record: Value) => string;
   isMatch: (record: Value, terms: readonly string[]) => boolean;
 }
 
@@ -32,6 +33,7 @@ export function createMatcher<Value extends object>(
 
   return {
     listTexts,
+    getFoldedText,
     isMatch: (record, terms) => terms.every((term) => getFoldedText(record).includes(term)),
   };
 }

@@ -8,10 +8,11 @@ import type { ServiceEvent } from '../models/serviceEvent';
 import type { Task } from '../models/task';
 import type { Unit } from '../models/unit';
 import { formatSpecLabel } from '../rules/inventory';
-import { formatPlainAmount } from '../rules/money';
+import { formatAmount, formatPlainAmount } from '../rules/money';
 
-function formatOptionalAmount(cents: number | null): string | null {
-  return cents === null ? null : formatPlainAmount(cents);
+/** An amount as it is shown and as it is typed: "$1,418.75" and "1418.75". */
+function listAmountTexts(cents: number | null): string[] {
+  return cents === null ? [] : [formatAmount(cents, 'USD'), formatPlainAmount(cents)];
 }
 
 export const unitMatcher = createMatcher<Unit>((unit) => [unit.label]);
@@ -28,7 +29,7 @@ export const itemMatcher = createMatcher<Item>((item) => [
   item.reorderUrl,
   item.purchaseDate,
   item.warrantyEnd,
-  formatOptionalAmount(item.purchasePriceCents),
+  ...listAmountTexts(item.purchasePriceCents),
 ]);
 
 export const taskMatcher = createMatcher<Task>((task) => [task.title, task.notes, task.due]);
@@ -40,7 +41,7 @@ export const documentMatcher = createMatcher<HomeDocument>((document) => [
   document.ocrText,
   DOCUMENT_TYPE_LABELS[document.type],
   document.docDate,
-  formatOptionalAmount(document.amountCents),
+  ...listAmountTexts(document.amountCents),
 ]);
 
 export const expenseMatcher = createMatcher<Expense>((expense) => [
@@ -48,7 +49,7 @@ export const expenseMatcher = createMatcher<Expense>((expense) => [
   expense.note,
   EXPENSE_CATEGORY_LABELS[expense.category],
   expense.date,
-  formatPlainAmount(expense.amountCents),
+  ...listAmountTexts(expense.amountCents),
 ]);
 
 export const contractorMatcher = createMatcher<Contractor>((contractor) => [
@@ -64,11 +65,11 @@ export const projectMatcher = createMatcher<Project>((project) => [
   project.scope,
   PROJECT_STATUS_LABELS[project.status],
   project.scheduledDate,
-  formatOptionalAmount(project.estimateCents),
+  ...listAmountTexts(project.estimateCents),
 ]);
 
 export const serviceEventMatcher = createMatcher<ServiceEvent>((event) => [
   event.description,
   event.date,
-  formatOptionalAmount(event.costCents),
+  ...listAmountTexts(event.costCents),
 ]);

@@ -7,16 +7,21 @@ import { FORM_OPTIONS, Stack, STACK_OPTIONS } from './Stack';
 import { TabNavigator } from './TabNavigator';
 import { LostHomeDialog } from '../components/dialogs/LostHomeDialog';
 import { useAccountState } from '../hooks/core/contexts';
+import { useSearchIndexing } from '../hooks/search/useSearchIndexing';
 import { useForegroundSync } from '../hooks/sync/useForegroundSync';
 import { CarFormScreen } from '../screens/homes/CarFormScreen';
 import { HomePickerScreen } from '../screens/homes/HomePickerScreen';
+import { HomeSwitchScreen } from '../screens/homes/HomeSwitchScreen';
 import { PropertyFormScreen } from '../screens/homes/PropertyFormScreen';
+import { ItemLinkScreen } from '../screens/labels/ItemLinkScreen';
+import { DueListScreen } from '../screens/reminders/DueListScreen';
 import { NotSyncedScreen } from '../screens/sync/NotSyncedScreen';
 
 /** Starts at the open home's Dashboard, or else at the Home Picker. Switching homes resets it. */
 export function AccountNavigator(): ReactElement {
   const homeId = useAccountState(({ homes, openHomeId }) => homes.get(openHomeId ?? '')?.home.id);
   useForegroundSync();
+  useSearchIndexing();
 
   return (
     <NavigationRoot key={homeId}>
@@ -30,6 +35,13 @@ export function AccountNavigator(): ReactElement {
         )}
         <Stack.Screen name="HomePicker" component={HomePickerScreen} />
         <Stack.Screen name="NotSynced" component={NotSyncedScreen} />
+        <Stack.Screen name="DueList" component={DueListScreen} />
+        <Stack.Screen name="ItemLink" component={ItemLinkScreen} />
+        <Stack.Screen
+          name="HomeSwitch"
+          component={HomeSwitchScreen}
+          options={{ animation: 'none' }}
+        />
         <Stack.Group screenOptions={FORM_OPTIONS}>
           <Stack.Screen name="PropertyForm" component={PropertyFormScreen} />
           <Stack.Screen name="CarForm" component={CarFormScreen} />

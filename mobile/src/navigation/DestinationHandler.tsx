@@ -1,51 +1,52 @@
-import { StackActions, type StackActionType } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { findItemHomeId } from '@gable/domain';
+import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 
-import { useAccount, useDestinationStore, useFeedback } from '../hooks/core/contexts';
+import { buildDestinationAction } from './destinationActions';
+import {
+  useAccount,
+  useAccountState,
+  useDestinationStore,
+  useFeedback,
+} from '../hooks/core/contexts';
 import { useAppNavigation } from '../hooks/core/useAppNavigation';
-import type { RecordReference } from '../stores/destinationStore';
+import type { AccountState } from '../stores/accountStore';
+import type { Destination } from '../stores/destinationStore';
 
 interface DestinationHandlerProps {
   /** The home whose screens the surrounding navigator holds. */
   homeId: string | undefined;
 }
 
-function buildRecordAction({ table, recordId }: RecordReference): StackActionType {
-  switch (table) {
-    case 'items':
-      return StackActions.push('ItemDetail', { itemId: recordId });
-    case 'tasks':
-      return StackActions.push('TaskDetail', { taskId: recordId });
-    case 'serviceEvents':
-      return StackActions.push('ServiceEventDetail', { serviceEventId: recordId });
-  }
+/** A link to an item that is on the phone leads straight to it. */
+function resolveItemLink(destination: Destination, homes: AccountState['homes']): Destination {
+  if (destination.type !== 'itemLink') return destination;
+  const homeId = findItemHomeId(homes, destination.itemId);
+  return homeId
+    ? { type: 'record', homeId, table: 'items', recordId: destination.itemId }
+    : destination;
 }
 
-/** Navigates to the pending destination. A home switch remounts it, and it then continues. */
+/** Navigates to the pending destination. It goes after the navigator, which must mount first. */
 export function DestinationHandler({ homeId }: DestinationHandlerProps): null {
   const navigation = useAppNavigation();
   const account = useAccount();
   const { showSnackbar } = useFeedback();
+  const hasHomeList = useAccountState((state) => state.hasHomeList || state.homes.size > 0);
   const destinationStore = useDestinationStore();
-  const { destination } = useStore(destinationStore);
+  const pendingDestination = useStore(destinationStore, (state) => state.destination);
+
+  const openDestination = useEffectEvent((destination: Destination) => {
+    destinationStore.setState({ destination: null });
+    const { homes } = account.store.getState();
+    if ('homeId' in destination && !homes.has(destination.homeId))
+      showSnackbar('You no longer have access to that home.');
+    else navigation.dispatch(buildDestinationAction(resolveItemLink(destination, homes), homeId));
+  });
 
   useEffect(() => {
-    if (destination === null) return;
-    const { table, recordId } =
-      destination.type === 'record'
-        ? destination
-        : { table: 'items' as const, recordId: destination.itemId };
-    const homeState = [...account.store.getState().homes.values()].find(({ records }) =>
-      records[table].has(recordId),
-    );
-    if (homeState && homeState.home.id !== homeId) return account.openHome(homeState.home.id);
-
-    destinationStore.setState({ destination: null });
-    if (homeState)
-      navigation.dispatch(buildRecordAction({ homeId: homeState.home.id, table, recordId }));
-    else showSnackbar('That isn’t in any of your homes.');
-  }, [account, destination, destinationStore, homeId, navigation, showSnackbar]);
+    if (pendingDestination && hasHomeList) openDestination(pendingDestination);
+  }, [hasHomeList, pendingDestination]);
 
   return null;
 }

@@ -7,6 +7,7 @@ import { Stack, STACK_OPTIONS } from './Stack';
 import { RecoveryScreen } from '../components/layout/RecoveryScreen';
 import { AccountContext, useServices, useSessionManager } from '../hooks/core/contexts';
 import { useIncomingItemLinks } from '../hooks/labels/useIncomingItemLinks';
+import { useReminderLifecycle } from '../hooks/reminders/useReminderLifecycle';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { SignUpScreen } from '../screens/auth/SignUpScreen';
 
@@ -16,6 +17,7 @@ export function SessionNavigator(): ReactElement | null {
   const sessionManager = useSessionManager();
   const session = useStore(sessionManager.store);
   useIncomingItemLinks();
+  useReminderLifecycle();
 
   useEffect(() => {
     if (session.status !== 'loading') hideSplashScreen();

@@ -10,12 +10,15 @@ import { PurchasePriceFormScreen } from '../screens/expenses/PurchasePriceFormSc
 import { CsvImportScreen } from '../screens/imports/CsvImportScreen';
 import { ItemDetailScreen } from '../screens/items/ItemDetailScreen';
 import { ItemFormScreen } from '../screens/items/ItemFormScreen';
+import { LabelsScreen } from '../screens/labels/LabelsScreen';
 import { MaintenanceChecklistScreen } from '../screens/maintenance/MaintenanceChecklistScreen';
 import { MaintenanceReviewScreen } from '../screens/maintenance/MaintenanceReviewScreen';
 import { ProjectDetailScreen } from '../screens/projects/ProjectDetailScreen';
 import { ProjectFormScreen } from '../screens/projects/ProjectFormScreen';
 import { ProjectListScreen } from '../screens/projects/ProjectListScreen';
+import { RemindersScreen } from '../screens/reminders/RemindersScreen';
 import { ReportsScreen } from '../screens/reports/ReportsScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
 import { ServiceEventDetailScreen } from '../screens/service-events/ServiceEventDetailScreen';
 import { ServiceEventFormScreen } from '../screens/service-events/ServiceEventFormScreen';
 import { ServiceHistoryScreen } from '../screens/service-history/ServiceHistoryScreen';
@@ -42,6 +45,7 @@ export const HOME_BROWSE_SCREENS = (
     <Stack.Screen name="Settings" component={SettingsScreen} />
     <Stack.Screen name="HomeSettings" component={HomeSettingsScreen} />
     <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+    <Stack.Screen name="Reminders" component={RemindersScreen} />
   </Stack.Group>
 );
 
@@ -57,6 +61,8 @@ export const HOME_FORM_SCREENS = (
     />
     <Stack.Screen name="ServiceEventForm" component={ServiceEventFormScreen} />
     <Stack.Screen name="TaskForm" component={TaskFormScreen} />
+    <Stack.Screen name="Labels" component={LabelsScreen} />
+    <Stack.Screen name="Search" component={SearchScreen} options={{ animation: 'fade' }} />
     <Stack.Screen name="CsvImport" component={CsvImportScreen} />
     <Stack.Screen name="ExpenseForm" component={ExpenseFormScreen} />
     <Stack.Screen name="PurchasePriceForm" component={PurchasePriceFormScreen} />

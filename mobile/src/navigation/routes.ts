@@ -1,6 +1,8 @@
-import type { ExpenseFields, ServiceEventFields, TaskFields } from '@gable/domain';
+import type { CalendarDate, ExpenseFields, ServiceEventFields, TaskFields } from '@gable/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { HomeDestination } from '../stores/destinationStore';
 
 export type TabParams = {
   DashboardTab: undefined;
@@ -18,14 +20,20 @@ export type RouteParams = {
   PropertyForm: { homeId?: string };
   CarForm: { homeId?: string };
   NotSynced: undefined;
+  HomeSwitch: { destination: HomeDestination };
+  DueList: { date: CalendarDate };
+  ItemLink: { itemId: string };
 
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Dashboard: undefined;
   More: undefined;
+  Search: undefined;
+  Labels: { itemIds: string[]; query?: string };
 
   Settings: undefined;
   HomeSettings: undefined;
   RecentlyDeleted: undefined;
+  Reminders: undefined;
 
   Reports: undefined;
   CsvImport: undefined;

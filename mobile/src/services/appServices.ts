@@ -13,6 +13,7 @@ import type {
 import type { DocumentPicker } from './device/documentPicker';
 import type { FileStore } from './device/fileStore';
 import type { ImageProcessor } from './device/imageProcessor';
+import type { Notifications } from './device/notifications';
 import type { PhotoLibrary } from './device/photoLibrary';
 import type { Sharing } from './device/sharing';
 import type { TextRecognizer } from './device/textRecognizer';
@@ -37,6 +38,7 @@ export interface AppServices extends CoreServices {
   haptics: Haptics;
   sharing: Sharing;
   links: Links;
+  notifications: Notifications;
   documentPicker: DocumentPicker;
   camera: Camera;
   photoLibrary: PhotoLibrary;

@@ -1,14 +1,20 @@
+import type { CalendarDate, SearchTable } from '@gable/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-/** A record that has a detail screen, in any home of the account. */
-export interface RecordReference {
-  homeId: string;
-  table: 'items' | 'tasks' | 'serviceEvents';
-  recordId: string;
-}
+/** A screen of one home, which is opened first if it is not the open home. */
+export type HomeDestination =
+  | {
+      type: 'record';
+      homeId: string;
+      table: SearchTable;
+      recordId: string;
+      /** Keeps that day's due list under the record, across the home switch. */
+      dueListDate?: CalendarDate;
+    }
+  | { type: 'taskList'; homeId: string };
 
 export type Destination =
-  ({ type: 'record' } & RecordReference) | { type: 'itemLink'; itemId: string };
+  HomeDestination | { type: 'dueList'; date: CalendarDate } | { type: 'itemLink'; itemId: string };
 
 /** Holds a destination until its navigator is mounted: after launch, sign-in or a home switch. */
 export type DestinationStore = StoreApi<{ destination: Destination | null }>;

@@ -53,6 +53,7 @@ export function getCatalogEntryAppearance({ icon, category }: CatalogEntry): App
   return { icon, tone: category === null ? 'success' : ITEM_CATEGORY_APPEARANCES[category].tone };
 }
 
+export const TASK_APPEARANCE: Appearance = { icon: 'calendar-check', tone: 'success' };
 export const SERVICE_EVENT_APPEARANCE: Appearance = { icon: 'wrench', tone: 'accent' };
 export const CONTRACTOR_APPEARANCE: Appearance = { icon: 'account-hard-hat', tone: 'info' };
 export const PROJECT_APPEARANCE: Appearance = { icon: 'clipboard-text', tone: 'purple' };

@@ -6,12 +6,14 @@ import { UrgencyBand } from './UrgencyBand';
 import { VirtualList } from './VirtualList';
 import { RADIUS, SPACING, type Tone } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/themedStyles';
+import type { TextButtonProps } from '../buttons/TextButton';
 
 export interface ListGroup<Row> {
   /** Unique in the list. An empty title shows no heading. */
   title: string;
   /** A total beside the heading. */
   value?: string;
+  action?: TextButtonProps;
   /** Shows the title as an urgency band inside the card. */
   bandTone?: Tone;
   rows: Row[];
@@ -22,6 +24,7 @@ interface GroupedListProps<Row> {
   renderRow: (row: Row) => ReactElement;
   header?: ReactNode;
   emptyState?: ReactElement;
+  scrollResetKey?: string;
 }
 
 type ListEntry<Row> =
@@ -49,6 +52,7 @@ export function GroupedList<Row extends { id: string }>({
   renderRow,
   header,
   emptyState,
+  scrollResetKey,
 }: GroupedListProps<Row>): ReactElement {
   const styles = useStyles();
   const entries = useMemo(() => flattenGroups(groups), [groups]);
@@ -67,7 +71,7 @@ export function GroupedList<Row extends { id: string }>({
         </View>
       );
     }
-    const { title, value, bandTone, rows } = entry.group;
+    const { title, value, action, bandTone, rows } = entry.group;
     return (
       <View style={styles.heading}>
         {bandTone && (
@@ -75,7 +79,9 @@ export function GroupedList<Row extends { id: string }>({
             <UrgencyBand title={title} count={rows.length} tone={bandTone} />
           </View>
         )}
-        {!bandTone && title !== '' && <SectionHeading title={title} value={value} />}
+        {!bandTone && title !== '' && (
+          <SectionHeading title={title} value={value} action={action} />
+        )}
       </View>
     );
   }
@@ -88,6 +94,7 @@ export function GroupedList<Row extends { id: string }>({
       renderItem={({ item }) => renderEntry(item)}
       header={header}
       emptyState={emptyState}
+      scrollResetKey={scrollResetKey}
     />
   );
 }

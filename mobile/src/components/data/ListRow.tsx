@@ -9,8 +9,8 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 interface ListRowProps {
-  title: string;
-  subtitle?: string;
+  title: ReactNode;
+  subtitle?: ReactNode;
   subtitleIcon?: IconName;
   /** An icon tile or a photo. */
   leading?: ReactNode;
@@ -21,6 +21,8 @@ interface ListRowProps {
   /** Controls of their own, outside the row's touch target. */
   leadingControl?: ReactNode;
   trailingControl?: ReactNode;
+  /** A further line under the subtitle. */
+  children?: ReactNode;
 }
 
 export function ListRow({
@@ -33,6 +35,7 @@ export function ListRow({
   onPress,
   leadingControl,
   trailingControl,
+  children,
 }: ListRowProps): ReactElement {
   const isCompact = useIsCompact();
   const bodyStyle = [
@@ -59,6 +62,7 @@ export function ListRow({
             </Text>
           </View>
         ) : null}
+        {children}
         {isCompact && <View style={styles.stackedValue}>{value}</View>}
       </View>
       {!isCompact && value}

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FAB_SIZE, GUTTER, SPACING } from '../../styles/theme';
@@ -12,16 +12,26 @@ interface VirtualListProps<Entry> extends Pick<
   /** Scrolls with the list. */
   header?: ReactNode;
   emptyState?: ReactElement;
+  /** The list returns to its top whenever this changes. */
+  scrollResetKey?: string;
 }
 
 /** A screen's list, with the gutter, pull to refresh and padding that clears the FAB. */
 export function VirtualList<Entry>({
   header,
   emptyState,
+  scrollResetKey,
   ...listProps
 }: VirtualListProps<Entry>): ReactElement {
+  const listRef = useRef<FlashListRef<Entry>>(null);
+
+  useEffect(() => {
+    if (scrollResetKey !== undefined) listRef.current?.scrollToTop({ animated: false });
+  }, [scrollResetKey]);
+
   return (
     <FlashList
+      ref={listRef}
       {...listProps}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={emptyState}

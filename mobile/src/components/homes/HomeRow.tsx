@@ -9,6 +9,7 @@ import {
 } from '@gable/domain';
 import type { ReactElement } from 'react';
 
+import { DueTaskBadges } from './DueTaskBadges';
 import { useAccountState } from '../../hooks/core/contexts';
 import { getHomeAppearance } from '../../styles/appearance';
 import { ListRow } from '../data/ListRow';
@@ -46,6 +47,8 @@ export function HomeRow({ homeState, onPress }: HomeRowProps): ReactElement {
         isOwner ? <Badge label="Owner" tone="accent" /> : <Badge label="Member" tone="muted" />
       }
       onPress={onPress}
-    />
+    >
+      <DueTaskBadges homeState={homeState} />
+    </ListRow>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Screen } from './Screen';
 import { SyncBanner } from './SyncBanner';
 import { TabHeader, type TabHeaderProps } from './TabHeader';
+import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useHomeState, useIsHomeLoading } from '../../hooks/core/useOpenHome';
 import type { FabProps } from '../buttons/Fab';
 import { LoadingState } from '../data/LoadingState';
@@ -17,10 +18,12 @@ interface TabScreenProps extends TabHeaderProps {
 /** The first screen of a tab. Its subtitle is the home's name unless another is given. */
 export function TabScreen({
   fab,
+  actions = [],
   needsRecords = true,
   children,
   ...headerProps
 }: TabScreenProps): ReactElement {
+  const navigation = useAppNavigation();
   const homeName = useHomeState((state) => state.home.name);
   const isLoading = useIsHomeLoading() && needsRecords;
 
@@ -28,7 +31,14 @@ export function TabScreen({
     <Screen
       header={
         <>
-          <TabHeader subtitle={homeName} {...headerProps} />
+          <TabHeader
+            subtitle={homeName}
+            {...headerProps}
+            actions={[
+              ...actions,
+              { icon: 'magnify', label: 'Search', onPress: () => navigation.navigate('Search') },
+            ]}
+          />
           <SyncBanner />
         </>
       }

@@ -2,6 +2,7 @@ import { type Context, createContext, useContext } from 'react';
 import { type StoreApi, useStore } from 'zustand';
 
 import type { AppServices } from '../../services/appServices';
+import type { ReminderScheduler } from '../../services/reminders/ReminderScheduler';
 import type { Account } from '../../services/session/Account';
 import type { SessionManager } from '../../services/session/SessionManager';
 import type { AccountState } from '../../stores/accountStore';
@@ -14,6 +15,7 @@ export interface AppRuntime {
   sessionManager: SessionManager;
   feedbackStore: StoreApi<FeedbackState>;
   destinationStore: DestinationStore;
+  reminderScheduler: ReminderScheduler;
 }
 
 export const RuntimeContext = createContext<AppRuntime | null>(null);
@@ -46,6 +48,10 @@ export function useFeedback(): FeedbackActions {
 
 export function useFeedbackState<Value>(selector: (state: FeedbackState) => Value): Value {
   return useStore(useRuntime().feedbackStore, selector);
+}
+
+export function useReminderScheduler(): ReminderScheduler {
+  return useRuntime().reminderScheduler;
 }
 
 export function useDestinationStore(): DestinationStore {

@@ -45,6 +45,11 @@ function ItemDetail({ item }: { item: Item }): ReactElement {
     <StackScreen
       actions={[
         {
+          icon: 'qrcode',
+          label: 'Print QR label',
+          onPress: () => navigation.navigate('Labels', { itemIds: [itemId], query: item.name }),
+        },
+        {
           icon: 'pencil-outline',
           label: 'Edit item',
           onPress: () => navigation.navigate('ItemForm', { itemId }),

@@ -39,6 +39,11 @@ export function MoreScreen(): ReactElement {
             label="Suggested maintenance"
             onPress={() => navigation.navigate('MaintenanceChecklist')}
           />
+          <MenuRow
+            icon="qrcode"
+            label="QR labels"
+            onPress={() => navigation.navigate('Labels', { itemIds: [] })}
+          />
         </MenuSection>
         <MenuSection title="Account">
           <MenuRow icon="cog" label="Settings" onPress={() => navigation.navigate('Settings')} />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { MenuRow, MenuSection } from '../../components/data/Menu';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { StackScreen } from '../../components/layout/StackScreen';
+import { RemindersMenuRow } from '../../components/reminders/RemindersMenuRow';
 import { useHome } from '../../hooks/core/useOpenHome';
 import type { RouteProps } from '../../navigation/routes';
 import { getHomeAppearance } from '../../styles/appearance';
@@ -21,6 +22,9 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactEle
             value={home.name}
             onPress={() => navigation.navigate('HomeSettings')}
           />
+        </MenuSection>
+        <MenuSection title="This phone">
+          <RemindersMenuRow />
         </MenuSection>
       </ScrollContent>
     </StackScreen>

@@ -14,6 +14,7 @@ import { createNativeDocumentPicker } from './documentPicker';
 import { nativeLinks } from './links';
 import { nativeFileStore } from './fileStore';
 import { NativeDatePicker } from './NativeDatePicker';
+import { createNativeNotifications } from './notifications';
 import { createNativeSharing } from './sharing';
 import { nativeImageProcessor } from './imageProcessor';
 import { nativePhotoLibrary } from './photoLibrary';
@@ -37,6 +38,7 @@ export function createNativeServices(): AppServices {
     reportError: (error) => console.error(error),
     haptics: { signalSuccess: () => notificationAsync(NotificationFeedbackType.Success) },
     links: nativeLinks,
+    notifications: createNativeNotifications(),
     documentPicker: createNativeDocumentPicker(),
     camera: nativeCamera,
     photoLibrary: nativePhotoLibrary,

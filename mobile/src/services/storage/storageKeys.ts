@@ -10,6 +10,10 @@ export function getOpenHomeKey(userId: string): string {
   return `${getAccountPrefix(userId)}openHomeId`;
 }
 
+export function getReminderSettingsKey(userId: string): string {
+  return `${getAccountPrefix(userId)}reminderSettings`;
+}
+
 export function getCachePrefix(userId: string): string {
   return `${getAccountPrefix(userId)}cache:`;
 }

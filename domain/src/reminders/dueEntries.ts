@@ -1,0 +1,78 @@
+import type { DocumentType } from '../models/document';
+import type { HomeState } from '../mutations/homeState';
+import { type CalendarDate, MILLISECONDS_PER_DAY } from '../rules/calendarDate';
+import { findLiveRecord, listLiveRecords } from '../rules/deletion';
+import { compareStrings } from '../rules/text';
+
+export const EXPIRY_REMINDER_DAYS = 30;
+
+export type DueKind = 'task' | 'warranty' | 'policy';
+
+/** A record that its user is reminded of on `reminderDate`. */
+export interface DueEntry {
+  id: string;
+  table: 'tasks' | 'items' | 'documents';
+  kind: DueKind;
+  name: string;
+  homeId: string;
+  homeName: string;
+  reminderDate: CalendarDate;
+}
+
+export const DUE_KIND_LABELS: Record<DueKind, string> = {
+  task: 'Due today',
+  warranty: `Warranty ends in ${EXPIRY_REMINDER_DAYS} days`,
+  policy: `Policy ends in ${EXPIRY_REMINDER_DAYS} days`,
+};
+
+const DUE_KIND_BY_DOCUMENT_TYPE: Partial<Record<DocumentType, DueKind>> = {
+  warranty: 'warranty',
+  insurance: 'policy',
+};
+
+/** Runs for every warranty after each edit, where `addDays` would cost several times as much. */
+function getExpiryReminderDate(endDate: CalendarDate): CalendarDate {
+  const reminderMs = Date.parse(endDate) - EXPIRY_REMINDER_DAYS * MILLISECONDS_PER_DAY;
+  return new Date(reminderMs).toISOString().slice(0, 10);
+}
+
+function listHomeEntries({ home, members, records }: HomeState, userId: string): DueEntry[] {
+  const entries: DueEntry[] = [];
+  const addEntry = (entry: Omit<DueEntry, 'homeId' | 'homeName'>): void =>
+    void entries.push({ homeId: home.id, homeName: home.name, ...entry });
+  const isOtherMember = (assigneeId: string | null): boolean =>
+    assigneeId !== userId && members.some((member) => member.userId === assigneeId);
+
+  for (const { id, title, due, status, assigneeId } of listLiveRecords(records.tasks)) {
+    if (status !== 'open' || due === null || isOtherMember(assigneeId)) continue;
+    addEntry({ id, table: 'tasks', kind: 'task', name: title, reminderDate: due });
+  }
+  for (const { id, name, warrantyEnd } of listLiveRecords(records.items)) {
+    if (warrantyEnd === null) continue;
+    const reminderDate = getExpiryReminderDate(warrantyEnd);
+    addEntry({ id, table: 'items', kind: 'warranty', name, reminderDate });
+  }
+  for (const { id, title, type, expiresOn, itemId } of listLiveRecords(records.documents)) {
+    const kind = DUE_KIND_BY_DOCUMENT_TYPE[type];
+    if (!kind || expiresOn === null) continue;
+    const isItemWarranty =
+      kind === 'warranty' && findLiveRecord(records.items, itemId)?.warrantyEnd === expiresOn;
+    if (isItemWarranty) continue;
+    const reminderDate = getExpiryReminderDate(expiresOn);
+    addEntry({ id, table: 'documents', kind, name: title, reminderDate });
+  }
+  return entries;
+}
+
+/** The open, dated tasks that are `userId`'s or unassigned, and every warranty and policy. */
+export function listDueEntries(homes: Iterable<HomeState>, userId: string): DueEntry[] {
+  return [...homes].flatMap((homeState) => listHomeEntries(homeState, userId));
+}
+
+/** Returns a copy in an order that does not depend on the order in which records were loaded. */
+export function sortDueEntries(entries: readonly DueEntry[]): DueEntry[] {
+  return [...entries].sort(
+    (left, right) =>
+      compareStrings(left.homeName, right.homeName) || compareStrings(left.name, right.name),
+  );
+}

@@ -1,0 +1,40 @@
+import { buildSearchIndex } from '@gable/domain';
+import { useEffect } from 'react';
+
+import { useAccount } from '../core/contexts';
+
+/** Leaves the launch, or the transition after a save, undisturbed. */
+const START_DELAY_MS = 400;
+/** Half a frame. */
+const SLICE_DURATION_MS = 8;
+
+/** Indexes the open home in short slices, so that the first keystroke of a search does not. */
+export function useSearchIndexing(): void {
+  const { store } = useAccount();
+
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+
+    function runSlice(steps: Iterator<void>): void {
+      const deadlineMs = performance.now() + SLICE_DURATION_MS;
+      while (performance.now() < deadlineMs) {
+        if (steps.next().done) return;
+      }
+      timer = setTimeout(() => runSlice(steps));
+    }
+
+    function restartIndexing(): void {
+      clearTimeout(timer);
+      const { homes, openHomeId } = store.getState();
+      const records = homes.get(openHomeId ?? '')?.records;
+      if (records) timer = setTimeout(() => runSlice(buildSearchIndex(records)), START_DELAY_MS);
+    }
+
+    restartIndexing();
+    const unsubscribe = store.subscribe(restartIndexing);
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [store]);
+}

@@ -1,0 +1,77 @@
+import { setImmediate } from 'node:timers/promises';
+
+import { getLabelPosition, LABELS_PER_PAGE } from '@gable/domain';
+import QRCode from 'qrcode';
+
+import type { Label } from './loadLabels';
+import { PDF_COLORS } from '../pdf/pdfTheme';
+import type { PdfOutput } from '../pdf/sendPdf';
+
+// The common sheet of 2⅝ × 1 in address labels, in points.
+const PAGE_LEFT_MARGIN = 13.5;
+const PAGE_TOP_MARGIN = 36;
+const COLUMN_PITCH = 198;
+const LABEL_WIDTH = 189;
+const LABEL_HEIGHT = 72;
+
+/** Also the quiet zone around the code. */
+const PADDING = 7;
+const QR_SIZE = LABEL_HEIGHT - 2 * PADDING;
+const TEXT_WIDTH = LABEL_WIDTH - LABEL_HEIGHT - PADDING;
+
+/** Longer content gets the lowest error correction, which keeps its modules larger. */
+const MAX_MEDIUM_CORRECTION_BYTES = 120;
+
+function drawQrCode(document: PDFKit.PDFDocument, content: string, x: number, y: number): void {
+  const errorCorrectionLevel = Buffer.byteLength(content) > MAX_MEDIUM_CORRECTION_BYTES ? 'L' : 'M';
+  const { modules } = QRCode.create(content, { errorCorrectionLevel });
+
+  document
+    .save()
+    .translate(x, y)
+    .scale(QR_SIZE / modules.size);
+  for (let rowIndex = 0; rowIndex < modules.size; rowIndex++) {
+    for (let columnIndex = 0; columnIndex < modules.size; columnIndex++) {
+      if (modules.get(rowIndex, columnIndex)) document.rect(columnIndex, rowIndex, 1, 1);
+    }
+  }
+  // A single fill leaves no seams between adjacent modules.
+  document.fill('black').restore();
+}
+
+function drawLabel(document: PDFKit.PDFDocument, label: Label, labelIndex: number): void {
+  const { rowIndex, columnIndex } = getLabelPosition(labelIndex);
+  const x = PAGE_LEFT_MARGIN + columnIndex * COLUMN_PITCH;
+  const y = PAGE_TOP_MARGIN + rowIndex * LABEL_HEIGHT;
+
+  function drawText(text: string, textY: number, maxLineCount: number): void {
+    document.text(text.replace(/\s+/g, ' '), x + LABEL_HEIGHT, textY, {
+      width: TEXT_WIDTH,
+      height: Math.ceil(document.currentLineHeight() * maxLineCount),
+      ellipsis: true,
+    });
+  }
+
+  drawQrCode(document, label.qrContent, x + PADDING, y + PADDING);
+  document.font('semibold').fontSize(10).fillColor(PDF_COLORS.text);
+  drawText(label.title, y + PADDING - 2, 3);
+  document.font('regular').fontSize(8);
+  drawText(label.detail, document.y + 1, 1);
+  document.fontSize(7).fillColor(PDF_COLORS.accent);
+  drawText(label.instruction, y + LABEL_HEIGHT - 2 * PADDING, 1);
+}
+
+/** Leaves the first `usedLabelCount` positions of the first page blank. */
+export async function drawLabels(
+  { document, addPage }: PdfOutput,
+  labels: Label[],
+  usedLabelCount: number,
+): Promise<void> {
+  for (const [index, label] of labels.entries()) {
+    const labelIndex = usedLabelCount + index;
+    if (index === 0 || labelIndex % LABELS_PER_PAGE === 0) await addPage();
+    drawLabel(document, label, labelIndex);
+    // Encoding takes milliseconds per label, during which no other request is served.
+    await setImmediate();
+  }
+}
