@@ -6,7 +6,8 @@ import { useAccount } from '../core/contexts';
 import { useHomeId } from '../core/useOpenHome';
 
 interface DocumentFileActions {
-  addPages: (documentId: string, uris: string[]) => Promise<void>;
+  /** Resolves to the new pages' keys, in order. */
+  addPages: (documentId: string, uris: string[]) => Promise<string[]>;
   addPdf: (documentId: string, uri: string) => Promise<void>;
   removePage: (documentId: string, key: string) => Promise<void>;
   reorderPages: (documentId: string, keys: string[]) => Promise<void>;

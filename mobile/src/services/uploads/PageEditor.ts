@@ -31,16 +31,16 @@ export class PageEditor {
     private readonly tasks: TaskGroup,
   ) {}
 
-  /** Copies the JPEGs, because the system may delete them from its cache before they are sent. */
-  addPages(target: DocumentReference, uris: string[]): Promise<void> {
+  /** Copies the JPEGs, which the system may delete from its cache. Returns the pages' keys. */
+  addPages(target: DocumentReference, uris: string[]): Promise<string[]> {
     return this.changeQueue(() => {
       assertPageCount(this.listPageKeys(target).length + uris.length);
       return this.enqueueFiles(target, 'page', uris);
     });
   }
 
-  addPdf(target: DocumentReference, uri: string): Promise<void> {
-    return this.changeQueue(() => this.enqueueFiles(target, 'pdf', [uri]));
+  async addPdf(target: DocumentReference, uri: string): Promise<void> {
+    await this.changeQueue(() => this.enqueueFiles(target, 'pdf', [uri]));
   }
 
   removePage(target: DocumentReference, key: string): Promise<void> {
@@ -73,7 +73,7 @@ export class PageEditor {
     return this.changeQueue(() => this.queue.removeUploads(this.listFailedUploads(target)));
   }
 
-  private changeQueue(applyChange: () => Promise<void>): Promise<void> {
+  private changeQueue<Result>(applyChange: () => Promise<Result>): Promise<Result> {
     return this.tasks.runTask(() => this.queue.mutex.runExclusive(applyChange));
   }
 
@@ -112,7 +112,7 @@ export class PageEditor {
     target: DocumentReference,
     kind: UploadKind,
     uris: string[],
-  ): Promise<void> {
+  ): Promise<string[]> {
     const entries: UploadEntry[] = [];
     try {
       for (const uri of uris) {
@@ -123,6 +123,7 @@ export class PageEditor {
         await this.services.fileStore.copyFile(uri, path);
       }
       await this.queue.appendEntries(entries);
+      return entries.flatMap((entry) => getUploadedFile(entry)?.key ?? []);
     } catch (error) {
       await this.queue.deleteUnqueuedFiles();
       throw error;
