@@ -1,10 +1,11 @@
-import { writeFile } from '@gable/mobile/src/services/files/writeFile';
+import { writeFileAtomically } from '@gable/mobile/src/services/files/writeFile';
 import { jest } from '@jest/globals';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { createElement, useEffect, useImperativeHandle } from 'react';
 import { View } from 'react-native';
 
-const JPEG_BYTES = new Uint8Array([0xff, 0xd8, 0xff, 0xd9]);
+import { SAMPLE_JPEG } from '../sampleFiles';
+import { pressButton } from './interactions';
 
 function CameraPreviewStandIn({ ref, onReady, ...props }) {
   useImperativeHandle(ref, () => ({ takePhoto: async () => 'file:///camera/photo.jpg' }));
@@ -15,6 +16,13 @@ function CameraPreviewStandIn({ ref, onReady, ...props }) {
 /** Points the open camera at a QR code. */
 export async function showQrCode(content) {
   await fireEventAsync(await screen.findByLabelText('Camera preview'), 'qrCode', content);
+}
+
+/** Takes and accepts a photo of the text `rows` with the open camera. */
+export async function scanPhoto(phone, rows) {
+  phone.services.textRecognizer.recognizeLines.mockResolvedValue(rows.map((text) => ({ text })));
+  await pressButton('Take photo');
+  await pressButton('Use photo');
 }
 
 /** The camera is allowed, the library is empty and no photo has text until a test says otherwise. */
@@ -29,7 +37,11 @@ export function createFakeScanServices({ fileStore, createId }) {
     photoLibrary: { pickPhotos: jest.fn(async () => []) },
     imageProcessor: {
       transformImage: jest.fn(async () => {
-        const { uri } = await writeFile(fileStore, `cache/images/${createId()}.jpg`, JPEG_BYTES);
+        const { uri } = await writeFileAtomically(
+          fileStore,
+          `cache/images/${createId()}.jpg`,
+          (writeChunk) => writeChunk(SAMPLE_JPEG),
+        );
         return { uri, width: 1200, height: 1600 };
       }),
       deleteImage: jest.fn(),

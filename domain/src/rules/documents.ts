@@ -9,6 +9,11 @@ export function isPolicyType(type: DocumentType): boolean {
   return type === 'insurance' || type === 'warranty';
 }
 
+/** Whether documents of this type usually record an expense. */
+export function isPaymentType(type: DocumentType): boolean {
+  return type === 'receipt' || type === 'work_order';
+}
+
 /** A document with no date of its own is ordered by the time at which it was added. */
 export function sortDocumentsNewestFirst(documents: readonly HomeDocument[]): HomeDocument[] {
   return [...documents].sort(

@@ -11,6 +11,7 @@ import type { RouteParams, TabParams } from './routes';
 import { Stack, STACK_OPTIONS } from './Stack';
 import { Icon } from '../components/ui/Icon';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
+import { DocumentListScreen } from '../screens/documents/DocumentListScreen';
 import { ItemListScreen } from '../screens/items/ItemListScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
 import { TaskListScreen } from '../screens/tasks/TaskListScreen';
@@ -34,6 +35,7 @@ function createTabStack(rootName: keyof RouteParams, RootScreen: ComponentType):
 const DashboardStack = createTabStack('Dashboard', DashboardScreen);
 const ItemsStack = createTabStack('ItemList', ItemListScreen);
 const TasksStack = createTabStack('TaskList', TaskListScreen);
+const DocumentsStack = createTabStack('DocumentList', DocumentListScreen);
 const MoreStack = createTabStack('More', MoreScreen);
 
 function buildTabOptions(
@@ -79,6 +81,11 @@ export function TabNavigator(): ReactElement {
         name="TasksTab"
         component={TasksStack}
         options={buildTabOptions('Tasks', 'check-circle', 'check-circle-outline')}
+      />
+      <Tab.Screen
+        name="DocumentsTab"
+        component={DocumentsStack}
+        options={buildTabOptions('Docs', 'file-document', 'file-document-outline')}
       />
       <Tab.Screen
         name="MoreTab"

@@ -3,6 +3,7 @@ import { ContractorDetailScreen } from '../screens/contractors/ContractorDetailS
 import { ContractorFormScreen } from '../screens/contractors/ContractorFormScreen';
 import { ContractorListScreen } from '../screens/contractors/ContractorListScreen';
 import { DocumentDetailScreen } from '../screens/documents/DocumentDetailScreen';
+import { DocumentFormScreen } from '../screens/documents/DocumentFormScreen';
 import { ExpenseDetailScreen } from '../screens/expenses/ExpenseDetailScreen';
 import { ExpenseFormScreen } from '../screens/expenses/ExpenseFormScreen';
 import { ExpenseListScreen } from '../screens/expenses/ExpenseListScreen';
@@ -18,6 +19,7 @@ import { ProjectFormScreen } from '../screens/projects/ProjectFormScreen';
 import { ProjectListScreen } from '../screens/projects/ProjectListScreen';
 import { RemindersScreen } from '../screens/reminders/RemindersScreen';
 import { ReportsScreen } from '../screens/reports/ReportsScreen';
+import { ScanScreen } from '../screens/scan/ScanScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { ServiceEventDetailScreen } from '../screens/service-events/ServiceEventDetailScreen';
 import { ServiceEventFormScreen } from '../screens/service-events/ServiceEventFormScreen';
@@ -52,6 +54,8 @@ export const HOME_BROWSE_SCREENS = (
 /** Only the root stack has these, so they cover the tab bar. */
 export const HOME_FORM_SCREENS = (
   <Stack.Group screenOptions={FORM_OPTIONS}>
+    <Stack.Screen name="Scan" component={ScanScreen} options={{ gestureEnabled: false }} />
+    <Stack.Screen name="DocumentForm" component={DocumentFormScreen} />
     <Stack.Screen name="ItemForm" component={ItemFormScreen} />
     <Stack.Screen name="MaintenanceChecklist" component={MaintenanceChecklistScreen} />
     <Stack.Screen

@@ -1,13 +1,25 @@
-import type { CalendarDate, ExpenseFields, ServiceEventFields, TaskFields } from '@gable/domain';
+import type {
+  DocumentType,
+  CalendarDate,
+  ExpenseFields,
+  ServiceEventFields,
+  TaskFields,
+} from '@gable/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { HomeDestination } from '../stores/destinationStore';
 
+import type { ScannedPage } from '../services/scan/scannedPages';
+import type { DocumentOwner } from '../utils/documentOwners';
+
+type NewDocumentParams = { owner?: DocumentOwner; type?: DocumentType };
+
 export type TabParams = {
   DashboardTab: undefined;
   ItemsTab: undefined;
   TasksTab: undefined;
+  DocumentsTab: undefined;
   MoreTab: undefined;
 };
 
@@ -49,7 +61,14 @@ export type RouteParams = {
   ServiceEventDetail: { serviceEventId: string };
   ServiceEventForm: { serviceEventId?: string; initialFields?: Partial<ServiceEventFields> };
 
+  Scan: NewDocumentParams;
+  DocumentList: undefined;
   DocumentDetail: { documentId: string };
+  DocumentForm: NewDocumentParams & {
+    documentId?: string;
+    pages?: ScannedPage[];
+    pdf?: { uri: string; name: string };
+  };
 
   ExpenseList: undefined;
   ExpenseDetail: { expenseId: string };

@@ -1,5 +1,7 @@
 import type { DocumentType } from '@gable/domain';
 
+import type { Option } from './options';
+import type { UploadProgress } from '../hooks/document-files/useUploadProgress';
 import type { Appearance } from '../styles/appearance';
 
 export const DOCUMENT_APPEARANCES: Record<DocumentType, Appearance> = {
@@ -12,3 +14,31 @@ export const DOCUMENT_APPEARANCES: Record<DocumentType, Appearance> = {
   other: { icon: 'file-document-outline', tone: 'muted' },
   photo: { icon: 'image-outline', tone: 'muted' },
 };
+
+/** The types that the Docs tab lists, in its order, with their headings. */
+export const DOCUMENT_GROUPS: Option<DocumentType>[] = [
+  { value: 'receipt', label: 'Receipts' },
+  { value: 'work_order', label: 'Work orders' },
+  { value: 'warranty', label: 'Warranties' },
+  { value: 'insurance', label: 'Insurance' },
+  { value: 'manual', label: 'Manuals' },
+  { value: 'deed', label: 'Deeds' },
+  { value: 'other', label: 'Other' },
+];
+
+export function describeUpload({
+  status,
+  uploadedCount,
+  totalCount,
+}: UploadProgress): Appearance & { text: string } {
+  switch (status) {
+    case 'failed':
+      return { icon: 'cloud-alert-outline', tone: 'danger', text: 'Upload failed' };
+    case 'waiting':
+      return { icon: 'cloud-clock-outline', tone: 'muted', text: 'Waiting to upload' };
+    case 'uploading': {
+      const text = totalCount > 1 ? `Uploading ${uploadedCount + 1} of ${totalCount}` : 'Uploading';
+      return { icon: 'cloud-upload-outline', tone: 'muted', text };
+    }
+  }
+}

@@ -1,6 +1,9 @@
 import { formatPlainAmount, parseAmountCents } from '@gable/domain';
 import { z } from 'zod';
 
+/** Makes `setValue` count as the user's own edit. */
+export const USER_EDIT_OPTIONS = { shouldDirty: true, shouldValidate: true };
+
 /** Reads the text of an amount field as cents, or as null when empty, then applies `centsSchema`. */
 export function createAmountInputSchema<Cents extends number | null>(
   centsSchema: z.ZodType<Cents>,

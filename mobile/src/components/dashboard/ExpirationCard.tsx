@@ -18,13 +18,15 @@ export function ExpirationCard(): ReactElement {
         icon="shield-check-outline"
         tone="warning"
         title="No warranties ending soon"
-        message={`They show up here ${EXPIRY_NOTICE_DAYS} days before they end.`}
+        message={`Warranties and policies show up here ${EXPIRY_NOTICE_DAYS} days before they end.`}
       />
     );
   }
+  const hasInsurance = expirations.some((expiration) => expiration.isInsurance);
+  const title = hasInsurance ? 'Coverage ending' : 'Warranties ending';
   return (
     <ExpandableRows
-      header={<UrgencyBand title="Warranties ending" count={expirations.length} tone="warning" />}
+      header={<UrgencyBand title={title} count={expirations.length} tone="warning" />}
       rows={expirations}
       renderRow={(expiration) => <ExpirationRow {...expiration} />}
     />

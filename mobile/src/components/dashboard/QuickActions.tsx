@@ -8,12 +8,7 @@ export function QuickActions(): ReactElement {
   const navigation = useAppNavigation();
   return (
     <Columns weights={[3, 3, 4.2]}>
-      <Button
-        icon="plus"
-        label="Item"
-        accessibilityLabel="Add item"
-        onPress={() => navigation.navigate('ItemForm', {})}
-      />
+      <Button icon="line-scan" label="Scan" onPress={() => navigation.navigate('Scan', {})} />
       <Button
         variant="secondary"
         icon="plus"

@@ -13,12 +13,16 @@ interface IconTileProps extends Appearance {
 
 export function IconTile({ icon, tone, size = 40, isRound = false }: IconTileProps): ReactElement {
   const backgroundColor = useAppTheme().tones[tone].tint;
-  const borderRadius = isRound ? RADIUS.round : Math.max(RADIUS.card, size / 4);
+  const borderRadius = isRound ? RADIUS.round : getTileRadius(size);
   return (
     <View style={[styles.tile, { width: size, height: size, borderRadius, backgroundColor }]}>
       <Icon name={icon} tone={tone} size={Math.round(size * 0.54)} />
     </View>
   );
+}
+
+export function getTileRadius(size: number): number {
+  return Math.max(RADIUS.card, size / 4);
 }
 
 const styles = StyleSheet.create({

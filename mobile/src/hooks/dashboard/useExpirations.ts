@@ -1,7 +1,8 @@
-import { type CalendarDate, compareStrings, isExpiringSoon } from '@gable/domain';
+import { type CalendarDate, compareStrings, isExpiringSoon, isPolicyType } from '@gable/domain';
 import { useMemo } from 'react';
 
 import { type Appearance, getItemAppearance } from '../../styles/appearance';
+import { DOCUMENT_APPEARANCES } from '../../utils/documentLabels';
 import { useAppNavigation } from '../core/useAppNavigation';
 import { useRecords } from '../core/useOpenHome';
 import { useToday } from '../core/useToday';
@@ -11,13 +12,15 @@ export interface Expiration {
   name: string;
   endDate: CalendarDate;
   appearance: Appearance;
+  isInsurance?: boolean;
   openRecord: () => void;
 }
 
-/** The warranties that end within 60 days, earliest first. */
+/** The warranties and insurance policies that end within 60 days, earliest first. */
 export function useExpirations(): Expiration[] {
   const navigation = useAppNavigation();
   const items = useRecords('items');
+  const documents = useRecords('documents');
   const today = useToday();
 
   return useMemo(() => {
@@ -34,6 +37,17 @@ export function useExpirations(): Expiration[] {
         },
       ];
     });
+    for (const { id, title, type, expiresOn } of documents) {
+      if (!isPolicyType(type) || !expiresOn || !isExpiringSoon(expiresOn, today)) continue;
+      expirations.push({
+        id,
+        name: title,
+        endDate: expiresOn,
+        appearance: DOCUMENT_APPEARANCES[type],
+        isInsurance: type === 'insurance',
+        openRecord: () => navigation.navigate('DocumentDetail', { documentId: id }),
+      });
+    }
     return expirations.sort((left, right) => compareStrings(left.endDate, right.endDate));
-  }, [items, navigation, today]);
+  }, [documents, items, navigation, today]);
 }

@@ -8,6 +8,7 @@ import { RowCard } from '../../components/data/Card';
 import { FactList } from '../../components/data/FactList';
 import { NotesSection } from '../../components/data/NotesSection';
 import { Section } from '../../components/data/Section';
+import { ExpenseDocumentSection } from '../../components/documents/DocumentSections';
 import { DisplayAmount } from '../../components/expenses/DisplayAmount';
 import { DeletedRecordScreen } from '../../components/layout/DeletedRecordScreen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
@@ -62,6 +63,7 @@ function ExpenseDetail({ expense }: { expense: Expense }): ReactElement {
           ]}
         />
         <ContractorCard contractorId={expense.contractorId} />
+        <ExpenseDocumentSection expense={expense} />
         <NotesSection notes={expense.note} />
         {event && isEventVisible && (
           <Section title="Paid for">

@@ -10,8 +10,9 @@ import { FactList } from '../../components/data/FactList';
 import { NotesSection } from '../../components/data/NotesSection';
 import { RecordTitle } from '../../components/data/RecordTitle';
 import { Section } from '../../components/data/Section';
+import { ItemDocumentSection } from '../../components/documents/DocumentSections';
+import { ItemPhotoButton, ItemPhotoSection } from '../../components/documents/ItemPhotos';
 import { buildCategoryBadge, ItemRow } from '../../components/items/ItemRow';
-import { ItemTile } from '../../components/items/ItemTile';
 import { ReorderLinkCard } from '../../components/items/ReorderLinkCard';
 import { Columns } from '../../components/layout/Columns';
 import { DeletedRecordScreen } from '../../components/layout/DeletedRecordScreen';
@@ -59,7 +60,7 @@ function ItemDetail({ item }: { item: Item }): ReactElement {
       <ScrollContent>
         <RecordTitle
           title={item.name}
-          leading={<ItemTile item={item} size={64} />}
+          leading={<ItemPhotoButton item={item} />}
           badges={[buildCategoryBadge(item), buildWarrantyBadge(item, today)]}
         />
         <Columns>
@@ -105,6 +106,8 @@ function ItemDetail({ item }: { item: Item }): ReactElement {
             <ExpandableRows rows={parts} renderRow={(part) => <ItemRow item={part} />} />
           </Section>
         )}
+        <ItemPhotoSection itemId={itemId} />
+        <ItemDocumentSection itemId={itemId} />
         <Section title="Service history">
           <ExpandableRows
             rows={serviceEvents}

@@ -12,6 +12,7 @@ import { TextField } from '../../components/form/TextField';
 import { UnitField } from '../../components/homes/UnitField';
 import { LocationField } from '../../components/items/LocationField';
 import { SpecFields } from '../../components/items/SpecFields';
+import { NameplateScanner } from '../../components/scan/NameplateScanner';
 import { useCurrency } from '../../hooks/core/useOpenHome';
 import { useItemChoices } from '../../hooks/items/useItemChoices';
 import { useItemForm } from '../../hooks/items/useItemForm';
@@ -69,6 +70,7 @@ export function ItemFormScreen({ route: { params } }: RouteProps<'ItemForm'>): R
         autoCapitalize="characters"
         autoCorrect={false}
       />
+      <NameplateScanner form={form} />
       <SpecFields form={form} />
       <Section title="Purchase and warranty">
         <FieldPair>

@@ -7,6 +7,7 @@ import { RowCard } from '../../components/data/Card';
 import { FactList } from '../../components/data/FactList';
 import { NotesSection } from '../../components/data/NotesSection';
 import { RecordTitle } from '../../components/data/RecordTitle';
+import { ServiceEventDocumentSection } from '../../components/documents/DocumentSections';
 import { ServiceExpenseSection } from '../../components/expenses/ServiceExpenseSection';
 import { ItemRow } from '../../components/items/ItemRow';
 import { DeletedRecordScreen } from '../../components/layout/DeletedRecordScreen';
@@ -71,6 +72,7 @@ function ServiceEventDetail({ event }: { event: ServiceEvent }): ReactElement {
         <ContractorCard contractorId={event.contractorId} />
         <NotesSection notes={otherLines.join('\n').trim()} />
         <ServiceExpenseSection event={event} />
+        <ServiceEventDocumentSection event={event} />
         <TextButton
           tone="danger"
           label="Delete service record"

@@ -6,6 +6,7 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { RecordPickerField } from '../../components/form/RecordPickerField';
 import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
+import { TaskQrButton } from '../../components/scan/TaskQrButton';
 import { RecurrenceFields } from '../../components/tasks/RecurrenceFields';
 import { useMembers } from '../../hooks/core/useOpenHome';
 import { useItemChoices } from '../../hooks/items/useItemChoices';
@@ -30,6 +31,7 @@ export function TaskFormScreen({ route: { params } }: RouteProps<'TaskForm'>): R
       onSave={saveValues}
     >
       <TextField control={control} name="title" label="Title" autoFocus={isNew} />
+      {isNew && <TaskQrButton form={form} />}
       <DatePickerField control={control} name="due" label="Due date" />
       <RecurrenceFields form={form} />
       <SelectField

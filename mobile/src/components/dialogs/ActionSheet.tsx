@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+
+import { OptionRow } from './OptionRow';
+import { Sheet } from './Sheet';
+import type { IconButtonProps } from '../buttons/IconButton';
+import { IconTile } from '../ui/IconTile';
+
+interface ActionSheetProps {
+  title: string;
+  /** A false entry is left out. */
+  actions: (IconButtonProps | false)[];
+  onDismiss: () => void;
+  /** Shown above the actions. */
+  children?: ReactNode;
+}
+
+/** Runs one of a few actions, and closes. */
+export function ActionSheet({
+  title,
+  actions,
+  onDismiss,
+  children,
+}: ActionSheetProps): ReactElement {
+  return (
+    <Sheet title={title} onDismiss={onDismiss}>
+      <ScrollView>
+        {children}
+        {actions
+          .filter((action) => action !== false)
+          .map(({ icon, label, tone = 'accent', onPress }) => (
+            <OptionRow
+              key={label}
+              role="button"
+              label={label}
+              leading={<IconTile icon={icon} tone={tone} />}
+              onPress={() => {
+                onDismiss();
+                onPress();
+              }}
+            />
+          ))}
+      </ScrollView>
+    </Sheet>
+  );
+}

@@ -1,0 +1,101 @@
+import {
+  buildOcrText,
+  type HomeDocument,
+  joinPageTexts,
+  joinParts,
+  splitPageTexts,
+} from '@gable/domain';
+import { useRef, useState } from 'react';
+
+import type { ScannedPage } from '../../services/scan/scannedPages';
+import { useServices } from '../core/contexts';
+import { useDocumentFileActions } from '../document-files/useDocumentFileActions';
+import { type DocumentPage, useDocumentPages } from '../document-files/useDocumentPages';
+
+/** A page in the document form: one that the document already has, or a new scan. */
+export type DraftPage =
+  | { id: string; text: string; savedPage: DocumentPage; scan?: undefined }
+  | { id: string; text: string; scan: ScannedPage; savedPage?: undefined };
+
+export interface DraftPages {
+  pages: DraftPage[];
+  hasChanges: boolean;
+  addScans: (scans: ScannedPage[]) => void;
+  movePage: (index: number, newIndex: number) => void;
+  removePage: (index: number) => void;
+  /** The document's `ocrText` with these pages. */
+  buildText: () => string;
+  /** Applies the changes to a document that is already saved. */
+  savePages: (documentId: string) => Promise<void>;
+}
+
+function buildScanDraft(scan: ScannedPage): DraftPage {
+  return { id: scan.uri, text: buildOcrText(scan.lines), scan };
+}
+
+/** The form's list of pages. Nothing is added, moved or removed until `savePages`. */
+export function useDraftPages(
+  document: HomeDocument | undefined,
+  initialScans: ScannedPage[],
+): DraftPages {
+  const { imageProcessor } = useServices();
+  const fileActions = useDocumentFileActions();
+  const [savedPages] = useState(useDocumentPages(document));
+  const savedTexts = splitPageTexts(document?.ocrText ?? '', savedPages.length);
+  const [pages, setPages] = useState<DraftPage[]>(() => [
+    ...savedPages.map((savedPage, index) => ({
+      id: savedPage.key,
+      text: savedTexts?.[index] ?? '',
+      savedPage,
+    })),
+    ...initialScans.map(buildScanDraft),
+  ]);
+  // What the document holds so far, so that a retry after a failed save repeats no step.
+  const keyByIdRef = useRef(new Map(savedPages.map(({ key }) => [key, key])));
+
+  function buildText(): string {
+    const pageTexts = pages.map((page) => page.text);
+    // Text that cannot be traced to its pages is kept whole.
+    return savedTexts
+      ? joinPageTexts(pageTexts)
+      : joinParts([document?.ocrText, ...pageTexts], '\n');
+  }
+
+  async function savePages(documentId: string): Promise<void> {
+    const keyById = keyByIdRef.current;
+    for (const [id, key] of keyById) {
+      if (pages.some((page) => page.id === id)) continue;
+      await fileActions.removePage(documentId, key);
+      keyById.delete(id);
+    }
+
+    const newUris = pages.flatMap(({ id, scan }) => (scan && !keyById.has(id) ? [scan.uri] : []));
+    const newKeys = await fileActions.addPages(documentId, newUris);
+    newUris.forEach((uri, index) => {
+      if (newKeys[index]) keyById.set(uri, newKeys[index]);
+    });
+
+    const orderedKeys = pages.flatMap((page) => keyById.get(page.id) ?? []);
+    const isReordered = [...keyById.values()].some((key, index) => key !== orderedKeys[index]);
+    if (isReordered) await fileActions.reorderPages(documentId, orderedKeys);
+    for (const { scan } of pages) if (scan) imageProcessor.deleteImage(scan.uri);
+  }
+
+  function movePage(index: number, newIndex: number): void {
+    const movedPages = [...pages];
+    movedPages.splice(newIndex, 0, ...movedPages.splice(index, 1));
+    setPages(movedPages);
+  }
+
+  return {
+    pages,
+    hasChanges:
+      pages.length !== savedPages.length ||
+      pages.some((page, index) => page.savedPage !== savedPages[index]),
+    addScans: (scans) => setPages([...pages, ...scans.map(buildScanDraft)]),
+    movePage,
+    removePage: (index) => setPages(pages.filter((page) => page !== pages[index])),
+    buildText,
+    savePages,
+  };
+}

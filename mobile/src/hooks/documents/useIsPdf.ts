@@ -1,0 +1,9 @@
+import type { HomeDocument } from '@gable/domain';
+
+import { useUploadProgress } from '../document-files/useUploadProgress';
+
+/** Whether `document` has a PDF, on the server or still waiting on this phone. */
+export function useIsPdf(document: HomeDocument | undefined): boolean {
+  const progress = useUploadProgress(document);
+  return Boolean(document?.pdfKey ?? progress?.isPdf);
+}

@@ -1,0 +1,25 @@
+import { MAX_PDF_BYTES, MAX_PDF_MEGABYTES } from '@gable/domain';
+
+import type { RouteParams } from '../../navigation/routes';
+import { useFeedback, useServices } from '../core/contexts';
+import { useActionRunner } from '../core/useActionRunner';
+import { useAppNavigation } from '../core/useAppNavigation';
+
+/** Returns the function that picks a PDF and opens the form of its new document. */
+export function usePickPdf(): (params: RouteParams['Scan']) => void {
+  const { documentPicker } = useServices();
+  const { showSnackbar } = useFeedback();
+  const navigation = useAppNavigation();
+  const runAction = useActionRunner();
+
+  return (params) =>
+    runAction(async () => {
+      const file = await documentPicker.pickFile('pdf');
+      if (!file) return;
+      if (file.byteCount > MAX_PDF_BYTES) {
+        file.deleteCopy();
+        return showSnackbar(`That PDF is too large. The limit is ${MAX_PDF_MEGABYTES} MB.`);
+      }
+      navigation.navigate('DocumentForm', { ...params, pdf: { uri: file.uri, name: file.name } });
+    });
+}
