@@ -51,6 +51,7 @@ export function buildOutback(seed: SeedBuilder): HomeCreateFields {
     due: seed.getDate(32),
     recurrence: 'monthly',
     interval: 6,
+    recurrenceBasis: 'completion',
     dueOdometer: 61_500,
     odometerInterval: 5000,
   });

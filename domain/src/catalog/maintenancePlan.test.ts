@@ -85,6 +85,10 @@ it.each([
   expect(planTask('Change the oil', buildCar({ odometer, odometerUnit }))).toMatchObject(expected);
 });
 
+it('repeats a mileage task from its completion', () => {
+  expect(planTask('Change the oil', buildCar()).recurrenceBasis).toBe('completion');
+});
+
 it('links the tasks to the item that it creates', () => {
   const { records } = applyChecklist(buildHomeState(), ['Dryer']);
   const [item] = records.items.values();

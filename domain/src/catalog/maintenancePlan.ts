@@ -1,3 +1,4 @@
+import type { CatalogTask } from './catalogEntry';
 import { computeFirstSchedule, estimatePeriodDays } from './firstSchedule';
 import type { MaintenanceSuggestion } from './suggestions';
 import type { Home } from '../models/home';
@@ -11,6 +12,14 @@ export interface PlannedTask extends TaskFields {
 
 export interface PlannedEntry extends Omit<MaintenanceSuggestion, 'missingTasks'> {
   tasks: PlannedTask[];
+}
+
+/**
+ * Counted from the due date, a daily task would be overdue once per missed day, and the date of a
+ * task whose distance comes first would move further ahead with each completion.
+ */
+function getRecurrenceBasis(task: CatalogTask): TaskFields['recurrenceBasis'] {
+  return task.recurrence === 'daily' || task.odometerInterval ? 'completion' : 'due';
 }
 
 /** Gives each missing task its first due date. The most frequent tasks start first. */
@@ -36,8 +45,7 @@ export function buildMaintenancePlan(
       notes: task.notes ?? null,
       recurrence: task.recurrence,
       interval: task.interval ?? 1,
-      // Counted from the due date, a daily task would leave one overdue occurrence per missed day.
-      recurrenceBasis: task.recurrence === 'daily' ? 'completion' : 'due',
+      recurrenceBasis: getRecurrenceBasis(task),
       ...computeFirstSchedule(task, orderedTasks.indexOf(task), home, today),
     })),
   }));

@@ -1,14 +1,12 @@
 import type { ComponentProps, ReactElement } from 'react';
 
 import { StackScreen } from './StackScreen';
-import { useAccountState } from '../../hooks/core/contexts';
-import { useHomeId } from '../../hooks/core/useOpenHome';
+import { useIsHomeLoading } from '../../hooks/core/useOpenHome';
 import { LoadingState } from '../data/LoadingState';
 
 /** A pushed screen that shows a skeleton, not a partial list, until the home's records have loaded. */
 export function RecordListScreen(props: ComponentProps<typeof StackScreen>): ReactElement {
-  const homeId = useHomeId();
-  const isLoading = useAccountState((state) => state.loadingHomeIds.has(homeId));
+  const isLoading = useIsHomeLoading();
   if (!isLoading) return <StackScreen {...props} />;
   return (
     <StackScreen title={props.title}>

@@ -1,5 +1,6 @@
 import { formatDistance, getOdometerUnit, type Home } from '@gable/domain';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
 
 import { useHome } from '../../hooks/core/useOpenHome';
 import type { TaskFormController } from '../../hooks/tasks/useTaskForm';
@@ -15,9 +16,18 @@ function describeOdometer(car: Home): string {
 
 /** The distance fields of a car's task. A property has none. */
 export function MileageFields({
-  form: { control },
+  form: { control, setValue },
 }: Pick<TaskFormController, 'form'>): ReactElement | null {
   const home = useHome();
+  const distanceText = useWatch({ control, name: 'odometerInterval' });
+  const { defaultValues } = useFormState({ control });
+  const hasNewDistance = distanceText !== '' && defaultValues?.odometerInterval === '';
+
+  // The distance restarts at each completion, so by default the period restarts with it.
+  useEffect(() => {
+    if (hasNewDistance) setValue('recurrenceBasis', 'completion');
+  }, [hasNewDistance, setValue]);
+
   if (home.kind !== 'car') return null;
 
   const unit = getOdometerUnit(home);

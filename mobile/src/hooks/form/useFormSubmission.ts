@@ -1,10 +1,8 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { type FieldValues, useFormState } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 
+import { useDiscardPrompt } from './useDiscardPrompt';
 import type { SchemaForm } from './useSchemaForm';
-import { useFeedback } from '../core/contexts';
 import { useAppNavigation } from '../core/useAppNavigation';
 import { type PendingAction, usePendingAction } from '../core/usePendingAction';
 
@@ -25,24 +23,10 @@ export function useFormSubmission<Input extends FieldValues, Output>({
   hasOtherChanges = false,
 }: FormSubmissionOptions<Input, Output>): PendingAction {
   const navigation = useAppNavigation();
-  const { requestConfirmation } = useFeedback();
   const { isDirty } = useFormState({ control: form.control });
   const isSavedRef = useRef(false);
 
-  usePreventRemove(isDirty || hasOtherChanges, ({ data }) => {
-    if (isSavedRef.current) return navigation.dispatch(data.action);
-    Keyboard.dismiss();
-    void requestConfirmation({
-      icon: 'pencil-off-outline',
-      title: 'Discard changes?',
-      message: 'What you entered here won’t be saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    }).then((isConfirmed) => {
-      if (isConfirmed) navigation.dispatch(data.action);
-    });
-  });
+  useDiscardPrompt(isDirty || hasOtherChanges, () => isSavedRef.current);
 
   async function saveAndLeave(values: Output): Promise<void> {
     if (isSavedRef.current) return;

@@ -9,11 +9,10 @@ import {
   type Task,
 } from '@gable/domain';
 
-import type { UndoFunction } from '../../services/sync/HomeEditor';
 import type { SnackbarAction } from '../../stores/feedbackStore';
-import { useAccount, useFeedback, useServices } from '../core/contexts';
-import { useActionRunner } from '../core/useActionRunner';
+import { useAccount, useServices } from '../core/contexts';
 import { useToday } from '../core/useToday';
+import { useUndoSnackbar } from '../core/useUndoSnackbar';
 
 type CloseOccurrence = (
   task: Task,
@@ -44,14 +43,8 @@ function describeNextSchedule(
 export function useCloseOccurrence(): CloseOccurrence {
   const { editor, store } = useAccount();
   const { haptics, reportError } = useServices();
-  const { showSnackbar } = useFeedback();
-  const runAction = useActionRunner();
+  const showUndoSnackbar = useUndoSnackbar();
   const today = useToday();
-
-  async function undoEdit(undoSave: UndoFunction): Promise<void> {
-    const isUndone = await undoSave();
-    if (!isUndone) showSnackbar('It’s too late to undo that.');
-  }
 
   return async (task, edit, otherActions = []) => {
     const undoSave = await editor.saveUndoableEdits(task.homeId, [edit]);
@@ -59,9 +52,6 @@ export function useCloseOccurrence(): CloseOccurrence {
     haptics.signalSuccess().catch(reportError);
     const outcome = `${task.title} ${OUTCOME_BY_EDIT_TYPE[edit.type]}`;
     const nextSchedule = describeNextSchedule(task, store.getState().homes.get(task.homeId), today);
-    showSnackbar(joinParts([outcome, nextSchedule], '. Next: '), [
-      ...otherActions,
-      { label: 'Undo', onPress: () => runAction(() => undoEdit(undoSave)) },
-    ]);
+    showUndoSnackbar(joinParts([outcome, nextSchedule], '. Next: '), undoSave, otherActions);
   };
 }

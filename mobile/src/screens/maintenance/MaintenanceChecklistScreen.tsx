@@ -1,26 +1,27 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '../../components/buttons/Button';
-import { LoadingState } from '../../components/data/LoadingState';
 import { Section } from '../../components/data/Section';
 import { ScrollContent } from '../../components/layout/ScrollContent';
-import { StackScreen } from '../../components/layout/StackScreen';
+import { RecordListScreen } from '../../components/layout/RecordListScreen';
 import { ChecklistGrid } from '../../components/maintenance/ChecklistGrid';
 import { Text } from '../../components/ui/Text';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
-import { useIsHomeLoading } from '../../hooks/core/useOpenHome';
+import { useDiscardPrompt } from '../../hooks/form/useDiscardPrompt';
 import { useChecklistSections } from '../../hooks/maintenance/useChecklistSections';
 import { useToggledNames } from '../../hooks/maintenance/useToggledNames';
 
 export function MaintenanceChecklistScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const isLoading = useIsHomeLoading();
   const sections = useChecklistSections();
   const [entryNames, toggleEntry] = useToggledNames();
   const hasSelection = entryNames.length > 0;
 
+  // Without focus, this screen is closed only by the review screen, after it has saved.
+  useDiscardPrompt(hasSelection, () => !navigation.isFocused());
+
   return (
-    <StackScreen
+    <RecordListScreen
       title="Suggested maintenance"
       isModal
       footer={
@@ -31,24 +32,20 @@ export function MaintenanceChecklistScreen(): ReactElement {
         />
       }
     >
-      {isLoading ? (
-        <LoadingState />
-      ) : (
-        <ScrollContent>
-          <Text tone="muted">
-            Check off what you have. You’ll see the schedule before anything is added.
-          </Text>
-          {sections.map(([title, suggestions]) => (
-            <Section key={title} title={title}>
-              <ChecklistGrid
-                suggestions={suggestions}
-                selectedNames={entryNames}
-                onToggle={toggleEntry}
-              />
-            </Section>
-          ))}
-        </ScrollContent>
-      )}
-    </StackScreen>
+      <ScrollContent>
+        <Text tone="muted">
+          Check off what you have. You’ll see the schedule before anything is added.
+        </Text>
+        {sections.map(([title, suggestions]) => (
+          <Section key={title} title={title}>
+            <ChecklistGrid
+              suggestions={suggestions}
+              selectedNames={entryNames}
+              onToggle={toggleEntry}
+            />
+          </Section>
+        ))}
+      </ScrollContent>
+    </RecordListScreen>
   );
 }

@@ -3,18 +3,16 @@ import type { ReactElement } from 'react';
 
 import { EmptyState } from '../../components/data/EmptyState';
 import { GroupedList } from '../../components/data/GroupedList';
-import { LoadingState } from '../../components/data/LoadingState';
 import { SummaryStrip } from '../../components/data/SummaryStrip';
-import { StackScreen } from '../../components/layout/StackScreen';
+import { RecordListScreen } from '../../components/layout/RecordListScreen';
 import { ServiceEventRow } from '../../components/service-events/ServiceEventRow';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
-import { useHome, useIsHomeLoading } from '../../hooks/core/useOpenHome';
+import { useHome } from '../../hooks/core/useOpenHome';
 import { useServiceHistoryList } from '../../hooks/service-history/useServiceHistory';
 
 export function ServiceHistoryScreen(): ReactElement {
   const navigation = useAppNavigation();
   const home = useHome();
-  const isLoading = useIsHomeLoading();
   const { groups, eventCount, totalCostText } = useServiceHistoryList();
   const logAction = {
     label: 'Log service',
@@ -22,28 +20,24 @@ export function ServiceHistoryScreen(): ReactElement {
   };
 
   return (
-    <StackScreen title="Service history" fab={eventCount > 0 ? logAction : undefined}>
-      {isLoading ? (
-        <LoadingState />
-      ) : (
-        <GroupedList
-          groups={groups}
-          renderRow={(event) => <ServiceEventRow event={event} showsItem />}
-          header={
-            eventCount > 0 && (
-              <SummaryStrip label={formatCount(eventCount, 'service')} value={totalCostText} />
-            )
-          }
-          emptyState={
-            <EmptyState
-              icon="wrench-outline"
-              title="No service logged"
-              message={`Repairs and tune-ups of this ${home.kind} and its items show up here.`}
-              action={{ icon: 'plus', ...logAction }}
-            />
-          }
-        />
-      )}
-    </StackScreen>
+    <RecordListScreen title="Service history" fab={eventCount > 0 ? logAction : undefined}>
+      <GroupedList
+        groups={groups}
+        renderRow={(event) => <ServiceEventRow event={event} showsItem />}
+        header={
+          eventCount > 0 && (
+            <SummaryStrip label={formatCount(eventCount, 'service')} value={totalCostText} />
+          )
+        }
+        emptyState={
+          <EmptyState
+            icon="wrench-outline"
+            title="No service logged"
+            message={`Repairs and tune-ups of this ${home.kind} and its items show up here.`}
+            action={{ icon: 'plus', ...logAction }}
+          />
+        }
+      />
+    </RecordListScreen>
   );
 }
