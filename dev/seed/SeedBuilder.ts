@@ -21,6 +21,7 @@ interface PaidService extends Partial<ServiceEventFields> {
 /** Collects the edits that fill one demo home, with dates relative to today. */
 export class SeedBuilder {
   readonly edits: Edit[] = [];
+  readonly pageSvgsByDocumentId = new Map<string, string[]>();
   private readonly idByName = new Map<string, string>();
 
   constructor(private readonly today: CalendarDate) {}

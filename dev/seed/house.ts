@@ -1,5 +1,6 @@
 import type { HomeCreateFields } from '@gable/domain';
 
+import { addHouseDocuments } from './documents';
 import { addHouseItems } from './houseItems';
 import type { SeedBuilder } from './SeedBuilder';
 
@@ -149,6 +150,7 @@ export function buildHouse(seed: SeedBuilder): HomeCreateFields {
   addServiceHistory(seed);
   addTasks(seed);
   addExpenses(seed);
+  addHouseDocuments(seed);
   addProjects(seed);
   return {
     kind: 'property',

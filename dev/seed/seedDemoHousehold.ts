@@ -6,6 +6,7 @@ import { buildHouse } from './house';
 import { seedMembers } from './members';
 import { SeedBuilder } from './SeedBuilder';
 import { buildTriplex } from './triplex';
+import { uploadSeedPages } from './uploadSeedPages';
 import { createConfirmedUser } from '../testing/households';
 import type { TestHome } from '../testing/TestHome';
 import type { TestUser } from '../testing/TestUser';
@@ -27,6 +28,7 @@ async function seedHome(
   const seed = new SeedBuilder(toCalendarDate(new Date()));
   const home = await owner.createHome(buildHome(seed));
   await home.saveEdits(seed.edits);
+  await uploadSeedPages(home, seed);
   return home;
 }
 

@@ -1,8 +1,9 @@
 import type { Uploader } from './Uploader';
 import type { UploadQueue } from './UploadQueue';
 import { isUnsent, type Upload } from './uploads';
-import type { AccountStore } from '../../stores/accountStore';
-import { computeRetryDelayMs, waitForAbort } from '../../utils/async';
+import type { AccountState, AccountStore } from '../../stores/accountStore';
+import { waitForState } from '../../stores/waitForState';
+import { computeRetryDelayMs } from '../../utils/async';
 import { ApiError } from '../api/ApiClient';
 import { NetworkError } from '../api/apiTransport';
 import type { SyncLoop } from '../sync/SyncLoop';
@@ -79,17 +80,12 @@ export class UploadLoop {
 
   /** Resolves when an upload is ready, when the connection returns, or after `timeoutMs`. */
   private async waitForWork(signal: AbortSignal, timeoutMs?: number): Promise<void> {
-    if (signal.aborted || this.findNextUpload()) return;
-    const controller = new AbortController();
-    const stopWaiting = (): void => controller.abort();
-    const unsubscribe = this.store.subscribe((state, previousState) => {
+    if (this.findNextUpload()) return;
+    const hasWork = (state: AccountState, previousState: AccountState): boolean => {
       const isReconnected =
         state.connectionStatus === 'online' && previousState.connectionStatus !== 'online';
-      if (isReconnected || this.findNextUpload()) stopWaiting();
-    });
-    signal.addEventListener('abort', stopWaiting);
-    await waitForAbort(controller.signal, timeoutMs);
-    signal.removeEventListener('abort', stopWaiting);
-    unsubscribe();
+      return isReconnected || this.findNextUpload() !== undefined;
+    };
+    await waitForState(this.store, hasWork, signal, timeoutMs);
   }
 }

@@ -1,0 +1,46 @@
+import { pressButton } from '@gable/dev/testing/jest/interactions';
+import { createPhoneWithHome, renderApp } from '@gable/dev/testing/jest/renderApp';
+import { SAMPLE_JPEG } from '@gable/dev/testing/sampleFiles';
+import { expect, it } from '@jest/globals';
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { SessionManager } from '../../services/session/SessionManager';
+
+/** An offline phone on which the app was quit with one page in its queue. */
+async function createPhoneWithQueuedPage() {
+  const phone = await createPhoneWithHome();
+  const { device, home } = phone;
+  const documentId = await home.createRecord('documents', { title: 'Deed' });
+  const sessionManager = new SessionManager(device.services);
+  await sessionManager.restoreSession();
+  const { syncLoop, files } = sessionManager.getAccount();
+  await syncLoop.refreshAll();
+  device.setOnline(false);
+  const uri = device.fileStore.addExternalFile(SAMPLE_JPEG);
+  await files.pageEditor.addPages({ homeId: home.id, documentId }, [uri]);
+  await sessionManager.suspendSession();
+  return phone;
+}
+
+it('counts a queued page in the Offline banner', async () => {
+  await renderApp(await createPhoneWithQueuedPage());
+
+  expect(await screen.findByText(/1 change waiting to sync/)).toBeOnTheScreen();
+});
+
+it('uploads a page that exceeded the allowance when it is retried from Not synced', async () => {
+  const phone = await createPhoneWithQueuedPage();
+  phone.api.state.files.isAllowanceExceeded = true;
+  phone.device.setOnline(true);
+  await renderApp(phone);
+  await pressButton('Review');
+  await screen.findByText(/The storage for this home is full/);
+
+  phone.api.state.files.isAllowanceExceeded = false;
+  await pressButton('Retry Deed');
+
+  await waitFor(async () => {
+    const [document] = await phone.home.fetchRecords('documents');
+    expect(document.pageKeys).toHaveLength(1);
+  });
+});
