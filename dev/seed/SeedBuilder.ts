@@ -63,6 +63,7 @@ export class SeedBuilder {
       date: service.date,
       amountCents: service.costCents,
       vendor: contractorName,
+      note: service.description ?? null,
       category,
       contractorId,
       serviceEventId,

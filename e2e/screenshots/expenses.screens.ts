@@ -27,6 +27,9 @@ test('expenses with data', async ({ phone, transport }) => {
 
   await phone.openTab('Items');
   await phone.pressRow('Furnace');
+  await phone.pressRow('Annual tune-up');
+  await captureScreen(phone, 'service-detail-expense');
+  await phone.pressButton('Back');
   await phone.pressButton('Log service');
   await phone.fillField('Cost', '149');
   await captureScreen(phone, 'service-form-expense');

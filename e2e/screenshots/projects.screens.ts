@@ -43,12 +43,28 @@ test('projects with data', async ({ phone, transport }) => {
   await captureScreen(phone, 'project-detail-offline');
 });
 
-test('projects when empty', async ({ phone, transport }) => {
+test('projects when empty, cancelled and expired', async ({ phone, transport, runQuery }) => {
   const { user, home } = await createOwnerWithHome(transport);
   await phone.signIn(user, home.name);
   await phone.openTab('More');
   await phone.pressRow('Projects');
   await captureScreen(phone, 'project-list-empty');
+
+  const cancelledId = await home.createRecord('projects', {
+    title: 'Add a second floor',
+    estimateCents: 24_500_000,
+    scheduledDate: '2025-09-22',
+    status: 'cancelled',
+  });
+  await postShareLink(user.api, cancelledId);
+  await runQuery("update projects set share_expires = '2025-09-15T12:00Z' where id = $1", [
+    cancelledId,
+  ]);
+  // An edit sends the backdated row through the changes feed.
+  await home.updateRecord('projects', cancelledId, { scope: 'Two bedrooms and a bathroom.' });
+  await phone.pressRow('Add a second floor');
+  await phone.getText(/^Expired/).waitFor();
+  await captureScreen(phone, 'project-detail-cancelled');
 
   const projectId = await home.createRecord('projects', { title: 'Insulate the attic' });
   await phone.page.goto((await postShareLink(user.api, projectId)).url);

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { IconName } from '../../styles/appearance';
 import { RADIUS, type Tone, TOUCH_TARGET } from '../../styles/theme';
+import { useAppTheme } from '../../styles/themedStyles';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
@@ -11,6 +12,8 @@ export interface IconButtonProps {
   label: string;
   onPress: () => void;
   tone?: Tone;
+  /** Draws the button as a tile, to set it apart from the row that it ends. */
+  isTinted?: boolean;
 }
 
 export function IconButton({
@@ -18,9 +21,11 @@ export function IconButton({
   label,
   onPress,
   tone = 'accent',
+  isTinted = false,
 }: IconButtonProps): ReactElement {
+  const tileStyle = { backgroundColor: useAppTheme().tones[tone].tint, borderRadius: RADIUS.card };
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.button}>
+    <Touchable aria-label={label} onPress={onPress} style={[styles.button, isTinted && tileStyle]}>
       <Icon name={icon} size={24} tone={tone} />
     </Touchable>
   );

@@ -23,6 +23,7 @@ export function ContractorRow({ contractor }: { contractor: Contractor }): React
         phoneNumber && (
           <IconButton
             icon="phone"
+            isTinted
             label={`Call ${contractor.name}`}
             onPress={() => openLink(`tel:${phoneNumber}`)}
           />

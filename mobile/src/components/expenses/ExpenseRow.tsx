@@ -18,7 +18,7 @@ import { Text } from '../ui/Text';
 
 interface ExpenseRowProps {
   expense: Expense;
-  /** Prefers the note to the vendor, in a list where what was bought matters more than from whom. */
+  /** Shows the note in place of the vendor and category, in a list whose rows share one of those. */
   isTitledByNote?: boolean;
 }
 
@@ -40,7 +40,7 @@ export function ExpenseRow({ expense, isTitledByNote = false }: ExpenseRowProps)
       subtitleIcon={receipt && 'paperclip'}
       subtitle={joinParts([
         formatShortDate(expense.date, today),
-        SHORT_CATEGORY_LABELS[category],
+        !isTitledByNote && SHORT_CATEGORY_LABELS[category],
         unit?.label,
       ])}
       value={<Text variant="amount">{formatAmount(expense.amountCents, currency)}</Text>}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import { useContractorSuggestion } from '../../hooks/expenses/useContractorSuggestion';
 import type { ExpenseFormController } from '../../hooks/expenses/useExpenseForm';
 import { useVendorSuggestions } from '../../hooks/expenses/useVendorSuggestions';
 import { EXPENSE_CATEGORY_OPTIONS } from '../../utils/expenseLabels';
@@ -20,6 +21,7 @@ export function VendorAndCategoryFields({
 }: VendorAndCategoryFieldsProps): ReactElement {
   const { control } = form;
   const { vendors, stopSuggestingCategory } = useVendorSuggestions(form, hasInitialCategory);
+  useContractorSuggestion(form);
   const category = useWatch({ control, name: 'category' });
 
   return (

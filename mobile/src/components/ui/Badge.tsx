@@ -22,5 +22,10 @@ export function Badge({ label, tone }: BadgeProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  badge: { borderRadius: RADIUS.round, paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs },
+  badge: {
+    maxWidth: '100%',
+    borderRadius: RADIUS.round,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
 });

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { RouteParams } from '../../navigation/routes';
 import { createAmountInputSchema, formatAmountInput } from '../../utils/formValues';
 import { useFeedback } from '../core/contexts';
+import { useAppNavigation } from '../core/useAppNavigation';
 import { useCurrency, useHome } from '../core/useOpenHome';
 import { useSaveEdits } from '../core/useRecordActions';
 import { useToday } from '../core/useToday';
@@ -23,12 +24,13 @@ export function useExpenseForm({
   expenseId,
   initialFields,
 }: RouteParams['ExpenseForm']): ExpenseFormController {
+  const navigation = useAppNavigation();
   const home = useHome();
   const today = useToday();
   const currency = useCurrency();
   const saveEdits = useSaveEdits();
   const { showSnackbar } = useFeedback();
-  const { initialRecord, buildEdits } = useRecordDraft('expenses', expenseId);
+  const { recordId, initialRecord, buildEdits } = useRecordDraft('expenses', expenseId);
   const fields = initialRecord ?? {
     ...EXPENSE_DEFAULTS,
     date: today,
@@ -44,9 +46,14 @@ export function useExpenseForm({
     form,
     saveValues: async (values) => {
       await saveEdits(buildEdits(values));
+      if (initialRecord) return;
       // The screen underneath may not list the new expense.
-      if (!initialRecord)
-        showSnackbar(`${formatAmount(values.amountCents, currency)} expense added`);
+      showSnackbar(`${formatAmount(values.amountCents, currency)} expense added`, [
+        {
+          label: 'View',
+          onPress: () => navigation.navigate('ExpenseDetail', { expenseId: recordId }),
+        },
+      ]);
     },
   };
 }

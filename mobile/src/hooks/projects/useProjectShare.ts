@@ -1,13 +1,6 @@
-import {
-  findActiveShare,
-  formatShortDate,
-  type Project,
-  SHARE_LINK_DAYS,
-  toCalendarDate,
-} from '@gable/domain';
+import { findActiveShare, formatShortDate, type Project, toCalendarDate } from '@gable/domain';
 
 import { deleteShareLink, postShareLink } from '../../services/api/sharesApi';
-import type { ConfirmationRequest } from '../../stores/feedbackStore';
 import { useAccount, useFeedback, useServices } from '../core/contexts';
 import { type PendingAction, usePendingAction } from '../core/usePendingAction';
 import { useToday } from '../core/useToday';
@@ -19,7 +12,6 @@ export interface ProjectShare {
   expiryDateText: string | null;
   creation: PendingAction;
   revocation: PendingAction;
-  confirmCreation: () => void;
   confirmRevocation: () => void;
 }
 
@@ -28,9 +20,7 @@ export function useProjectShare(project: Project): ProjectShare {
   const { sharing } = useServices();
   const { requestConfirmation, showSnackbar } = useFeedback();
   const today = useToday();
-  const isLinkActive = findActiveShare(project, new Date().toISOString()) !== null;
-  const expiryDateText =
-    project.shareExpires && formatShortDate(toCalendarDate(new Date(project.shareExpires)), today);
+  const expiryDate = project.shareExpires && toCalendarDate(new Date(project.shareExpires));
 
   const creation = useSyncedHomeAction(async () => {
     const { url } = await postShareLink(api, project.id);
@@ -42,33 +32,22 @@ export function useProjectShare(project: Project): ProjectShare {
     showSnackbar('Link revoked');
   });
 
-  async function confirmAction(action: PendingAction, request: ConfirmationRequest): Promise<void> {
-    if (await requestConfirmation(request)) action.startAction();
+  async function confirmRevocation(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      icon: 'link-variant-off',
+      title: 'Revoke this link?',
+      message: 'It stops working for everyone who has it. You can share a new one later.',
+      confirmLabel: 'Revoke link',
+      isDestructive: true,
+    });
+    if (isConfirmed) revocation.startAction();
   }
 
-  const period = isLinkActive ? `until ${expiryDateText}` : `for ${SHARE_LINK_DAYS} days`;
   return {
-    isLinkActive,
-    expiryDateText,
+    isLinkActive: findActiveShare(project, new Date().toISOString()) !== null,
+    expiryDateText: expiryDate && formatShortDate(expiryDate, today),
     creation,
     revocation,
-    confirmCreation: () =>
-      void confirmAction(creation, {
-        icon: 'link-variant',
-        title: 'What your pro will see',
-        message:
-          'The title, scope, estimate, date and status, and the service history of the linked items. ' +
-          'Your documents, past costs, contractors and address stay private.\n\n' +
-          `Anyone with the link can open it ${period}.`,
-        confirmLabel: 'Share link',
-      }),
-    confirmRevocation: () =>
-      void confirmAction(revocation, {
-        icon: 'link-variant-off',
-        title: 'Revoke this link?',
-        message: 'It stops working for everyone who has it. You can share a new one later.',
-        confirmLabel: 'Revoke link',
-        isDestructive: true,
-      }),
+    confirmRevocation: () => void confirmRevocation(),
   };
 }

@@ -166,6 +166,27 @@ describe('the form', () => {
     expect(await screen.findByRole('radio', { name: 'Utility', checked: true })).toBeOnTheScreen();
   });
 
+  it('links the contractor whose name is the vendor', async () => {
+    const { home } = await openDashboard();
+    await home.createRecord('contractors', { name: 'Dane Heating' });
+    await pressButton('Add expense');
+
+    await fillField('Vendor', 'dane heating');
+
+    expect(await screen.findByLabelText('Contractor, Dane Heating')).toBeOnTheScreen();
+  });
+
+  it('opens the new expense from its snackbar', async () => {
+    await openDashboard();
+    await pressButton('Add expense');
+    await fillField('Amount', '1,000,000');
+    await pressButton('Save expense');
+
+    await pressButton('View');
+
+    expect(await screen.findByRole('button', { name: 'Edit expense' })).toBeOnTheScreen();
+  });
+
   it('keeps a chosen category when a known vendor follows', async () => {
     await openDashboard([utilityBill]);
     await pressButton('Add expense');

@@ -1,5 +1,5 @@
 import { formatAmount, formatShortDate, type Project } from '@gable/domain';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { Button } from '../../components/buttons/Button';
 import { TextButton } from '../../components/buttons/TextButton';
@@ -12,6 +12,7 @@ import { ScrollContent } from '../../components/layout/ScrollContent';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { LinkedItemsCard } from '../../components/projects/LinkedItemsCard';
 import { PlanTile } from '../../components/projects/PlanTile';
+import { ShareDialog } from '../../components/projects/ShareDialog';
 import { SharedLinkSection } from '../../components/projects/SharedLinkSection';
 import { StatusProgress } from '../../components/projects/StatusProgress';
 import { ActionErrorNotice } from '../../components/ui/Notice';
@@ -39,6 +40,7 @@ function ProjectDetail({ project }: { project: Project }): ReactElement {
   const deleteRecord = useDeleteRecord();
   const closeProject = useCloseProject(project);
   const share = useProjectShare(project);
+  const [isShareDialogOpen, setIsShareDialogOpen] = useState(false);
   const editProject = (): void => navigation.navigate('ProjectForm', { projectId });
   const isScheduled = status === 'scheduled';
 
@@ -63,7 +65,7 @@ function ProjectDetail({ project }: { project: Project }): ReactElement {
               icon="export-variant"
               label="Share with pro"
               isPending={share.creation.isPending}
-              onPress={share.confirmCreation}
+              onPress={() => setIsShareDialogOpen(true)}
             />
           </Columns>
         </>
@@ -103,6 +105,9 @@ function ProjectDetail({ project }: { project: Project }): ReactElement {
           onPress={() => deleteRecord('projects', projectId, title)}
         />
       </ScrollContent>
+      {isShareDialogOpen && (
+        <ShareDialog share={share} onDismiss={() => setIsShareDialogOpen(false)} />
+      )}
     </StackScreen>
   );
 }

@@ -1,0 +1,24 @@
+import { getVendorKey } from '@gable/domain';
+import { useEffect, useRef } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import type { ExpenseFormController } from './useExpenseForm';
+import { useRecords } from '../core/useOpenHome';
+
+/** Links the contractor whose name is typed as the vendor, unless the user has set that field. */
+export function useContractorSuggestion({
+  control,
+  getValues,
+  setValue,
+}: ExpenseFormController['form']): void {
+  const contractors = useRecords('contractors');
+  const vendorKey = getVendorKey(useWatch({ control, name: 'vendor' }));
+  const suggestedId = contractors.find(({ name }) => getVendorKey(name) === vendorKey)?.id ?? null;
+  const lastSuggestedIdRef = useRef(suggestedId);
+
+  useEffect(() => {
+    const isUntouched = getValues('contractorId') === lastSuggestedIdRef.current;
+    if (isUntouched) setValue('contractorId', suggestedId);
+    lastSuggestedIdRef.current = suggestedId;
+  }, [getValues, setValue, suggestedId]);
+}
