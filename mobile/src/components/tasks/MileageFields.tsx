@@ -4,8 +4,8 @@ import { useFormState, useWatch } from 'react-hook-form';
 
 import { useHome } from '../../hooks/core/useOpenHome';
 import type { TaskFormController } from '../../hooks/tasks/useTaskForm';
-import { FieldPair } from '../form/FieldPair';
 import { FieldFrame } from '../form/FieldFrame';
+import { FieldPair } from '../form/FieldPair';
 import { TextField } from '../form/TextField';
 
 function describeOdometer(car: Home): string {

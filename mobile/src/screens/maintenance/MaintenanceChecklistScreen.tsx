@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { Button } from '../../components/buttons/Button';
 import { Section } from '../../components/data/Section';
-import { ScrollContent } from '../../components/layout/ScrollContent';
 import { RecordListScreen } from '../../components/layout/RecordListScreen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
 import { ChecklistGrid } from '../../components/maintenance/ChecklistGrid';
 import { Text } from '../../components/ui/Text';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
