@@ -2,8 +2,9 @@ import { SAMPLE_IMAGES } from '@gable/dev/samples/sampleImages';
 import { createOwnerWithHome } from '@gable/dev/testing/TestUser';
 import sharp from 'sharp';
 
+import { chooseFile } from './support/chooseFile';
 import { expect, test } from './support/fixtures';
-import { chooseFile, dragCropCorner, pointCamera, scanSample } from './support/scanning';
+import { dragCropCorner, pointCamera, scanSample } from './support/scanning';
 
 test('acceptance 3: a scanned receipt prefills the review and is listed under receipts', async ({
   phone,

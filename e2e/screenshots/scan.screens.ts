@@ -2,8 +2,9 @@ import { seedDemoHousehold } from '@gable/dev/seed/seedDemoHousehold';
 import { createOwnerWithHome } from '@gable/dev/testing/TestUser';
 
 import { captureScreen } from '../support/captureScreen';
+import { chooseFile } from '../support/chooseFile';
 import { test } from '../support/fixtures';
-import { chooseFile, dragCropCorner, pointCamera, scanSample } from '../support/scanning';
+import { dragCropCorner, pointCamera, scanSample } from '../support/scanning';
 
 test('capture flow', async ({ phone, transport }) => {
   const { user, home } = await createOwnerWithHome(transport);
@@ -56,6 +57,8 @@ test('document library', async ({ phone, transport }) => {
   await phone.pressButton('Zoom in');
   await captureScreen(phone, 'document-viewer-zoomed');
   await phone.pressDialogButton('Close');
+  await phone.getButton('Delete document').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'document-detail-text');
   await phone.pressButton('Edit document');
   await captureScreen(phone, 'document-form');
 });

@@ -31,9 +31,3 @@ export async function dragCropCorner(
   );
   await page.mouse.up();
 }
-
-export async function chooseFile(phone: Phone, buttonName: string, file) {
-  const chooserPromise = phone.page.waitForEvent('filechooser');
-  await phone.pressButton(buttonName);
-  await (await chooserPromise).setFiles(file);
-}

@@ -2,6 +2,7 @@ import type { HomeDocument } from '@gable/domain';
 import type { ReactElement } from 'react';
 
 import { useRecord, useRecords } from '../../hooks/core/useOpenHome';
+import { useServiceHistory } from '../../hooks/service-history/useServiceHistory';
 import { RowCard } from '../data/Card';
 import { Section } from '../data/Section';
 import { ExpenseRow } from '../expenses/ExpenseRow';
@@ -11,9 +12,7 @@ import { ServiceEventRow } from '../service-events/ServiceEventRow';
 /** The item, service records and expenses that a document belongs to. */
 export function DocumentLinks({ document }: { document: HomeDocument }): ReactElement | null {
   const item = useRecord('items', document.itemId);
-  const events = useRecords('serviceEvents').filter((event) =>
-    event.documentIds.includes(document.id),
-  );
+  const events = useServiceHistory().filter((event) => event.documentIds.includes(document.id));
   const expenses = useRecords('expenses').filter((expense) => expense.documentId === document.id);
   if (!item && events.length + expenses.length === 0) return null;
   return (

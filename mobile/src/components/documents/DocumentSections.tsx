@@ -9,7 +9,7 @@ export function ItemDocumentSection({ itemId }: { itemId: string }): ReactElemen
   return (
     <AttachedDocuments
       title="Documents"
-      emptyMessage="Keep its receipt, warranty and manual here."
+      emptyMessage="Add its receipt, warranty or manual."
       owner={{ table: 'items', id: itemId }}
       documents={useItemDocuments(itemId)}
     />
@@ -21,7 +21,7 @@ export function ServiceEventDocumentSection({ event }: { event: ServiceEvent }):
   return (
     <AttachedDocuments
       title="Documents"
-      emptyMessage="Keep the work order or invoice with this job."
+      emptyMessage="Add the work order or invoice."
       owner={{ table: 'serviceEvents', id: event.id }}
       type="work_order"
       documents={event.documentIds.flatMap((id) => findLiveRecord(documents, id) ?? [])}
@@ -34,7 +34,7 @@ export function ExpenseDocumentSection({ expense }: { expense: Expense }): React
   return (
     <AttachedDocuments
       title="Receipt"
-      emptyMessage="Attach the receipt to have it at tax time."
+      emptyMessage="Keep the receipt for tax time."
       owner={{ table: 'expenses', id: expense.id }}
       type="receipt"
       documents={document ? [document] : []}

@@ -12,8 +12,13 @@ import { ScanModal } from '../scan/ScanModal';
 import { Badge } from '../ui/Badge';
 import { Text } from '../ui/Text';
 
-/** The pages in the document form. Tapping one offers to move or remove it. */
-export function PageStrip({ draftPages }: { draftPages: DraftPages }): ReactElement {
+interface PageStripProps {
+  draftPages: DraftPages;
+  onRetake: (index: number) => void;
+}
+
+/** The pages in the document form. Tapping one offers to move, retake or remove it. */
+export function PageStrip({ draftPages, onRetake }: PageStripProps): ReactElement {
   const { pages, addScans, movePage, removePage } = draftPages;
   const [isScanning, setIsScanning] = useState(false);
   const [selectedPage, setSelectedPage] = useState<DraftPage | null>(null);
@@ -57,6 +62,7 @@ export function PageStrip({ draftPages }: { draftPages: DraftPages }): ReactElem
               label: 'Move later',
               onPress: () => movePage(index, index + 1),
             },
+            { icon: 'camera-retake-outline', label: 'Retake page', onPress: () => onRetake(index) },
             {
               icon: 'trash-can-outline',
               tone: 'danger',
@@ -66,7 +72,12 @@ export function PageStrip({ draftPages }: { draftPages: DraftPages }): ReactElem
           ]}
           onDismiss={() => setSelectedPage(null)}
         >
-          <DraftPageThumbnail page={selectedPage} style={styles.preview} />
+          <DraftPageThumbnail
+            page={selectedPage}
+            contentFit="contain"
+            isCentered
+            style={styles.preview}
+          />
         </ActionSheet>
       )}
       {isScanning && (
@@ -87,18 +98,16 @@ export function PageStrip({ draftPages }: { draftPages: DraftPages }): ReactElem
 
 function DraftPageThumbnail({
   page,
-  style,
-}: { page: DraftPage } & Pick<ThumbnailProps, 'style'>): ReactElement {
+  ...props
+}: { page: DraftPage } & Omit<ThumbnailProps, 'uri'>): ReactElement {
   const savedImage = usePageImage(page.savedPage, 'thumbnail');
-  return <Thumbnail uri={page.scan?.uri ?? savedImage.uri} style={style} />;
+  return <Thumbnail uri={page.scan?.uri ?? savedImage.uri} {...props} />;
 }
 
 const styles = StyleSheet.create({
   pageNumber: { position: 'absolute', left: SPACING.xs, bottom: SPACING.xs },
   preview: {
-    alignSelf: 'center',
-    width: 180,
-    height: 240,
+    height: 300,
     marginBottom: SPACING.md,
     borderRadius: RADIUS.card,
   },

@@ -14,6 +14,7 @@ export interface ThumbnailProps {
   iconSize?: number;
   /** By default the top of the image shows, where a page has its heading. */
   isCentered?: boolean;
+  contentFit?: 'cover' | 'contain';
   style: StyleProp<ViewStyle>;
 }
 
@@ -23,6 +24,7 @@ export function Thumbnail({
   appearance = DOCUMENT_APPEARANCES.other,
   iconSize,
   isCentered = false,
+  contentFit = 'cover',
   style,
 }: ThumbnailProps): ReactElement {
   const backgroundColor = useAppTheme().tones[appearance.tone].tint;
@@ -36,6 +38,7 @@ export function Thumbnail({
           recyclingKey={uri}
           // A copy in the library's disk cache would outlive sign-out.
           cachePolicy="memory"
+          contentFit={contentFit}
           contentPosition={isCentered ? 'center' : 'top'}
           style={StyleSheet.absoluteFill}
         />

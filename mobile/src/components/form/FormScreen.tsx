@@ -4,7 +4,7 @@ import { type FieldValues, FormProvider } from 'react-hook-form';
 import { FormScrollView } from './FormScrollView';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { type FormSubmissionOptions, useFormSubmission } from '../../hooks/form/useFormSubmission';
-import { Button } from '../buttons/Button';
+import { Button, type ButtonProps } from '../buttons/Button';
 import type { IconButtonProps } from '../buttons/IconButton';
 import { Columns } from '../layout/Columns';
 import { Screen } from '../layout/Screen';
@@ -18,6 +18,8 @@ interface FormScreenProps<Input extends FieldValues, Output> extends FormSubmiss
   title: string;
   saveLabel: string;
   actions?: IconButtonProps[];
+  /** Replaces Cancel. The header's close button still leaves the form. */
+  secondaryAction?: Pick<ButtonProps, 'label' | 'onPress'>;
   children: ReactNode;
 }
 
@@ -26,6 +28,7 @@ export function FormScreen<Input extends FieldValues, Output>({
   title,
   saveLabel,
   actions,
+  secondaryAction,
   children,
   ...submissionOptions
 }: FormScreenProps<Input, Output>): ReactElement {
@@ -39,7 +42,12 @@ export function FormScreen<Input extends FieldValues, Output>({
         <>
           <ActionErrorNotice action={submission} />
           <Columns weights={[1, 2]}>
-            <Button variant="secondary" label="Cancel" onPress={() => navigation.goBack()} />
+            <Button
+              variant="secondary"
+              label="Cancel"
+              onPress={() => navigation.goBack()}
+              {...secondaryAction}
+            />
             <Button
               label={saveLabel}
               isPending={submission.isPending}

@@ -1,19 +1,32 @@
 import { formatCount } from '@gable/domain';
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CameraControls } from './CameraControls';
 import { CameraUnavailable } from './CameraUnavailable';
 import { ScanErrorNotice } from './ScanErrorNotice';
-import type { ScanStepsProps } from './ScanSteps';
 import { useServices } from '../../hooks/core/contexts';
 import { useCameraPermission } from '../../hooks/scan/useCameraPermission';
+import type { ScanRequest, ScanSession } from '../../hooks/scan/useScanSession';
 import type { CameraHandle } from '../../services/device/camera';
 import { DARK_THEME, GUTTER, RADIUS, SPACING } from '../../styles/theme';
 import { Button } from '../buttons/Button';
 import { MediaScreen } from '../layout/MediaScreen';
 import { Text } from '../ui/Text';
+
+export interface CameraStepProps {
+  title: string;
+  /** What to point the camera at. */
+  hint: string;
+  request: ScanRequest;
+  session: ScanSession;
+  /** Replaces the hint. */
+  prompt?: ReactNode;
+  isTorchOn: boolean;
+  onToggleTorch: () => void;
+  onClose: () => void;
+}
 
 export function CameraStep({
   title,
@@ -21,15 +34,16 @@ export function CameraStep({
   request,
   session,
   prompt,
+  isTorchOn,
+  onToggleTorch,
   onClose,
-}: ScanStepsProps): ReactElement {
+}: CameraStepProps): ReactElement {
   const { Preview } = useServices().camera;
   const permission = useCameraPermission();
   const isFocused = useIsFocused();
   const cameraRef = useRef<CameraHandle>(null);
   const lastQrContentRef = useRef<string | null>(null);
   const [cameraStatus, setCameraStatus] = useState<'starting' | 'ready' | 'failed'>('starting');
-  const [isTorchOn, setIsTorchOn] = useState(false);
 
   function takePhoto(): void {
     if (cameraRef.current) session.capturePhoto(cameraRef.current.takePhoto);
@@ -65,7 +79,7 @@ export function CameraStep({
           isTorchOn={isTorchOn}
           onTakePhoto={request.onPages && takePhoto}
           onOpenLibrary={session.pickFromLibrary}
-          onToggleTorch={() => setIsTorchOn(!isTorchOn)}
+          onToggleTorch={onToggleTorch}
         />
       }
     >

@@ -1,19 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, useState } from 'react';
 
-import { CameraStep } from './CameraStep';
+import { CameraStep, type CameraStepProps } from './CameraStep';
 import { CropStep } from './CropStep';
-import type { ScanRequest, ScanSession } from '../../hooks/scan/useScanSession';
+import type { ScanSession } from '../../hooks/scan/useScanSession';
 
-export interface ScanStepsProps {
-  title: string;
-  /** What to point the camera at. */
-  hint: string;
-  request: ScanRequest;
-  session: ScanSession;
-  /** Replaces the hint. */
-  prompt?: ReactNode;
-  onClose: () => void;
-}
+type ScanStepsProps = Omit<CameraStepProps, 'isTorchOn' | 'onToggleTorch'>;
 
 /** Going back undoes one step, and keeps the pages that were already scanned. */
 export function leaveScanStep(session: ScanSession, onClose: () => void): void {
@@ -25,9 +16,16 @@ export function leaveScanStep(session: ScanSession, onClose: () => void): void {
 /** The camera, or the crop of the photo that it took. */
 export function ScanSteps(props: ScanStepsProps): ReactElement {
   const { session, onClose } = props;
+  // Held here, so that the torch stays on from one page to the next.
+  const [isTorchOn, setIsTorchOn] = useState(false);
   return session.photo ? (
     <CropStep key={session.photo.uri} photo={session.photo} session={session} />
   ) : (
-    <CameraStep {...props} onClose={() => leaveScanStep(session, onClose)} />
+    <CameraStep
+      {...props}
+      isTorchOn={isTorchOn}
+      onToggleTorch={() => setIsTorchOn(!isTorchOn)}
+      onClose={() => leaveScanStep(session, onClose)}
+    />
   );
 }

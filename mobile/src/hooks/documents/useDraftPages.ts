@@ -5,7 +5,7 @@ import {
   joinParts,
   splitPageTexts,
 } from '@gable/domain';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import type { ScannedPage } from '../../services/scan/scannedPages';
 import { useServices } from '../core/contexts';
@@ -21,6 +21,7 @@ export interface DraftPages {
   pages: DraftPage[];
   hasChanges: boolean;
   addScans: (scans: ScannedPage[]) => void;
+  replacePage: (index: number, scans: ScannedPage[]) => void;
   movePage: (index: number, newIndex: number) => void;
   removePage: (index: number) => void;
   /** The document's `ocrText` with these pages. */
@@ -53,6 +54,23 @@ export function useDraftPages(
   // What the document holds so far, so that a retry after a failed save repeats no step.
   const keyByIdRef = useRef(new Map(savedPages.map(({ key }) => [key, key])));
 
+  const scansRef = useRef([...initialScans]);
+
+  // Saving copies the scans, so their files are no longer needed however the form closes.
+  useEffect(() => {
+    const scans = scansRef.current;
+    return () => scans.forEach((scan) => imageProcessor.deleteImage(scan.uri));
+  }, [imageProcessor]);
+
+  function spliceScans(index: number, deleteCount: number, scans: ScannedPage[]): void {
+    scansRef.current.push(...scans);
+    setPages([
+      ...pages.slice(0, index),
+      ...scans.map(buildScanDraft),
+      ...pages.slice(index + deleteCount),
+    ]);
+  }
+
   function buildText(): string {
     const pageTexts = pages.map((page) => page.text);
     // Text that cannot be traced to its pages is kept whole.
@@ -78,7 +96,6 @@ export function useDraftPages(
     const orderedKeys = pages.flatMap((page) => keyById.get(page.id) ?? []);
     const isReordered = [...keyById.values()].some((key, index) => key !== orderedKeys[index]);
     if (isReordered) await fileActions.reorderPages(documentId, orderedKeys);
-    for (const { scan } of pages) if (scan) imageProcessor.deleteImage(scan.uri);
   }
 
   function movePage(index: number, newIndex: number): void {
@@ -92,7 +109,8 @@ export function useDraftPages(
     hasChanges:
       pages.length !== savedPages.length ||
       pages.some((page, index) => page.savedPage !== savedPages[index]),
-    addScans: (scans) => setPages([...pages, ...scans.map(buildScanDraft)]),
+    addScans: (scans) => spliceScans(pages.length, 0, scans),
+    replacePage: (index, scans) => spliceScans(index, 1, scans),
     movePage,
     removePage: (index) => setPages(pages.filter((page) => page !== pages[index])),
     buildText,

@@ -1,5 +1,10 @@
-import { DOCUMENT_TYPE_LABELS, isPaymentType, isPolicyType } from '@gable/domain';
-import type { ReactElement } from 'react';
+import {
+  DOCUMENT_TYPE_LABELS,
+  type DocumentType,
+  isPaymentType,
+  isPolicyType,
+} from '@gable/domain';
+import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { RowCard } from '../../components/data/Card';
@@ -12,6 +17,7 @@ import { FieldPair } from '../../components/form/FieldPair';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { ScanHint } from '../../components/scan/ScanHint';
+import { ScanModal } from '../../components/scan/ScanModal';
 import { ChoiceChips } from '../../components/ui/ChipRow';
 import { IconTile } from '../../components/ui/IconTile';
 import { useFeedback } from '../../hooks/core/contexts';
@@ -21,12 +27,13 @@ import { getDefaultTitle, useDocumentForm } from '../../hooks/documents/useDocum
 import type { RouteProps } from '../../navigation/routes';
 import { DOCUMENT_GROUPS } from '../../utils/documentLabels';
 import { USER_EDIT_OPTIONS } from '../../utils/formValues';
-import { buildOptions } from '../../utils/options';
+import { buildOptions, type Option } from '../../utils/options';
 
-const TYPE_OPTIONS = buildOptions(
-  DOCUMENT_GROUPS.map((group) => group.value),
-  DOCUMENT_TYPE_LABELS,
-);
+/** `initialType` comes first, so that it is visible without scrolling. */
+function buildTypeOptions(initialType: DocumentType): Option<DocumentType>[] {
+  const types = new Set([initialType, ...DOCUMENT_GROUPS.map((group) => group.value)]);
+  return buildOptions([...types], DOCUMENT_TYPE_LABELS);
+}
 
 /** Reviews a new scan or PDF, or edits a document and its pages. */
 export function DocumentFormScreen({
@@ -37,11 +44,14 @@ export function DocumentFormScreen({
     useDocumentForm(params);
   const { control } = form;
   const [type, vendor] = useWatch({ control, name: ['type', 'vendor'] });
+  const [typeOptions] = useState(() => buildTypeOptions(type));
+  const [retakeIndex, setRetakeIndex] = useState<number | null>(null);
   const { showSnackbar } = useFeedback();
   const openDestination = useOpenDestination();
   const homeId = useHomeId();
   const isNew = params.documentId === undefined;
   const newTitle = isPdf ? 'Add PDF' : 'Review scan';
+  const isSingleScan = isNew && draftPages.pages.length === 1;
   const hasText = draftPages.pages.some((page) => page.text !== '');
 
   function announceNewDocument(): void {
@@ -69,6 +79,9 @@ export function DocumentFormScreen({
     <FormScreen
       title={isNew ? newTitle : 'Edit document'}
       saveLabel={isNew && !isPdf ? 'Confirm and save' : 'Save document'}
+      secondaryAction={
+        isSingleScan ? { label: 'Retake', onPress: () => setRetakeIndex(0) } : undefined
+      }
       form={form}
       onSave={saveValues}
       onSaved={isNew ? announceNewDocument : undefined}
@@ -83,10 +96,10 @@ export function DocumentFormScreen({
           />
         </RowCard>
       )}
-      {!isPdf && <PageStrip draftPages={draftPages} />}
+      {!isPdf && <PageStrip draftPages={draftPages} onRetake={setRetakeIndex} />}
       <ChoiceChips
         label="Type"
-        options={TYPE_OPTIONS}
+        options={typeOptions}
         value={type}
         onChange={(value) => form.setValue('type', value, USER_EDIT_OPTIONS)}
       />
@@ -115,6 +128,17 @@ export function DocumentFormScreen({
       <SuggestedFields form={form} candidates={candidates} />
       <DocumentLinkFields form={form} expense={expense} />
       {isPaymentType(type) && titleField}
+      {retakeIndex !== null && (
+        <ScanModal
+          title="Retake"
+          hint="Fit the whole page in view"
+          onPages={(scans) => {
+            setRetakeIndex(null);
+            draftPages.replacePage(retakeIndex, scans);
+          }}
+          onClose={() => setRetakeIndex(null)}
+        />
+      )}
     </FormScreen>
   );
 }

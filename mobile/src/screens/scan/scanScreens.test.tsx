@@ -115,6 +115,38 @@ it('fills only the unedited fields from an added page', async () => {
   expect(screen.getByLabelText('Vendor')).toHaveDisplayValue('Dane Heating');
 });
 
+it('replaces the suggestions after a retake', async () => {
+  const phone = await openCamera();
+  await scanPhoto(phone, ['Total $34.50']);
+
+  await pressButton('Retake');
+  await scanPhoto(phone, RECEIPT_ROWS);
+
+  expect(await screen.findByDisplayValue('84.50')).toBeOnTheScreen();
+});
+
+it('deletes the photo of a discarded scan', async () => {
+  const phone = await openCamera();
+  await scanPhoto(phone, RECEIPT_ROWS);
+  const [{ uri }] = phone.services.textRecognizer.recognizeLines.mock.lastCall;
+
+  await pressButton('Close');
+  await pressButton('Discard');
+
+  expect(phone.services.imageProcessor.deleteImage).toHaveBeenCalledWith(uri);
+});
+
+it('keeps the scanned pages when the camera is closed', async () => {
+  await openCamera();
+  await pressButton('Take photo');
+  await pressButton('Add page');
+  await screen.findByText('Done · 1 page');
+
+  await pressButton('Close');
+
+  expect(await screen.findByRole('button', { name: /^Page 1,/ })).toBeOnTheScreen();
+});
+
 it('saves with empty text after an OCR error', async () => {
   const phone = await openCamera();
   phone.services.textRecognizer.recognizeLines.mockRejectedValueOnce(
