@@ -1,7 +1,8 @@
 import type { DocumentType } from '../models/document';
 import type { HomeState } from '../mutations/homeState';
 import { type CalendarDate, MILLISECONDS_PER_DAY } from '../rules/calendarDate';
-import { findLiveRecord, listLiveRecords } from '../rules/deletion';
+import { listLiveRecords } from '../rules/deletion';
+import { isItemWarranty } from '../rules/documents';
 import { compareStrings } from '../rules/text';
 
 export const EXPIRY_REMINDER_DAYS = 30;
@@ -52,12 +53,10 @@ function listHomeEntries({ home, members, records }: HomeState, userId: string):
     const reminderDate = getExpiryReminderDate(warrantyEnd);
     addEntry({ id, table: 'items', kind: 'warranty', name, reminderDate });
   }
-  for (const { id, title, type, expiresOn, itemId } of listLiveRecords(records.documents)) {
+  for (const document of listLiveRecords(records.documents)) {
+    const { id, title, type, expiresOn } = document;
     const kind = DUE_KIND_BY_DOCUMENT_TYPE[type];
-    if (!kind || expiresOn === null) continue;
-    const isItemWarranty =
-      kind === 'warranty' && findLiveRecord(records.items, itemId)?.warrantyEnd === expiresOn;
-    if (isItemWarranty) continue;
+    if (!kind || expiresOn === null || isItemWarranty(document, records.items)) continue;
     const reminderDate = getExpiryReminderDate(expiresOn);
     addEntry({ id, table: 'documents', kind, name: title, reminderDate });
   }

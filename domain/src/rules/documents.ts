@@ -1,5 +1,7 @@
+import { findLiveRecord } from './deletion';
 import { compareStrings } from './text';
 import type { DocumentType, HomeDocument } from '../models/document';
+import type { Item } from '../models/item';
 
 /** A page's own text has no empty row, so an empty row marks the start of the next page. */
 const PAGE_SEPARATOR = '\n\n';
@@ -12,6 +14,14 @@ export function isPolicyType(type: DocumentType): boolean {
 /** Whether documents of this type usually record an expense. */
 export function isPaymentType(type: DocumentType): boolean {
   return type === 'receipt' || type === 'work_order';
+}
+
+/** Whether `document` is the warranty whose end its item already records, so that one notice does. */
+export function isItemWarranty(document: HomeDocument, items: ReadonlyMap<string, Item>): boolean {
+  return (
+    document.type === 'warranty' &&
+    findLiveRecord(items, document.itemId)?.warrantyEnd === document.expiresOn
+  );
 }
 
 /** A document with no date of its own is ordered by the time at which it was added. */

@@ -1,10 +1,16 @@
-import { type CalendarDate, compareStrings, isExpiringSoon, isPolicyType } from '@gable/domain';
+import {
+  type CalendarDate,
+  compareStrings,
+  isExpiringSoon,
+  isItemWarranty,
+  isPolicyType,
+} from '@gable/domain';
 import { useMemo } from 'react';
 
 import { type Appearance, getItemAppearance } from '../../styles/appearance';
 import { DOCUMENT_APPEARANCES } from '../../utils/documentLabels';
 import { useAppNavigation } from '../core/useAppNavigation';
-import { useRecords } from '../core/useOpenHome';
+import { useRecordMap, useRecords } from '../core/useOpenHome';
 import { useToday } from '../core/useToday';
 
 export interface Expiration {
@@ -20,6 +26,7 @@ export interface Expiration {
 export function useExpirations(): Expiration[] {
   const navigation = useAppNavigation();
   const items = useRecords('items');
+  const itemMap = useRecordMap('items');
   const documents = useRecords('documents');
   const today = useToday();
 
@@ -37,8 +44,10 @@ export function useExpirations(): Expiration[] {
         },
       ];
     });
-    for (const { id, title, type, expiresOn } of documents) {
+    for (const document of documents) {
+      const { id, title, type, expiresOn } = document;
       if (!isPolicyType(type) || !expiresOn || !isExpiringSoon(expiresOn, today)) continue;
+      if (isItemWarranty(document, itemMap)) continue;
       expirations.push({
         id,
         name: title,
@@ -49,5 +58,5 @@ export function useExpirations(): Expiration[] {
       });
     }
     return expirations.sort((left, right) => compareStrings(left.endDate, right.endDate));
-  }, [documents, items, navigation, today]);
+  }, [documents, itemMap, items, navigation, today]);
 }
