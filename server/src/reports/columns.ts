@@ -11,7 +11,7 @@ import type { Column } from './layout/drawTable';
 
 /** Fits the largest purchase price in bold. */
 const AMOUNT_COLUMN_WIDTH = 108;
-const DATE_COLUMN_WIDTH = 76;
+const DATE_COLUMN_WIDTH = 80;
 
 export function buildAmountColumn<Row>(
   label: string,
@@ -25,7 +25,7 @@ export function buildAmountColumn<Row>(
     isRightAligned: true,
     getText: (row) => {
       const cents = getCents(row);
-      return cents === null ? '—' : formatAmount(cents, currency);
+      return cents === null ? null : formatAmount(cents, currency);
     },
     total: totalCents === undefined ? undefined : formatAmount(totalCents, currency),
   };

@@ -7,7 +7,6 @@ import {
   formatAmount,
   formatInteger,
   groupByKey,
-  joinParts,
   listLiveRecords,
   REPORT_TITLES,
   sortByText,
@@ -28,10 +27,11 @@ interface UnitGroup {
 
 function drawCategoryTotals(
   { writer, currency }: ReportContext,
+  heading: string,
   expenses: Expense[],
 ): Promise<void> {
   return drawTable<CategoryTotal>(writer, {
-    heading: 'Totals by category',
+    heading,
     rows: sumExpensesByCategory(expenses),
     columns: [
       {
@@ -59,21 +59,14 @@ function groupExpensesByUnit({ records }: ReportContext, expenses: Expense[]): U
     .filter((group) => group.expenses.length > 0);
 }
 
-function drawUnitTotals(context: ReportContext, expenses: Expense[]): Promise<void> {
+async function drawUnitTotals(context: ReportContext, expenses: Expense[]): Promise<void> {
   const { writer, currency } = context;
-  const describeTotal = ({ category, totalCents }: CategoryTotal): string =>
-    `${EXPENSE_CATEGORY_LABELS[category]} ${formatAmount(totalCents, currency)}`;
-
-  return drawTable<UnitGroup>(writer, {
+  const groups = groupExpensesByUnit(context, expenses);
+  await drawTable<UnitGroup>(writer, {
     heading: 'Totals by unit',
-    rows: groupExpensesByUnit(context, expenses),
+    rows: groups,
     columns: [
-      {
-        label: 'Unit',
-        getText: (row) => row.label,
-        getDetail: (row) => joinParts(sumExpensesByCategory(row.expenses).map(describeTotal)),
-        total: 'Total',
-      },
+      { label: 'Unit', getText: (row) => row.label, total: 'Total' },
       buildAmountColumn(
         'Amount',
         currency,
@@ -82,6 +75,9 @@ function drawUnitTotals(context: ReportContext, expenses: Expense[]): Promise<vo
       ),
     ],
   });
+  for (const group of groups) {
+    await drawCategoryTotals(context, `${group.label}, by category`, group.expenses);
+  }
 }
 
 async function drawTaxYear(context: ReportContext, year: number): Promise<void> {
@@ -96,7 +92,7 @@ async function drawTaxYear(context: ReportContext, year: number): Promise<void> 
     { label: 'Expenses', value: formatInteger(expenses.length) },
     { label: 'Receipts', value: formatInteger(receipts.size) },
   ]);
-  await drawCategoryTotals(context, expenses);
+  await drawCategoryTotals(context, 'Totals by category', expenses);
   await drawUnitTotals(context, expenses);
   await drawExpenseTable(
     context,

@@ -127,7 +127,7 @@ function NewRowSummary({ kind, preview }: Omit<PreviewStepProps, 'onConfirm'>): 
         <Notice
           icon="table-column-remove"
           tone="muted"
-          message={`Columns left out: ${formatNameList(preview.ignoredHeadings)}.`}
+          message={`Columns left out: ${formatNameList(preview.ignoredHeadings)}`}
         />
       )}
     </>

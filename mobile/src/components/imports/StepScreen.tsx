@@ -24,7 +24,7 @@ export function StepScreen({ title, notice, action, children }: StepScreenProps)
         <>
           {notice}
           <Columns weights={[1, 2]}>
-            <Button variant="secondary" label="Previous" onPress={() => navigation.goBack()} />
+            <Button variant="secondary" label="Go back" onPress={() => navigation.goBack()} />
             <Button {...action} />
           </Columns>
         </>

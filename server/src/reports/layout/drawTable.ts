@@ -41,6 +41,7 @@ interface Table<Row> {
 /** The wrapped lines of each column. */
 type RowLines = TextLine[][];
 
+const EMPTY_CELL_LINE: TextLine = { text: '—', style: TEXT_STYLES.detail };
 const PADDING = 6;
 const PHOTO_SIZE = 5 * TABLE_LINE_HEIGHT;
 const HEADER_HEIGHT = TABLE_LINE_HEIGHT + 2 * PADDING;
@@ -104,9 +105,9 @@ class TableWriter<Row> {
 
   private wrapRow(row: Row): RowLines {
     const detailLines = this.wrapCells((column) => column.getDetail?.(row), TEXT_STYLES.detail);
-    return this.wrapCells((column) => column.getText(row), TEXT_STYLES.cell).map((lines, index) =>
-      lines.concat(detailLines[index] ?? []),
-    );
+    return this.wrapCells((column) => column.getText(row), TEXT_STYLES.cell)
+      .map((lines, index) => lines.concat(detailLines[index] ?? []))
+      .map((lines) => (lines.length > 0 ? lines : [EMPTY_CELL_LINE]));
   }
 
   private measureRow(rowLines: RowLines, photo?: Buffer | null): number {

@@ -44,22 +44,39 @@ function applyStyle(document: PDFKit.PDFDocument, style: TextStyle): PDFKit.PDFD
   return document.font(style.font).fontSize(style.size);
 }
 
+/** The whole word or, when it is wider than `maxWidth`, each of its characters. */
+function measureFragments(
+  document: PDFKit.PDFDocument,
+  word: string,
+  maxWidth: number,
+): { text: string; width: number }[] {
+  const width = document.widthOfString(word);
+  if (width <= maxWidth) return [{ text: word, width }];
+  return Array.from(word).map((text, index, characters) => {
+    // Kerning makes a character's width depend on the one before it.
+    const previous = characters[index - 1] ?? '';
+    return {
+      text,
+      width: document.widthOfString(previous + text) - document.widthOfString(previous),
+    };
+  });
+}
+
 function wrapParagraph(document: PDFKit.PDFDocument, paragraph: string, width: number): string[] {
   const fragments = (paragraph.match(WORD_PATTERN) ?? []).flatMap((word) =>
-    document.widthOfString(word) > width ? Array.from(word) : word,
+    measureFragments(document, word, width),
   );
   const lines: string[] = [];
   let line = '';
   let lineWidth = 0;
   for (const fragment of fragments) {
-    const fragmentWidth = document.widthOfString(fragment);
-    if (lineWidth + fragmentWidth > width) {
+    if (lineWidth + fragment.width > width) {
       lines.push(line);
       line = '';
       lineWidth = 0;
     }
-    line += fragment;
-    lineWidth += fragmentWidth;
+    line += fragment.text;
+    lineWidth += fragment.width;
   }
   return [...lines, line];
 }
