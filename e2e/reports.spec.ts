@@ -28,7 +28,9 @@ test('a spreadsheet imported offline appears in the tax report', async ({ phone,
   await phone.pressRow('2025');
 
   const [page] = await readPdfPages(await readFile(await (await download).path()));
-  expect(page.text).toContain('Apr 18, 2025 Côté Roofing New roof Capital improvement $12,400.00');
+  expect(page.text).toContain(
+    'Apr 18, 2025 Côté Roofing New roof Capital improvement — $12,400.00',
+  );
 });
 
 test('canceling an export aborts its request', async ({ phone, transport }) => {

@@ -19,10 +19,10 @@ function getLocationLabel(group: LocationGroup): string {
   return group.location || 'No location';
 }
 
-/** The page key of each item's first photo, by item id. */
+/** The page key of each item's newest photo, by item id. */
 function indexPhotoKeys({ records }: ReportContext): Map<string | null, string> {
   const keyByItemId = new Map<string | null, string>();
-  for (const document of sortDocumentsNewestFirst(listLiveRecords(records.documents))) {
+  for (const document of sortDocumentsNewestFirst(listLiveRecords(records.documents)).reverse()) {
     const [pageKey] = document.pageKeys;
     if (document.type === 'photo' && pageKey) keyByItemId.set(document.itemId, pageKey);
   }

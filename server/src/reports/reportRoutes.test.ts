@@ -53,7 +53,7 @@ describe('tax-year', () => {
     );
   });
 
-  it("counts a deleted unit's expenses under the whole property", async () => {
+  it("counts a deleted unit's expenses under the whole building", async () => {
     const home = await user.createHome({ ...HOUSE_FIELDS, country: 'CA' });
     const unitId = await home.createRecord('units', { label: 'Upstairs' });
     const deletedUnitId = await home.createRecord('units', { label: 'Attic' });
@@ -62,7 +62,7 @@ describe('tax-year', () => {
     await home.deleteRecord('units', deletedUnitId);
 
     expect(await fetchText(home, 'tax-year')).toMatch(
-      /Upstairs .*CA\$5\.00 Whole property .*CA\$2\.00 Total CA\$7\.00/,
+      /Upstairs .*CA\$5\.00 Whole building .*CA\$2\.00 Total CA\$7\.00/,
     );
   });
 

@@ -53,7 +53,7 @@ function groupExpensesByUnit({ records }: ReportContext, expenses: Expense[]): U
   );
   return [...units, undefined]
     .map((unit) => ({
-      label: unit?.label ?? 'Whole property',
+      label: unit?.label ?? 'Whole building',
       expenses: expensesByUnit.get(unit) ?? [],
     }))
     .filter((group) => group.expenses.length > 0);

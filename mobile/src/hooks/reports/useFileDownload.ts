@@ -1,9 +1,9 @@
+import { formatCount } from '@gable/domain';
 import { useState } from 'react';
 
 import type { SharedMimeType } from '../../services/device/sharing';
 import type { DownloadProgress } from '../../services/files/TemporaryFiles';
-import { waitUntilHomeSynced } from '../../services/sync/waitUntilHomeSynced';
-import { waitForAbort } from '../../utils/async';
+import { waitForEmptyQueues } from '../../services/files/waitForEmptyQueues';
 import { useAccount, useServices } from '../core/contexts';
 import {
   type CancelableTask,
@@ -62,8 +62,12 @@ export function useFileDownload(): FileDownload {
   async function downloadAndShare(request: DownloadRequest, context: TaskContext): Promise<void> {
     const { title, path, query, body, fileName, mimeType = 'application/pdf' } = request;
     const { signal, setProgress } = context;
-    setProgress({ title, message: 'Sending your latest changes…' });
-    await Promise.race([waitUntilHomeSynced(account, homeId), waitForAbort(signal)]);
+    account.syncLoop.requestSync();
+    await waitForEmptyQueues(account.store, homeId, {
+      signal,
+      onProgress: (unsentCount) =>
+        setProgress({ title, message: `Sending ${formatCount(unsentCount, 'change')} first…` }),
+    });
 
     setProgress({ title, message: 'This can take a moment.' });
     const file = await account.temporaryFiles.downloadFile(
