@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { DestinationHandler } from './DestinationHandler';
 import { HOME_BROWSE_SCREENS, HOME_FORM_SCREENS } from './homeScreens';
+import { ImportFreeze } from './ImportFreeze';
 import { NavigationRoot } from './NavigationRoot';
 import { FORM_OPTIONS, Stack, STACK_OPTIONS } from './Stack';
 import { TabNavigator } from './TabNavigator';
@@ -28,7 +29,11 @@ export function AccountNavigator(): ReactElement {
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         {homeId !== undefined && (
           <>
-            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen
+              name="Tabs"
+              component={TabNavigator}
+              layout={({ children }) => <ImportFreeze>{children}</ImportFreeze>}
+            />
             {HOME_BROWSE_SCREENS}
             {HOME_FORM_SCREENS}
           </>

@@ -48,7 +48,7 @@ export type RouteParams = {
   Reminders: undefined;
 
   Reports: undefined;
-  CsvImport: undefined;
+  CsvImport: { hasStartedSaving: boolean } | undefined;
 
   ItemList: undefined;
   ItemDetail: { itemId: string };

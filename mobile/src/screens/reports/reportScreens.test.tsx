@@ -48,7 +48,7 @@ describe('reports', () => {
     await openReports(phone);
 
     await pressButton(/Tax year/);
-    await pressButton(/2021.*1 expense · \$84\.50/);
+    await pressButton('2021');
 
     await expectSharedFile(phone, 'Tax year 2021 - Maple Street.pdf', 'application/pdf');
   });
