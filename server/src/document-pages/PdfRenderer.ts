@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
 import {
+  DomainError,
   MAX_OCR_TEXT_LENGTH,
   MAX_PAGE_COUNT,
   PDF_RENDER_TIMEOUT_MS,
@@ -12,6 +13,8 @@ import {
 import { PDF_PROCESS_PATH } from '../paths';
 
 const MAX_PROCESS_COUNT = 2;
+/** Each waiting request holds its PDF in memory. The app retries a 429 with backoff. */
+const MAX_PENDING_PDF_COUNT = 10;
 const DEFAULT_MAX_MEMORY_BYTES = 1024 ** 3;
 
 export interface PdfRendererOptions {
@@ -59,12 +62,20 @@ function combineMessages(messages: RenderMessage[], wasKilled: boolean): Rendere
 /** Renders each PDF in a process of its own, which can be killed even inside native code. */
 export class PdfRenderer {
   private readonly semaphore = new Semaphore(MAX_PROCESS_COUNT);
+  private pendingPdfCount = 0;
 
   constructor(private readonly options: PdfRendererOptions = {}) {}
 
-  /** Resolves for any content of `pdf`. Rejects only when the process cannot run. */
-  renderPdf(pdf: Uint8Array): Promise<RenderedPdf> {
-    return this.semaphore.runTask(() => this.runProcess(pdf));
+  /** Resolves for any content of `pdf`. Rejects when too many wait, or the process cannot run. */
+  async renderPdf(pdf: Uint8Array): Promise<RenderedPdf> {
+    if (this.pendingPdfCount >= MAX_PENDING_PDF_COUNT)
+      throw new DomainError('rate_limited', `${MAX_PENDING_PDF_COUNT} PDFs are already pending`);
+    this.pendingPdfCount += 1;
+    try {
+      return await this.semaphore.runTask(() => this.runProcess(pdf));
+    } finally {
+      this.pendingPdfCount -= 1;
+    }
   }
 
   private async runProcess(pdf: Uint8Array): Promise<RenderedPdf> {
