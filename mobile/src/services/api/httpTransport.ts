@@ -1,4 +1,3 @@
-import { waitForAbort } from '../../utils/async';
 import {
   type ApiRequest,
   type ApiResponse,
@@ -6,6 +5,7 @@ import {
   NetworkError,
   REQUEST_TIMEOUT_MS,
 } from './apiTransport';
+import { waitForAbort } from '../../utils/async';
 import { StorageWriteError } from '../storage/keyValueStorage';
 
 function buildRequestInit(request: ApiRequest): RequestInit {
