@@ -11,6 +11,7 @@ import { BrowserFileStore } from './BrowserFileStore';
 import { browserSharing } from './browserSharing';
 import { browserScanServices } from './scan/browserScanServices';
 import { MemoryNotifications } from '../stand-ins/MemoryNotifications';
+import { FakeBilling } from '../stand-ins/FakeBilling';
 import { assertValidBatch } from '../stand-ins/storageLimits';
 
 /** IndexedDB, because localStorage holds only 5 MB. */
@@ -45,6 +46,10 @@ const connectivity: Connectivity = {
   },
 };
 
+/** Global, so that the browser's console and Playwright can set the plan and the next outcome. */
+const fakeBilling = new FakeBilling();
+Object.assign(globalThis, { fakeBilling });
+
 export function createBrowserServices(apiUrl: string): AppServices {
   return {
     apiTransport: createHttpTransport(apiUrl),
@@ -67,6 +72,7 @@ export function createBrowserServices(apiUrl: string): AppServices {
     ),
     documentPicker: browserDocumentPicker,
     ...browserScanServices,
+    createBilling: fakeBilling.createService,
     hideSplashScreen: () => {},
     DatePicker: BrowserDatePicker,
   };

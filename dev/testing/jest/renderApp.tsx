@@ -7,6 +7,7 @@ import { createFakeLinks } from './fakeLinks';
 import { createFakeScanServices } from './fakeScanServices';
 import { FakeApi } from '../../fake-api/FakeApi';
 import { MemoryNotifications } from '../../stand-ins/MemoryNotifications';
+import { FakeBilling } from '../../stand-ins/FakeBilling';
 import { TestDevice } from '../TestDevice';
 import { createOwnerWithHome, HOUSE_FIELDS, TestUser } from '../TestUser';
 
@@ -17,6 +18,7 @@ function DatePickerStandIn({ onConfirm }) {
 /** A signed-out phone that talks to the fake API. */
 export function createPhone(api = new FakeApi()) {
   const device = new TestDevice(api);
+  const billing = new FakeBilling();
   const services = {
     ...device.services,
     haptics: { signalSuccess: jest.fn(async () => {}) },
@@ -25,10 +27,11 @@ export function createPhone(api = new FakeApi()) {
     documentPicker: { pickFile: jest.fn(async () => null) },
     sharing: { shareFile: jest.fn(async () => {}), shareLink: jest.fn(async () => {}) },
     ...createFakeScanServices(device.services),
+    createBilling: billing.createService,
     hideSplashScreen: jest.fn(),
     DatePicker: DatePickerStandIn,
   };
-  return { api, device, services };
+  return { api, billing, device, services };
 }
 
 /** A phone signed in to a new account that has no home. */

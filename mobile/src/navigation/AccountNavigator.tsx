@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { AccountPromptHandler } from './AccountPromptHandler';
+import { ACCOUNT_SCREENS } from './accountScreens';
 import { DestinationHandler } from './DestinationHandler';
 import { HOME_BROWSE_SCREENS, HOME_FORM_SCREENS } from './homeScreens';
 import { ImportFreeze } from './ImportFreeze';
@@ -7,6 +9,7 @@ import { NavigationRoot } from './NavigationRoot';
 import { FORM_OPTIONS, Stack, STACK_OPTIONS } from './Stack';
 import { TabNavigator } from './TabNavigator';
 import { LostHomeDialog } from '../components/dialogs/LostHomeDialog';
+import { useProfileRefresh } from '../hooks/auth/useProfile';
 import { useAccountState } from '../hooks/core/contexts';
 import { useSearchIndexing } from '../hooks/search/useSearchIndexing';
 import { useForegroundSync } from '../hooks/sync/useForegroundSync';
@@ -22,6 +25,7 @@ import { NotSyncedScreen } from '../screens/sync/NotSyncedScreen';
 export function AccountNavigator(): ReactElement {
   const homeId = useAccountState(({ homes, openHomeId }) => homes.get(openHomeId ?? '')?.home.id);
   useForegroundSync();
+  useProfileRefresh();
   useSearchIndexing();
 
   return (
@@ -51,8 +55,10 @@ export function AccountNavigator(): ReactElement {
           <Stack.Screen name="PropertyForm" component={PropertyFormScreen} />
           <Stack.Screen name="CarForm" component={CarFormScreen} />
         </Stack.Group>
+        {ACCOUNT_SCREENS}
       </Stack.Navigator>
       <LostHomeDialog />
+      <AccountPromptHandler />
       <DestinationHandler homeId={homeId} />
     </NavigationRoot>
   );

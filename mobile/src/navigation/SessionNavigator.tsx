@@ -5,9 +5,11 @@ import { AccountNavigator } from './AccountNavigator';
 import { NavigationRoot } from './NavigationRoot';
 import { Stack, STACK_OPTIONS } from './Stack';
 import { RecoveryScreen } from '../components/layout/RecoveryScreen';
+import { useIncomingMailLinks } from '../hooks/auth/useIncomingMailLinks';
 import { AccountContext, useServices, useSessionManager } from '../hooks/core/contexts';
 import { useIncomingItemLinks } from '../hooks/labels/useIncomingItemLinks';
 import { useReminderLifecycle } from '../hooks/reminders/useReminderLifecycle';
+import { EmailCodeScreen } from '../screens/auth/EmailCodeScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { SignUpScreen } from '../screens/auth/SignUpScreen';
 
@@ -17,6 +19,7 @@ export function SessionNavigator(): ReactElement | null {
   const sessionManager = useSessionManager();
   const session = useStore(sessionManager.store);
   useIncomingItemLinks();
+  useIncomingMailLinks();
   useReminderLifecycle();
 
   useEffect(() => {
@@ -34,6 +37,7 @@ export function SessionNavigator(): ReactElement | null {
           <Stack.Navigator screenOptions={STACK_OPTIONS}>
             <Stack.Screen name="SignIn" component={SignInScreen} />
             <Stack.Screen name="SignUp" component={SignUpScreen} />
+            <Stack.Screen name="EmailCode" component={EmailCodeScreen} />
           </Stack.Navigator>
         </NavigationRoot>
       );

@@ -14,6 +14,8 @@ import { ItemFormScreen } from '../screens/items/ItemFormScreen';
 import { LabelsScreen } from '../screens/labels/LabelsScreen';
 import { MaintenanceChecklistScreen } from '../screens/maintenance/MaintenanceChecklistScreen';
 import { MaintenanceReviewScreen } from '../screens/maintenance/MaintenanceReviewScreen';
+import { InviteFormScreen } from '../screens/members/InviteFormScreen';
+import { MembersScreen } from '../screens/members/MembersScreen';
 import { ProjectDetailScreen } from '../screens/projects/ProjectDetailScreen';
 import { ProjectFormScreen } from '../screens/projects/ProjectFormScreen';
 import { ProjectListScreen } from '../screens/projects/ProjectListScreen';
@@ -44,6 +46,7 @@ export const HOME_BROWSE_SCREENS = (
     <Stack.Screen name="ContractorDetail" component={ContractorDetailScreen} />
     <Stack.Screen name="ProjectList" component={ProjectListScreen} />
     <Stack.Screen name="Reports" component={ReportsScreen} />
+    <Stack.Screen name="Members" component={MembersScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />
     <Stack.Screen name="HomeSettings" component={HomeSettingsScreen} />
     <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
@@ -56,6 +59,7 @@ export const HOME_FORM_SCREENS = (
   <Stack.Group screenOptions={FORM_OPTIONS}>
     <Stack.Screen name="Scan" component={ScanScreen} options={{ gestureEnabled: false }} />
     <Stack.Screen name="DocumentForm" component={DocumentFormScreen} />
+    <Stack.Screen name="InviteForm" component={InviteFormScreen} />
     <Stack.Screen name="ItemForm" component={ItemFormScreen} />
     <Stack.Screen name="MaintenanceChecklist" component={MaintenanceChecklistScreen} />
     <Stack.Screen

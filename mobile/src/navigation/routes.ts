@@ -2,6 +2,7 @@ import type {
   DocumentType,
   CalendarDate,
   ExpenseFields,
+  MagicLinkRequest,
   ServiceEventFields,
   TaskFields,
 } from '@gable/domain';
@@ -27,6 +28,17 @@ export type TabParams = {
 export type RouteParams = {
   SignIn: undefined;
   SignUp: { email: string };
+  EmailCode: MagicLinkRequest;
+
+  Account: undefined;
+  Devices: undefined;
+  DeleteAccount: undefined;
+  Plan: undefined;
+  Privacy: undefined;
+  NameForm: undefined;
+  EmailForm: undefined;
+  /** Only `change` asks for the current password; the other modes follow an emailed link or code. */
+  PasswordForm: { mode: 'change' | 'reset' | 'replaceRemoved' };
 
   HomePicker: undefined;
   PropertyForm: { homeId?: string };
@@ -45,6 +57,8 @@ export type RouteParams = {
   Settings: undefined;
   HomeSettings: undefined;
   RecentlyDeleted: undefined;
+  Members: undefined;
+  InviteForm: undefined;
   Reminders: undefined;
 
   Reports: undefined;

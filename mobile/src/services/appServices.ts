@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
 
+import type { ApiClient } from './api/ApiClient';
 import type { ApiTransport } from './api/apiTransport';
+import type { BillingService } from './billing/billingService';
 import type { Camera } from './device/camera';
 import type {
   Connectivity,
@@ -44,6 +46,8 @@ export interface AppServices extends CoreServices {
   photoLibrary: PhotoLibrary;
   imageProcessor: ImageProcessor;
   textRecognizer: TextRecognizer;
+  /** Returns the billing of the account that `api` is signed in as. */
+  createBilling: (api: ApiClient) => BillingService;
   hideSplashScreen: () => void;
   DatePicker: ComponentType<DatePickerProps>;
 }

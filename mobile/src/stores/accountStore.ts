@@ -24,6 +24,14 @@ export interface AccountState {
   uploads: Upload[];
   /** The homes that left the phone, until the user has been told. */
   lostHomeNames: string[];
+  /** The homes that the user is leaving or deleting, which are not reported as lost. */
+  departedHomeIds: string[];
+  /** Counts the responses to `GET /homes`, so that data outside the cache can reload with them. */
+  refreshCount: number;
+  /** When this session last redeemed an emailed link or code since launch. */
+  lastRedemptionMs: number | null;
+  /** What an emailed link or code leads to, until its screen has opened. */
+  pendingPrompt: 'passwordReset' | 'passwordRemoved' | 'invites' | null;
   connectionStatus: ConnectionStatus;
 }
 
@@ -40,6 +48,10 @@ export function createAccountStore(profile: Profile): AccountStore {
     rejectedChanges: [],
     uploads: [],
     lostHomeNames: [],
+    departedHomeIds: [],
+    refreshCount: 0,
+    lastRedemptionMs: null,
+    pendingPrompt: null,
     connectionStatus: 'online',
   }));
 }

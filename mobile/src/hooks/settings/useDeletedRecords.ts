@@ -1,5 +1,6 @@
 import {
   compareStrings,
+  deriveSuccessorId,
   getRecordName,
   isPastRestoreWindow,
   RECORD_NOUNS,
@@ -24,6 +25,9 @@ function listDeletedRecords(records: RecordMaps): DeletedRecord[] {
   for (const table of TABLE_NAMES) {
     for (const record of records[table].values()) {
       if (record.deletedAt === null || isPastRestoreWindow(record, now)) continue;
+      // Skipping an occurrence also sets `deletedAt`, but the task lives on in its successor.
+      const isOpenTask = records.tasks.get(record.id)?.status === 'open';
+      if (isOpenTask && records.tasks.has(deriveSuccessorId(record.id))) continue;
       const name = getRecordName(record) || `Unnamed ${RECORD_NOUNS[table]}`;
       deletedRecords.push({ id: record.id, table, name, deletedAt: record.deletedAt });
     }

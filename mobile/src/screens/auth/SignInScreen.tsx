@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 
 import { AuthLayout } from '../../components/auth/AuthLayout';
+import { ForgotPasswordButton } from '../../components/auth/ForgotPasswordButton';
 import { Button } from '../../components/buttons/Button';
 import { EmailField } from '../../components/form/EmailField';
 import { PasswordField } from '../../components/form/PasswordField';
@@ -10,8 +11,9 @@ import { useSignInForm } from '../../hooks/auth/useSignInForm';
 import type { RouteProps } from '../../navigation/routes';
 
 export function SignInScreen({ navigation }: RouteProps<'SignIn'>): ReactElement {
-  const { form, submission, isSessionExpired } = useSignInForm();
+  const { form, isSessionExpired, method, submission, startSignIn } = useSignInForm();
   const { control } = form;
+  const pendingMethod = submission.isPending ? method : null;
 
   return (
     <AuthLayout
@@ -38,10 +40,25 @@ export function SignInScreen({ navigation }: RouteProps<'SignIn'>): ReactElement
           label="Password"
           autoComplete="current-password"
           returnKeyType="go"
-          onSubmitEditing={submission.startAction}
+          onSubmitEditing={() => startSignIn('password')}
+        />
+        <ForgotPasswordButton
+          isPending={pendingMethod === 'passwordReset'}
+          onPress={() => startSignIn('passwordReset')}
         />
         <ActionErrorNotice action={submission} />
-        <Button label="Sign in" isPending={submission.isPending} onPress={submission.startAction} />
+        <Button
+          label="Sign in"
+          isPending={pendingMethod === 'password'}
+          onPress={() => startSignIn('password')}
+        />
+        <Button
+          variant="secondary"
+          icon="email-outline"
+          label="Email me a sign-in link"
+          isPending={pendingMethod === 'magicLink'}
+          onPress={() => startSignIn('magicLink')}
+        />
       </FormProvider>
     </AuthLayout>
   );

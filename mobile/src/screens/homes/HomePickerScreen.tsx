@@ -1,6 +1,7 @@
 import type { HomeState } from '@gable/domain';
 import type { ReactElement } from 'react';
 
+import { ConfirmEmailCard } from '../../components/auth/ConfirmEmailCard';
 import { Button } from '../../components/buttons/Button';
 import type { IconButtonProps } from '../../components/buttons/IconButton';
 import { RowCard } from '../../components/data/Card';
@@ -14,16 +15,21 @@ import { ScrollContent } from '../../components/layout/ScrollContent';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { SyncBanner } from '../../components/layout/SyncBanner';
 import { TabHeader } from '../../components/layout/TabHeader';
-import { useSignOut } from '../../hooks/auth/useSignOut';
+import { InviteCards } from '../../components/members/InviteCards';
 import { useHomePicker } from '../../hooks/homes/useHomePicker';
 import type { RouteProps } from '../../navigation/routes';
 
 export function HomePickerScreen({ navigation }: RouteProps<'HomePicker'>): ReactElement {
   const { isLoading, properties, cars, selectHome } = useHomePicker();
-  const signOut = useSignOut();
   const isFirstScreen = navigation.getState().routes[0]?.name === 'HomePicker';
   const Header = isFirstScreen ? TabHeader : StackHeader;
-  const actions: IconButtonProps[] = [{ icon: 'logout', label: 'Sign out', onPress: signOut }];
+  const actions: IconButtonProps[] = [
+    {
+      icon: 'account-circle-outline',
+      label: 'Account',
+      onPress: () => navigation.navigate('Account'),
+    },
+  ];
 
   function renderSection(title: string, homes: HomeState[]): ReactElement | null {
     if (homes.length === 0) return null;
@@ -70,6 +76,8 @@ export function HomePickerScreen({ navigation }: RouteProps<'HomePicker'>): Reac
         <LoadingState />
       ) : (
         <ScrollContent>
+          <InviteCards />
+          <ConfirmEmailCard />
           {properties.length + cars.length === 0 && (
             <EmptyState
               icon="home-plus-outline"

@@ -5,6 +5,7 @@ import { MenuRow, MenuSection } from '../../components/data/Menu';
 import { ExpensesMenuRow } from '../../components/expenses/ExpensesMenuRow';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { TabScreen } from '../../components/layout/TabScreen';
+import { MembersMenuRow } from '../../components/members/MembersMenuRow';
 import { ProjectsMenuRow } from '../../components/projects/ProjectsMenuRow';
 import { useSignOut } from '../../hooks/auth/useSignOut';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
@@ -46,6 +47,7 @@ export function MoreScreen(): ReactElement {
           />
         </MenuSection>
         <MenuSection title="Account">
+          <MembersMenuRow />
           <MenuRow icon="cog" label="Settings" onPress={() => navigation.navigate('Settings')} />
           <MenuRow
             icon="swap-horizontal"

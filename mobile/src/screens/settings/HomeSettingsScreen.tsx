@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { MenuRow, MenuSection } from '../../components/data/Menu';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { StackScreen } from '../../components/layout/StackScreen';
+import { HomeRemovalSection } from '../../components/settings/HomeRemovalSection';
 import { useHome, useRecords } from '../../hooks/core/useOpenHome';
 import { useDeletedRecords } from '../../hooks/settings/useDeletedRecords';
 import type { RouteProps } from '../../navigation/routes';
@@ -45,6 +46,7 @@ export function HomeSettingsScreen({ navigation }: RouteProps<'HomeSettings'>): 
             onPress={() => navigation.navigate('RecentlyDeleted')}
           />
         </MenuSection>
+        <HomeRemovalSection />
       </ScrollContent>
     </StackScreen>
   );

@@ -4,6 +4,7 @@ import { MenuRow, MenuSection } from '../../components/data/Menu';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { RemindersMenuRow } from '../../components/reminders/RemindersMenuRow';
+import { AccountMenuSection } from '../../components/settings/AccountMenuSection';
 import { useHome } from '../../hooks/core/useOpenHome';
 import type { RouteProps } from '../../navigation/routes';
 import { getHomeAppearance } from '../../styles/appearance';
@@ -26,6 +27,7 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactEle
         <MenuSection title="This phone">
           <RemindersMenuRow />
         </MenuSection>
+        <AccountMenuSection />
       </ScrollContent>
     </StackScreen>
   );

@@ -20,6 +20,7 @@ import { nativeImageProcessor } from './imageProcessor';
 import { nativePhotoLibrary } from './photoLibrary';
 import { nativeTextRecognizer } from './textRecognizer';
 import { nativeTokenStorage } from './tokenStorage';
+import { createServerBilling } from '../billing/serverBilling';
 
 export function createNativeServices(): AppServices {
   const apiUrl = getApiUrl();
@@ -44,6 +45,7 @@ export function createNativeServices(): AppServices {
     photoLibrary: nativePhotoLibrary,
     imageProcessor: nativeImageProcessor,
     textRecognizer: nativeTextRecognizer,
+    createBilling: createServerBilling,
     hideSplashScreen: SplashScreen.hide,
     DatePicker: NativeDatePicker,
   };

@@ -1,14 +1,36 @@
-import { type Credentials, type LoginInput, profileSchema, type SignUpInput } from '@gable/domain';
+import {
+  type Credentials,
+  DomainError,
+  type LoginInput,
+  type MagicLinkRequest,
+  type PasswordChange,
+  type Profile,
+  profileSchema,
+  type ProfileUpdate,
+  type Redemption,
+  type RedemptionInput,
+  type SignUpInput,
+} from '@gable/domain';
 
 import { Account } from './Account';
+import type { AccountState } from '../../stores/accountStore';
 import { createSessionStore } from '../../stores/sessionStore';
 import { Mutex } from '../../utils/async';
+import { deleteProfile, fetchProfile, patchProfile, putPassword } from '../api/accountApi';
 import { ApiClient } from '../api/ApiClient';
 import { NetworkError } from '../api/apiTransport';
-import { postLogin, postLogout, postSignUp } from '../api/authApi';
+import { postLogin, postLogout, postMagicLink, postRedemption, postSignUp } from '../api/authApi';
 import type { CoreServices } from '../appServices';
 import { readValue, writeValue } from '../storage/keyValueStorage';
 import { PROFILE_KEY } from '../storage/storageKeys';
+
+/** Resolves to whether to sign `account` out, so that `newProfile` can sign in. */
+type SwitchConfirmer = (account: Account, newProfile: Profile) => Promise<boolean>;
+
+function getPasswordPrompt(redemption: Redemption): AccountState['pendingPrompt'] {
+  if (redemption.isPasswordRemoved) return 'passwordRemoved';
+  return redemption.purpose === 'reset_password' ? 'passwordReset' : null;
+}
 
 /** Signs accounts in and out, and restores the session on launch. */
 export class SessionManager {
@@ -49,20 +71,71 @@ export class SessionManager {
     await this.startSession(await postLogin(this.anonymousApi, { ...input, deviceName }));
   }
 
+  requestMagicLink(request: MagicLinkRequest): Promise<void> {
+    return postMagicLink(this.anonymousApi, request);
+  }
+
+  /** Signs in with an emailed token or code. For the signed-in account, it confirms the address. */
+  async redeemMagicLink(input: RedemptionInput, confirmSwitch?: SwitchConfirmer): Promise<void> {
+    const { apiTransport, deviceInfo, tokenStorage } = this.services;
+    // Without its own bearer token, an unconfirmed account loses its password.
+    const api = (await this.waitForAccount())?.api ?? this.anonymousApi;
+    const redemption = await postRedemption(api, { ...input, deviceName: deviceInfo.deviceName });
+    const { token, profile } = redemption;
+
+    const account = this.getAccount();
+    if (account && account.store.getState().profile.id !== profile.id) {
+      if (!(await confirmSwitch?.(account, profile))) {
+        return this.revokeToken(new ApiClient(apiTransport, { token, onUnauthorized: () => {} }));
+      }
+      await this.signOut();
+    }
+    if (account && token === (await tokenStorage.readToken()))
+      await this.saveProfile(account, profile);
+    else await this.startSession(redemption);
+    this.getAccount()?.store.setState({
+      lastRedemptionMs: Date.now(),
+      pendingPrompt: getPasswordPrompt(redemption),
+    });
+  }
+
+  async refreshProfile(): Promise<void> {
+    const account = this.requireAccount();
+    const profileBefore = account.store.getState().profile;
+    const profile = await fetchProfile(account.api);
+    // A profile that was saved during the request is newer than this response.
+    if (account.store.getState().profile === profileBefore)
+      await this.saveProfile(account, profile);
+  }
+
+  async updateProfile(update: ProfileUpdate): Promise<void> {
+    const account = this.requireAccount();
+    await this.saveProfile(account, await patchProfile(account.api, update));
+  }
+
+  async changePassword(change: PasswordChange): Promise<void> {
+    const account = this.requireAccount();
+    await putPassword(account.api, change);
+    await this.saveProfile(account, { ...account.store.getState().profile, hasPassword: true });
+  }
+
   /** Removes everything of the account from the phone, unsent changes included. */
   signOut(): Promise<void> {
     return this.mutex.runExclusive(async () => {
       const account = this.getAccount();
       if (!account) return;
-      await account.closeAccount();
-      await account.removeAllData();
-      await this.removeCredentials();
-      this.store.setState({ status: 'signedOut', expiredEmail: null }, true);
+      await this.removeAccount(account);
+      this.revokeToken(account.api);
+    });
+  }
 
-      // Signing out works offline. The token then expires unused.
-      postLogout(account.api).catch((error: unknown) => {
-        if (!(error instanceof NetworkError)) this.services.reportError(error);
-      });
+  /** Deletes the account on the server, then on the phone. */
+  deleteAccount(): Promise<void> {
+    // The request holds the mutex, so that the 401s that it causes do not read as an expired session.
+    return this.mutex.runExclusive(async () => {
+      const account = this.requireAccount();
+      await deleteProfile(account.api);
+      await this.removeAccount(account);
     });
   }
 
@@ -79,8 +152,43 @@ export class SessionManager {
     return state.status === 'signedIn' ? state.account : null;
   }
 
+  /** The account after the transition in progress, such as the restore at launch. */
+  waitForAccount(): Promise<Account | null> {
+    return this.mutex.runExclusive(() => Promise.resolve(this.getAccount()));
+  }
+
+  private requireAccount(): Account {
+    const account = this.getAccount();
+    if (!account) throw new DomainError('unauthorized', 'no account is signed in');
+    return account;
+  }
+
+  private saveProfile(account: Account, profile: Profile): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      if (this.getAccount() !== account) return;
+      account.store.setState({ profile });
+      await writeValue(this.services.storage, PROFILE_KEY, profile);
+    });
+  }
+
+  private async removeAccount(account: Account): Promise<void> {
+    await account.closeAccount();
+    await account.removeAllData();
+    await this.removeCredentials();
+    this.store.setState({ status: 'signedOut', expiredEmail: null }, true);
+  }
+
+  /** Signing out works offline. The token then expires unused. */
+  private revokeToken(api: ApiClient): void {
+    postLogout(api).catch((error: unknown) => {
+      if (!(error instanceof NetworkError)) this.services.reportError(error);
+    });
+  }
+
   private startSession(credentials: Credentials): Promise<void> {
     return this.mutex.runExclusive(async () => {
+      // A magic link can replace a revoked token before any request has noticed the revocation.
+      await this.getAccount()?.closeAccount();
       // In this order, an interruption cannot pair one account's queue with another's token.
       await this.removeCredentials();
       await this.services.tokenStorage.writeToken(credentials.token);

@@ -117,7 +117,10 @@ export class Replica {
       await this.removeLostHome(homeId);
     }
     this.hasServerHomeList = true;
-    this.store.setState({ hasHomeList: true });
+    this.store.setState(({ refreshCount }) => ({
+      hasHomeList: true,
+      refreshCount: refreshCount + 1,
+    }));
   }
 
   /** Takes a page that was requested after the acknowledged entries were acknowledged. */
@@ -173,10 +176,11 @@ export class Replica {
       await this.caches.get(homeId)?.removeFromStorage();
       this.caches.delete(homeId);
       this.publishHome(homeId);
-      if (state) {
-        this.store.setState(({ lostHomeNames }) => ({
-          lostHomeNames: [...lostHomeNames, state.home.name],
-        }));
+      const { departedHomeIds, lostHomeNames } = this.store.getState();
+      if (departedHomeIds.includes(homeId)) {
+        this.store.setState({ departedHomeIds: departedHomeIds.filter((id) => id !== homeId) });
+      } else if (state) {
+        this.store.setState({ lostHomeNames: [...lostHomeNames, state.home.name] });
       }
     });
   }
