@@ -99,8 +99,15 @@ export function getVendorKey(vendor: string): string {
 
 /** The latest expense of each vendor by `getVendorKey`, most recently paid first. */
 export function indexLatestExpenseByVendor(expenses: readonly Expense[]): Map<string, Expense> {
+  // Sorting and folding only the last day's expenses of each spelling keeps a long history cheap.
+  const lastDateByVendor = new Map<string, CalendarDate>();
+  for (const { vendor, date } of expenses) {
+    if (date > (lastDateByVendor.get(vendor) ?? '')) lastDateByVendor.set(vendor, date);
+  }
+  const candidates = expenses.filter(({ vendor, date }) => date === lastDateByVendor.get(vendor));
+
   const expenseByVendorKey = new Map<string, Expense>();
-  for (const expense of sortNewestFirst(expenses)) {
+  for (const expense of sortNewestFirst(candidates)) {
     const vendorKey = getVendorKey(expense.vendor);
     if (vendorKey !== '' && !expenseByVendorKey.has(vendorKey)) {
       expenseByVendorKey.set(vendorKey, expense);

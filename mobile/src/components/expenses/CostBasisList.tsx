@@ -46,15 +46,17 @@ export function CostBasisList(): ReactElement {
             Purchase price plus capital improvements. Repairs and maintenance don’t count.
           </Text>
         </TotalPanel>
-        <RowCard>
-          <ListRow
-            leading={<IconTile {...getHomeAppearance(home)} />}
-            title="Purchase price"
-            subtitle={home.purchaseDate ? formatDate(home.purchaseDate) : undefined}
-            value={<Text variant="amount">{formatAmount(home.purchasePriceCents, currency)}</Text>}
-            onPress={editPurchasePrice}
-          />
-        </RowCard>
+        <Section title="Purchase price" value={formatAmount(home.purchasePriceCents, currency)}>
+          <RowCard>
+            <ListRow
+              leading={<IconTile {...getHomeAppearance(home)} />}
+              title={home.name}
+              subtitle={home.purchaseDate ? `Bought ${formatDate(home.purchaseDate)}` : undefined}
+              hasChevron
+              onPress={editPurchasePrice}
+            />
+          </RowCard>
+        </Section>
       </>
     );
 

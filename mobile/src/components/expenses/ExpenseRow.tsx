@@ -40,8 +40,8 @@ export function ExpenseRow({ expense, isTitledByNote = false }: ExpenseRowProps)
       subtitleIcon={receipt && 'paperclip'}
       subtitle={joinParts([
         formatShortDate(expense.date, today),
-        !isTitledByNote && SHORT_CATEGORY_LABELS[category],
         unit?.label,
+        !isTitledByNote && SHORT_CATEGORY_LABELS[category],
       ])}
       value={<Text variant="amount">{formatAmount(expense.amountCents, currency)}</Text>}
       onPress={() => navigation.navigate('ExpenseDetail', { expenseId: expense.id })}

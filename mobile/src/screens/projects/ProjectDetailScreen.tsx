@@ -18,6 +18,7 @@ import { StatusProgress } from '../../components/projects/StatusProgress';
 import { ActionErrorNotice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
+import { useIsCompact } from '../../hooks/core/useIsCompact';
 import { useCurrency, useRecord } from '../../hooks/core/useOpenHome';
 import { useDeleteRecord } from '../../hooks/core/useRecordActions';
 import { useToday } from '../../hooks/core/useToday';
@@ -37,6 +38,7 @@ function ProjectDetail({ project }: { project: Project }): ReactElement {
   const navigation = useAppNavigation();
   const today = useToday();
   const currency = useCurrency();
+  const isNarrow = useIsCompact(MIN_SIDE_BY_SIDE_WIDTH);
   const deleteRecord = useDeleteRecord();
   const closeProject = useCloseProject(project);
   const share = useProjectShare(project);
@@ -56,7 +58,7 @@ function ProjectDetail({ project }: { project: Project }): ReactElement {
             {isScheduled && (
               <Button
                 variant="secondary"
-                icon="check"
+                icon={isNarrow ? undefined : 'check'}
                 label="Mark done"
                 onPress={() => closeProject('done')}
               />

@@ -7,6 +7,7 @@ import {
 } from '@gable/dev/testing/jest/interactions';
 import { createPhoneWithHome, renderApp, setOnline } from '@gable/dev/testing/jest/renderApp';
 import { waitForServerRecords } from '@gable/dev/testing/jest/waitForServerRecords';
+import { mergeChanges } from '@gable/domain';
 import { describe, expect, it } from '@jest/globals';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
@@ -91,6 +92,22 @@ describe('sharing', () => {
     expect(services.sharing.shareLink).toHaveBeenCalledWith(
       `https://gable.test/share/${shareToken}`,
     );
+  });
+
+  it('acceptance 8: shows a link older than 30 days as expired', async () => {
+    const { api, home } = await openProject();
+    const homeState = await home.fetchState();
+    const [project] = await home.fetchRecords('projects');
+    const expiredProject = {
+      ...project,
+      revision: homeState.home.revision + 1,
+      shareToken: 'token',
+      shareExpires: '2025-03-15T12:00:00.000Z',
+    };
+
+    api.state.commitHome(mergeChanges(homeState, { records: { projects: [expiredProject] } }));
+
+    expect(await screen.findByText(/^Expired Mar 1[56], 2025/)).toBeOnTheScreen();
   });
 
   it('creates no link until the user confirms', async () => {
