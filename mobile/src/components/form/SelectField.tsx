@@ -96,6 +96,11 @@ function Wheel({
 const useStyles = createThemedStyles(({ colors }) => ({
   // Android's own control cannot be styled, so it lies over the box and takes the taps.
   // TalkBack skips a view whose opacity is 0.
-  transparentPicker: { ...StyleSheet.absoluteFill, opacity: 0.01, color: 'transparent' },
+  transparentPicker: {
+    ...StyleSheet.absoluteFill,
+    opacity: 0.01,
+    color: 'transparent',
+    backgroundColor: 'transparent',
+  },
   wheelItem: { color: colors.text, fontFamily: FONT_FAMILIES.regular },
 }));
