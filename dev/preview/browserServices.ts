@@ -8,9 +8,9 @@ import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserLinks } from './browserLinks';
 import { browserDocumentPicker } from './browserDocumentPicker';
 import { BrowserFileStore } from './BrowserFileStore';
+import { createBrowserNotifications } from './browserNotifications';
 import { browserSharing } from './browserSharing';
 import { browserScanServices } from './scan/browserScanServices';
-import { MemoryNotifications } from '../stand-ins/MemoryNotifications';
 import { FakeBilling } from '../stand-ins/FakeBilling';
 import { assertValidBatch } from '../stand-ins/storageLimits';
 
@@ -66,10 +66,7 @@ export function createBrowserServices(apiUrl: string): AppServices {
     reportError: (error) => console.error(error),
     haptics: { signalSuccess: () => Promise.resolve() },
     links: browserLinks,
-    // `?blockNotifications` in the preview's address shows the denied state.
-    notifications: new MemoryNotifications(
-      new URLSearchParams(location.search).has('blockNotifications') ? 'blocked' : 'requestable',
-    ),
+    notifications: createBrowserNotifications(),
     documentPicker: browserDocumentPicker,
     ...browserScanServices,
     createBilling: fakeBilling.createService,

@@ -42,7 +42,7 @@ export function splitAtMatches(text: string, terms: readonly string[]): TextSegm
   let start = 0;
   matchFlags.forEach((isMatch, index) => {
     if (matchFlags[index + 1] === isMatch) return;
-    const end = findSourceIndex(text, index + 1);
+    const end = index === matchFlags.length - 1 ? text.length : findSourceIndex(text, index + 1);
     if (end > start) segments.push({ text: text.slice(start, end), isMatch });
     start = end;
   });
