@@ -43,7 +43,7 @@ export function DueEntryRow({ entry, dueListDate }: DueEntryRowProps): ReactElem
     <ListRow
       leading={<IconTile {...APPEARANCES[kind]} />}
       title={name}
-      subtitle={joinParts([homeName, expiry])}
+      subtitle={joinParts([expiry, homeName], '\n')}
       hasChevron
       onPress={() => openDestination({ type: 'record', homeId, table, recordId: id, dueListDate })}
     />

@@ -52,5 +52,5 @@ export const SearchResults = memo(function SearchResults({
 });
 
 const styles = StyleSheet.create({
-  filters: { paddingHorizontal: GUTTER, paddingVertical: SPACING.sm },
+  filters: { paddingHorizontal: GUTTER, paddingTop: SPACING.xs, paddingBottom: 6 },
 });

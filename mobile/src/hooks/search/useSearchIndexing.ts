@@ -31,7 +31,9 @@ export function useSearchIndexing(): void {
     }
 
     restartIndexing();
-    const unsubscribe = store.subscribe(restartIndexing);
+    const unsubscribe = store.subscribe(({ homes, openHomeId }, previousState) => {
+      if (homes !== previousState.homes || openHomeId !== previousState.openHomeId) restartIndexing();
+    });
     return () => {
       unsubscribe();
       clearTimeout(timer);
