@@ -5,9 +5,9 @@ import type { KeyValueStorage } from '@gable/mobile/src/services/storage/keyValu
 import * as indexedDb from 'idb-keyval';
 
 import { BrowserDatePicker } from './BrowserDatePicker';
-import { browserLinks } from './browserLinks';
 import { browserDocumentPicker } from './browserDocumentPicker';
 import { BrowserFileStore } from './BrowserFileStore';
+import { browserLinks } from './browserLinks';
 import { createBrowserNotifications } from './browserNotifications';
 import { browserSharing } from './browserSharing';
 import { browserScanServices } from './scan/browserScanServices';

@@ -1,6 +1,6 @@
 import type { DocumentType } from '../models/document';
 import type { HomeState } from '../mutations/homeState';
-import { type CalendarDate, MILLISECONDS_PER_DAY } from '../rules/calendarDate';
+import { addDays, type CalendarDate } from '../rules/calendarDate';
 import { listLiveRecords } from '../rules/deletion';
 import { isItemWarranty } from '../rules/documents';
 import { compareStrings } from '../rules/text';
@@ -31,10 +31,14 @@ const DUE_KIND_BY_DOCUMENT_TYPE: Partial<Record<DocumentType, DueKind>> = {
   insurance: 'policy',
 };
 
-/** Runs for every warranty after each edit, where `addDays` would cost several times as much. */
+const reminderDateByEndDate = new Map<CalendarDate, CalendarDate>();
+
+/** Memoized, because it runs for every warranty after each edit. */
 function getExpiryReminderDate(endDate: CalendarDate): CalendarDate {
-  const reminderMs = Date.parse(endDate) - EXPIRY_REMINDER_DAYS * MILLISECONDS_PER_DAY;
-  return new Date(reminderMs).toISOString().slice(0, 10);
+  const reminderDate =
+    reminderDateByEndDate.get(endDate) ?? addDays(endDate, -EXPIRY_REMINDER_DAYS);
+  reminderDateByEndDate.set(endDate, reminderDate);
+  return reminderDate;
 }
 
 function listHomeEntries({ home, members, records }: HomeState, userId: string): DueEntry[] {

@@ -25,7 +25,7 @@ export function createMatcher<Value extends object>(
   function getFoldedText(record: Value): string {
     let foldedText = foldedTextByRecord.get(record);
     if (foldedText === undefined) {
-      foldedText = foldText(listTexts(record).join('\n'));
+      foldedText = listTexts(record).map(foldText).join('\n');
       foldedTextByRecord.set(record, foldedText);
     }
     return foldedText;

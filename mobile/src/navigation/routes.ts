@@ -9,9 +9,8 @@ import type {
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { HomeDestination } from '../stores/destinationStore';
-
 import type { ScannedPage } from '../services/scan/scannedPages';
+import type { HomeDestination } from '../stores/destinationStore';
 import type { DocumentOwner } from '../utils/documentOwners';
 
 type NewDocumentParams = { owner?: DocumentOwner; type?: DocumentType };

@@ -32,7 +32,8 @@ export function useSearchIndexing(): void {
 
     restartIndexing();
     const unsubscribe = store.subscribe(({ homes, openHomeId }, previousState) => {
-      if (homes !== previousState.homes || openHomeId !== previousState.openHomeId) restartIndexing();
+      if (homes !== previousState.homes || openHomeId !== previousState.openHomeId)
+        restartIndexing();
     });
     return () => {
       unsubscribe();

@@ -84,7 +84,7 @@ describe('the Reminders screen', () => {
     await openSettings();
     await pressButton(/^Reminders/);
 
-    await fireEventAsync(screen.getByRole('switch', { name: /Remind me/ }), 'valueChange', false);
+    await fireEventAsync(screen.getByLabelText('Remind me'), 'valueChange', false);
 
     expect(phone.services.notifications.pending).toEqual([]);
   });
@@ -135,7 +135,7 @@ describe('a tap on a reminder', () => {
     await screen.findByText('Use 0W-20');
     await pressButton('Back');
 
-    expect(await screen.findByText(/^Maple Street · Warranty ends/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Warranty ends .* Maple Street/)).toBeOnTheScreen();
   });
 
   it('asks before a home switch discards a form', async () => {
