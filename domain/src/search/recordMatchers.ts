@@ -6,7 +6,6 @@ import { type Item, ITEM_CATEGORY_LABELS } from '../models/item';
 import { type Project, PROJECT_STATUS_LABELS } from '../models/project';
 import type { ServiceEvent } from '../models/serviceEvent';
 import type { Task } from '../models/task';
-import type { Unit } from '../models/unit';
 import { formatSpecLabel } from '../rules/inventory';
 import { formatAmount, formatPlainAmount } from '../rules/money';
 
@@ -14,8 +13,6 @@ import { formatAmount, formatPlainAmount } from '../rules/money';
 function listAmountTexts(cents: number | null): string[] {
   return cents === null ? [] : [formatAmount(cents, 'USD'), formatPlainAmount(cents)];
 }
-
-export const unitMatcher = createMatcher<Unit>((unit) => [unit.label]);
 
 export const itemMatcher = createMatcher<Item>((item) => [
   item.name,
