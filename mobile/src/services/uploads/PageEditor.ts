@@ -9,6 +9,7 @@ import {
 import type { UploadQueue } from './UploadQueue';
 import {
   type DocumentReference,
+  findPageIndex,
   getUploadedFile,
   listVisiblePageKeys,
   type Upload,
@@ -45,18 +46,21 @@ export class PageEditor {
 
   removePage(target: DocumentReference, key: string): Promise<void> {
     return this.changeQueue(async () => {
+      const remainingKeys = this.listPageKeys(target).filter((pageKey) => pageKey !== key);
       const upload = this.queue.listUploads().find((entry) => getUploadedFile(entry)?.key === key);
       // The server may have a page that is still waiting, if its response was lost.
       if (upload?.status !== 'failed')
         await this.enqueueOperation(target, { type: 'removePage', key });
       if (upload) await this.queue.removeUploads([upload]);
+      await this.saveFailedPageIndexes(target, remainingKeys);
     });
   }
 
   reorderPages(target: DocumentReference, pageKeys: string[]): Promise<void> {
-    return this.changeQueue(() =>
-      this.enqueueOperation(target, { type: 'reorderPages', pageKeys }),
-    );
+    return this.changeQueue(async () => {
+      await this.enqueueOperation(target, { type: 'reorderPages', pageKeys });
+      await this.saveFailedPageIndexes(target, pageKeys);
+    });
   }
 
   retryFailedUploads(target: DocumentReference): Promise<void> {
@@ -77,10 +81,23 @@ export class PageEditor {
     return this.tasks.runTask(() => this.queue.mutex.runExclusive(applyChange));
   }
 
-  private listFailedUploads({ documentId }: DocumentReference): Upload[] {
+  private listFailedUploads({ documentId }: DocumentReference): (Upload & { status: 'failed' })[] {
     return this.queue
       .listUploads()
-      .filter((upload) => upload.documentId === documentId && upload.status === 'failed');
+      .filter((upload) => upload.documentId === documentId)
+      .filter((upload) => upload.status === 'failed');
+  }
+
+  /** The server's order cannot hold the position of a page that it has refused. */
+  private async saveFailedPageIndexes(
+    target: DocumentReference,
+    pageKeys: string[],
+  ): Promise<void> {
+    for (const upload of this.listFailedUploads(target)) {
+      const { id, status, errorCode } = upload;
+      const pageIndex = findPageIndex(upload, pageKeys);
+      await this.queue.saveResult({ id, status, errorCode, pageIndex });
+    }
   }
 
   private getDocument({ homeId, documentId }: DocumentReference): HomeDocument {

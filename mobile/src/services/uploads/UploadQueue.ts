@@ -1,4 +1,5 @@
 import { parseFileKey } from '@gable/domain';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import {
   getUploadedFile,
@@ -66,6 +67,7 @@ export class UploadQueue {
     this.publishUploads();
   }
 
+  /** Supersedes an earlier result of the same upload. */
   async saveResult(result: UploadResult): Promise<void> {
     await this.results.appendEntries([result]);
     this.publishUploads();
@@ -103,7 +105,7 @@ export class UploadQueue {
       const upload: Upload = { ...entry, ...(resultById.get(entry.id) ?? { status }) };
       // An unchanged upload keeps its identity, so that its document does not render again.
       const previous = previousById.get(entry.id);
-      return previous?.status === upload.status ? previous : upload;
+      return previous && shallow(previous, upload) ? previous : upload;
     });
     this.store.setState({ uploads });
   }

@@ -1,7 +1,7 @@
 import { UPLOAD_LIMITS } from '@gable/domain';
 
 import type { UploadQueue } from './UploadQueue';
-import { getUploadedFile, listVisiblePageKeys, type Upload } from './uploads';
+import { findPageIndex, getUploadedFile, listVisiblePageKeys, type Upload } from './uploads';
 import { type ApiClient, ApiError, hasErrorCode } from '../api/ApiClient';
 import { deletePage, putPageOrder, uploadFile } from '../api/documentFilesApi';
 import type { CoreServices } from '../appServices';
@@ -101,7 +101,7 @@ export class Uploader {
     const { homes, uploads } = this.replica.store.getState();
     const document = homes.get(homeId)?.records.documents.get(documentId);
     const pageKeys = document ? listVisiblePageKeys(document, uploads) : [];
-    const pageIndex = file && pageKeys.includes(file.key) ? pageKeys.indexOf(file.key) : null;
+    const pageIndex = findPageIndex(upload, pageKeys);
     return this.queue.saveResult({ id, status: 'failed', errorCode, pageIndex });
   }
 }

@@ -201,6 +201,16 @@ describe('a refused upload', () => {
     expect((await fetchServerDocument()).pageKeys).toEqual(keys);
   });
 
+  it('stays at the index that the user moves it to', async () => {
+    const [failedKey, uploadedKey] = await addPages(OVERSIZED_JPEG, SAMPLE_JPEG);
+    await waitForStatuses(['failed']);
+
+    await account.files.pageEditor.reorderPages(target, [uploadedKey, failedKey]);
+    await waitForStatuses(['failed']);
+
+    expect(listVisibleKeys()).toEqual([uploadedKey, failedKey]);
+  });
+
   it('leaves no file when it is discarded', async () => {
     await addPages(OVERSIZED_JPEG);
     await waitForStatuses(['failed']);

@@ -53,24 +53,40 @@ export function getUploadedFile({
 }
 
 /** Applying an upload that the server's keys already reflect changes nothing. */
-function applyUpload(pageKeys: string[], upload: Upload): string[] {
-  const { operation } = upload;
+function applyUpload(pageKeys: string[], { operation, status }: Upload): string[] {
   if (operation.type === 'addFile') {
-    if (operation.kind === 'pdf' || pageKeys.includes(operation.key)) return pageKeys;
-    const index = (upload.status === 'failed' ? upload.pageIndex : null) ?? pageKeys.length;
-    return [...pageKeys.slice(0, index), operation.key, ...pageKeys.slice(index)];
+    const isNewPage = operation.kind === 'page' && !pageKeys.includes(operation.key);
+    return isNewPage ? [...pageKeys, operation.key] : pageKeys;
   }
-  if (upload.status === 'failed') return pageKeys;
+  if (status === 'failed') return pageKeys;
   return operation.type === 'removePage'
     ? pageKeys.filter((key) => key !== operation.key)
     : reorderPageKeys(pageKeys, operation.pageKeys);
 }
 
+function moveFailedPagesToIndexes(pageKeys: string[], uploads: Upload[]): string[] {
+  const failedPages = uploads.flatMap((upload) => {
+    const key = getUploadedFile(upload)?.key;
+    const index = upload.status === 'failed' ? upload.pageIndex : null;
+    return key && index !== null ? [{ key, index }] : [];
+  });
+  const orderedKeys = pageKeys.filter((key) => !failedPages.some((page) => page.key === key));
+  for (const { key, index } of failedPages.sort((left, right) => left.index - right.index)) {
+    orderedKeys.splice(index, 0, key);
+  }
+  return orderedKeys;
+}
+
 /** The server's page keys with the document's queued changes applied. */
-export function listVisiblePageKeys(document: HomeDocument, uploads: Upload[]): string[] {
-  return uploads
-    .filter((upload) => upload.documentId === document.id)
-    .reduce(applyUpload, document.pageKeys);
+export function listVisiblePageKeys(document: HomeDocument, allUploads: Upload[]): string[] {
+  const uploads = allUploads.filter((upload) => upload.documentId === document.id);
+  return moveFailedPagesToIndexes(uploads.reduce(applyUpload, document.pageKeys), uploads);
+}
+
+/** Null unless the upload adds one of `pageKeys`. */
+export function findPageIndex(upload: Upload, pageKeys: string[]): number | null {
+  const index = pageKeys.findIndex((key) => key === getUploadedFile(upload)?.key);
+  return index === -1 ? null : index;
 }
 
 /** A queued PDF replaces the server's. */
