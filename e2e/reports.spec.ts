@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
-import { createOwnerWithHome } from '@gable/dev/testing/TestUser';
 import { readPdfPages } from '@gable/dev/testing/downloads';
+import { createOwnerWithHome } from '@gable/dev/testing/TestUser';
 
 import { expect, test } from './support/fixtures';
 import { pickCsv } from './support/pickCsv';

@@ -1,10 +1,10 @@
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
 
+import { seedDemoHousehold } from '@gable/dev/seed/seedDemoHousehold';
 import { previewTable } from '@gable/dev/testing/csvImport';
 import { downloadBytes, readZipEntries } from '@gable/dev/testing/downloads';
 import { setUpTestServer } from '@gable/dev/testing/setUpTestServer';
-import { seedDemoHousehold } from '@gable/dev/seed/seedDemoHousehold';
 import { compareStrings, readCsvTable } from '@gable/domain';
 import { describe, expect, it } from 'vitest';
 

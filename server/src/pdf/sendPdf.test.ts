@@ -22,6 +22,7 @@ it('stops drawing when the client disconnects', async () => {
     }
   });
   const response = await fetch(await startPdfServer(drawPages));
+  await vi.waitFor(() => expect(drawPages).toHaveBeenCalled(), { timeout: 15_000 });
 
   await response.body.cancel();
 

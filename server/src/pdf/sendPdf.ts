@@ -24,7 +24,7 @@ export interface PdfOutput {
 }
 
 function createDocument(title: string): PDFKit.PDFDocument {
-  const document = new PDFDocument({
+  return new PDFDocument({
     size: 'LETTER',
     margin: 0,
     autoFirstPage: false,
@@ -33,8 +33,15 @@ function createDocument(title: string): PDFKit.PDFDocument {
     displayTitle: true,
     info: { Title: title, Creator: 'Gable' },
   });
-  for (const [name, font] of Object.entries(PDF_FONTS)) document.registerFont(name, font);
-  return document.font('regular');
+}
+
+/** A font's first measurement parses its tables, which is slow, so other requests run in between. */
+async function loadFonts(document: PDFKit.PDFDocument): Promise<void> {
+  for (const [name, font] of Object.entries(PDF_FONTS)) {
+    await setImmediate();
+    document.registerFont(name, font).font(name).widthOfString(name);
+  }
+  document.font('regular');
 }
 
 /** Streams the pages that `drawPages` draws. Check access first: the status is already 200. */
@@ -56,7 +63,8 @@ export function sendPdf(
     while (body.writableNeedDrain) await once(body, 'drain', { signal });
   }
 
-  drawPages({ document, addPage })
+  loadFonts(document)
+    .then(() => drawPages({ document, addPage }))
     .then(() => document.end())
     .catch((cause: unknown) => body.destroy(new Error(`cannot draw ${fileName}`, { cause })));
 

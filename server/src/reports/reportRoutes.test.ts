@@ -122,7 +122,7 @@ describe('inventory', () => {
     });
 
     expect(await fetchText(home, 'inventory')).toMatch(
-      /Basement 2 \$4,099\.50 .* Échangeur 000731 \$99\.50/,
+      /Basement 2 \$4,099\.50 .* Échangeur 000731 — \$99\.50/,
     );
   });
 

@@ -2,8 +2,7 @@ import { formatInteger, MAX_CSV_MEGABYTES, MAX_CSV_ROW_COUNT } from '@gable/doma
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAccountState } from '../../hooks/core/contexts';
-import { useHome } from '../../hooks/core/useOpenHome';
+import { useHome, useIsHomeLoading } from '../../hooks/core/useOpenHome';
 import { SPACING } from '../../styles/theme';
 import { Button } from '../buttons/Button';
 import { RowCard } from '../data/Card';
@@ -25,7 +24,7 @@ interface FileStepProps {
 export function FileStep({ errorMessage, onPickFile }: FileStepProps): ReactElement {
   const home = useHome();
   // Rows can be recognized as already there only once all of the home's records are on the phone.
-  const isLoading = useAccountState((state) => state.loadingHomeIds.has(home.id));
+  const isLoading = useIsHomeLoading();
   const header = <StackHeader title="Import" isModal />;
 
   if (isLoading) {
