@@ -1,4 +1,10 @@
-import { buildUpdateEdit, type DocumentFields, formatAmount } from '@gable/domain';
+import {
+  buildOcrText,
+  buildUpdateEdit,
+  type DocumentFields,
+  formatAmount,
+  joinPageTexts,
+} from '@gable/domain';
 
 import type { SeedBuilder } from './SeedBuilder';
 import { buildPaperSvg, type PrintedRow, SAMPLE_IMAGES } from '../samples/sampleImages';
@@ -17,8 +23,10 @@ function addDocument(
   pages: PrintedRow[][],
   paperColor?: string,
 ): string {
-  const lines = pages.flat().map((row) => (typeof row === 'string' ? row : row.join(' ')));
-  const documentId = seed.addRecord('documents', { ...fields, ocrText: lines.join('\n') });
+  const pageTexts = pages.map((rows) =>
+    buildOcrText(rows.map((row) => ({ text: [row].flat().join(' ') }))),
+  );
+  const documentId = seed.addRecord('documents', { ...fields, ocrText: joinPageTexts(pageTexts) });
   seed.pageSvgsByDocumentId.set(
     documentId,
     pages.map((rows) => buildPaperSvg(rows, paperColor)),

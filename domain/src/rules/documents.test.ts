@@ -13,6 +13,6 @@ it('gives pages with no text an empty ocrText', () => {
   expect(joinPageTexts(['', ''])).toBe('');
 });
 
-it('does not split a text that has another page count', () => {
-  expect(splitPageTexts('a\n\nb', 3)).toBeNull();
+it('does not take a paragraph break for a page break', () => {
+  expect(splitPageTexts('a\n\nb', 2)).toBeNull();
 });

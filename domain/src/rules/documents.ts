@@ -3,8 +3,8 @@ import { compareStrings } from './text';
 import type { DocumentType, HomeDocument } from '../models/document';
 import type { Item } from '../models/item';
 
-/** A page's own text has no empty row, so an empty row marks the start of the next page. */
-const PAGE_SEPARATOR = '\n\n';
+/** Two empty rows, which neither recognized text nor a paragraph break produces. */
+const PAGE_SEPARATOR = '\n\n\n';
 
 /** Whether documents of this type have a policy number and an expiry date. */
 export function isPolicyType(type: DocumentType): boolean {

@@ -2,7 +2,7 @@ import { scanPhoto } from '@gable/dev/testing/jest/fakeScanServices';
 import { fillField, openTab, pressButton, pressRadio } from '@gable/dev/testing/jest/interactions';
 import { createPhoneWithHome, renderApp, setOnline } from '@gable/dev/testing/jest/renderApp';
 import { SAMPLE_JPEG } from '@gable/dev/testing/sampleFiles';
-import { MAX_PDF_BYTES } from '@gable/domain';
+import { joinPageTexts, MAX_PDF_BYTES } from '@gable/domain';
 import { expect, it } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
 
@@ -13,7 +13,7 @@ async function launchWithManual(tabTitle) {
   const documentId = await phone.home.createRecord('documents', {
     title: 'Owner’s guide',
     type: 'manual',
-    ocrText: 'Échangeur\n\nFilters',
+    ocrText: joinPageTexts(['Échangeur', 'Filters']),
   });
   const pageKeys = [await phone.home.addPage(documentId), await phone.home.addPage(documentId)];
   await renderApp(phone);
@@ -94,7 +94,7 @@ it('inserts a new page between two saved ones', async () => {
 
   await waitForRecord(phone, 'documents', {
     pageKeys: [pageKeys[0], expect.any(String), pageKeys[1]],
-    ocrText: 'Échangeur\n\nWiring\n\nFilters',
+    ocrText: joinPageTexts(['Échangeur', 'Wiring', 'Filters']),
   });
 });
 
