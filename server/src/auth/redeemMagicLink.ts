@@ -13,7 +13,10 @@ import { hashToken } from './tokens';
 import { type ProfileRow, toProfile, updateProfileRow } from '../accounts/profileRows';
 import { type Queryable, runTransaction } from '../db/database';
 import { profiles, sessions } from '../db/schema/accounts';
+import { runHomeTransaction } from '../homes/homeTransaction';
+import { clearShareLinks } from '../members/clearShareLinks';
 import { attachInvites } from '../members/inviteAttachment';
+import { listActiveMemberships } from '../members/memberQueries';
 import type { ServerContext } from '../serverContext';
 
 /** The valid bearer token that came with the request, and its account. */
@@ -45,14 +48,15 @@ async function upsertProfile(transaction: Queryable, email: string): Promise<Pro
 
 /** Signs in as the link's address, creating and confirming its account as needed. */
 export async function redeemMagicLink(
-  { db }: ServerContext,
+  context: ServerContext,
   input: RedemptionInput,
   bearer: Bearer | null,
 ): Promise<Redemption> {
+  const { db } = context;
   const link = await matchMagicLink(db, input);
   if (!link) throw createRedemptionError(input);
 
-  return runTransaction(db, async (transaction) => {
+  const redemption = await runTransaction(db, async (transaction) => {
     const profile = await upsertProfile(transaction, link.email);
     const deletedLinkIds = await deleteMagicLinks(transaction, link.email);
     // A concurrent request redeemed the link first.
@@ -83,4 +87,12 @@ export async function redeemMagicLink(
       isPasswordRemoved: hasUntrustedCredentials && profile.passwordHash !== null,
     };
   });
+
+  if (redemption.isPasswordRemoved) {
+    const userId = redemption.profile.id;
+    for (const { homeId } of await listActiveMemberships(db, userId)) {
+      await runHomeTransaction(context, { homeId, userId }, clearShareLinks);
+    }
+  }
+  return redemption;
 }

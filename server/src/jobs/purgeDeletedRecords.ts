@@ -16,9 +16,10 @@ import {
 import { and, eq, getTableColumns, inArray, lt, or, type SQL, sql } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 
+import type { Queryable } from '../db/database';
 import { documentFiles } from '../db/schema/documentFiles';
 import { homes } from '../db/schema/homes';
-import { documents } from '../db/schema/records';
+import { documents, items, serviceEvents } from '../db/schema/records';
 import { removeDocumentFiles } from '../document-pages/fileRemoval';
 import { runHomeTransaction } from '../homes/homeTransaction';
 import { RECORD_TABLES } from '../records/recordTables';
@@ -65,6 +66,22 @@ function isPurgeable(tableName: TableName, cutoff: string): SQL | undefined {
   return and(lt(table.deletedAt, cutoff), or(...differences));
 }
 
+/** An item's service events and photos are reachable only through it, so they expire with it. */
+async function expireItemDependents(db: Queryable, cutoff: string): Promise<void> {
+  const deletion = { deletedAt: sql`${items.deletedAt}` };
+  const isItemExpired = lt(items.deletedAt, cutoff);
+  await db
+    .update(serviceEvents)
+    .set(deletion)
+    .from(items)
+    .where(and(eq(serviceEvents.itemId, items.id), isItemExpired));
+  await db
+    .update(documents)
+    .set(deletion)
+    .from(items)
+    .where(and(eq(documents.itemId, items.id), eq(documents.type, 'photo'), isItemExpired));
+}
+
 /**
  * Erases the content of the records that are past the restore window. Their rows stay as tombstones
  * with a new revision, so that links remain valid and phones erase their copies too.
@@ -73,6 +90,7 @@ export async function purgeDeletedRecords(context: ServerContext): Promise<void>
   const { db } = context;
   const cutoff = new Date(Date.now() - RESTORE_WINDOW_DAYS * MILLISECONDS_PER_DAY).toISOString();
 
+  await expireItemDependents(db, cutoff);
   for (const tableName of TABLE_NAMES) {
     const table = RECORD_TABLES[tableName];
     const condition = isPurgeable(tableName, cutoff);

@@ -1,9 +1,10 @@
 import { assertOwner, DomainError, type Membership } from '@gable/domain';
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
+import { clearShareLinks } from './clearShareLinks';
 import { getMembership } from './memberQueries';
 import { homes, memberships } from '../db/schema/homes';
-import { projects, tasks } from '../db/schema/records';
+import { tasks } from '../db/schema/records';
 import { type HomeWrite, runHomeTransaction } from '../homes/homeTransaction';
 import type { ServerContext } from '../serverContext';
 
@@ -32,11 +33,6 @@ async function revokeMember(
     .update(tasks)
     .set({ assigneeId: null, revision, updatedAt: now })
     .where(and(eq(tasks.homeId, home.id), eq(tasks.assigneeId, userId), eq(tasks.status, 'open')));
-  // Every member's phone holds the share tokens, which would keep working without a membership.
-  await transaction
-    .update(projects)
-    .set({ shareToken: null, shareExpires: null, revision, updatedAt: now })
-    .where(and(eq(projects.homeId, home.id), isNotNull(projects.shareToken)));
 }
 
 /** The owner revokes a member or cancels an invite; a member leaves. */
@@ -52,6 +48,7 @@ export function removeMembership(
     }
     if (membership.status === 'active' && membership.userId !== null) {
       await revokeMember(write, membership.userId);
+      await clearShareLinks(write);
     } else {
       await write.transaction.delete(memberships).where(eq(memberships.id, membershipId));
     }

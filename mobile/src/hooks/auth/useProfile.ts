@@ -18,15 +18,18 @@ export function useProfileRefresh(): void {
   const { reportError } = useServices();
   const { store } = useAccount();
 
-  useEffect(
-    () =>
-      store.subscribe((state, previousState) => {
-        if (state.refreshCount === previousState.refreshCount) return;
-        sessionManager.refreshProfile().catch((error: unknown) => {
-          // After an outage the stored profile stays until the next refresh.
-          if (!isExpectedError(error)) reportError(error);
-        });
-      }),
-    [reportError, sessionManager, store],
-  );
+  useEffect(() => {
+    function refreshProfile(): void {
+      sessionManager.refreshProfile().catch((error: unknown) => {
+        // After an outage the stored profile stays until the next refresh.
+        if (!isExpectedError(error)) reportError(error);
+      });
+    }
+
+    // The first refresh can finish before the first screen has mounted.
+    if (store.getState().refreshCount > 0) refreshProfile();
+    return store.subscribe((state, previousState) => {
+      if (state.refreshCount !== previousState.refreshCount) refreshProfile();
+    });
+  }, [reportError, sessionManager, store]);
 }

@@ -25,7 +25,7 @@ export function PasswordFormScreen({ route }: RouteProps<'PasswordForm'>): React
         <Notice
           icon="shield-check-outline"
           tone="info"
-          message="This account’s password was set before your email was confirmed, so anyone could have chosen it. To keep you safe, we removed it and signed out every other device."
+          message="This account’s password was set before your email was confirmed, so anyone could have chosen it. To keep you safe, we removed it and signed out every other device. Any project share links have stopped working."
         />
       )}
       {needsCurrentPassword && (
