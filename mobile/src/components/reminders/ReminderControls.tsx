@@ -32,7 +32,7 @@ export function ReminderControls(): ReactElement {
         <SwitchRow
           appearance={{ icon: 'bell-ring', tone: 'accent' }}
           label="Remind me"
-          detail="For all your homes and cars"
+          detail="All homes and cars"
           isOn={status !== 'off'}
           onChange={setEnabled}
         />

@@ -50,7 +50,8 @@ export function LabelsScreen({ navigation, route }: RouteProps<'Labels'>): React
       {shownIds.length > 0 && (
         <View style={styles.hintRow}>
           <Text variant="detail" tone="muted" style={styles.hint}>
-            Print at 100% on Letter sheets of {LABELS_PER_PAGE} labels, each 2⅝ × 1 in.
+            Print at 100% on Letter sheets of {LABELS_PER_PAGE} labels, each
+            2⅝&nbsp;×&nbsp;1&nbsp;in.
           </Text>
           <TextButton
             label={areAllSelected ? 'Select none' : 'Select all'}
