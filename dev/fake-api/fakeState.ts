@@ -1,9 +1,9 @@
 import { DomainError, type HomeState, type Profile, type ResultMap } from '@gable/domain';
 import type { ApiRequest, ApiResponse } from '@gable/mobile/src/services/api/apiTransport';
 
+import { FakeAccounts } from './fakeAccounts';
 import { FakeFileStorage } from './FakeFileStorage';
 
-import { FakeAccounts } from './fakeAccounts';
 
 export interface FakeUser {
   profile: Profile;

@@ -6,8 +6,8 @@ import { TextInput } from 'react-native';
 import { createFakeLinks } from './fakeLinks';
 import { createFakeScanServices } from './fakeScanServices';
 import { FakeApi } from '../../fake-api/FakeApi';
-import { MemoryNotifications } from '../../stand-ins/MemoryNotifications';
 import { FakeBilling } from '../../stand-ins/FakeBilling';
+import { MemoryNotifications } from '../../stand-ins/MemoryNotifications';
 import { TestDevice } from '../TestDevice';
 import { createOwnerWithHome, HOUSE_FIELDS, TestUser } from '../TestUser';
 

@@ -1,15 +1,15 @@
 import { type Credentials, DomainError, type LoginInput, type SignUpInput } from '@gable/domain';
 import { eq } from 'drizzle-orm';
 
-import { lockProfileRow, toProfile } from '../accounts/profileRows';
-import { attachInvites } from '../members/inviteAttachment';
-import { requestMagicLink } from './magicLinks';
-import { runTransaction } from '../db/database';
-import { profiles } from '../db/schema/accounts';
-import type { ServerContext } from '../serverContext';
 import { createSession } from './authentication';
+import { requestMagicLink } from './magicLinks';
 import { hashPassword, verifyPassword } from './passwords';
 import { countAttempt, type RateLimit, refundAttempt } from './rateLimits';
+import { lockProfileRow, toProfile } from '../accounts/profileRows';
+import { runTransaction } from '../db/database';
+import { profiles } from '../db/schema/accounts';
+import { attachInvites } from '../members/inviteAttachment';
+import type { ServerContext } from '../serverContext';
 
 const FAILED_LOGINS_PER_EMAIL: RateLimit = {
   name: 'login_email',
