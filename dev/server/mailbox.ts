@@ -8,6 +8,7 @@ import { z } from 'zod';
 import { runQuery } from './runQuery';
 
 const POLL_INTERVAL_MS = 20;
+const LOOPBACK_ADDRESSES = ['127.0.0.1', '::ffff:127.0.0.1', '::1'];
 
 /** Stands in for SMTP in `npm run dev`. */
 export const consoleMailer: Mailer = {
@@ -49,8 +50,8 @@ export function registerMailboxRoute(server: Server, mailbox: Mailbox, databaseU
       },
     },
     async ({ query, socket }) => {
-      if (socket.remoteAddress !== '127.0.0.1') {
-        throw new DomainError('not_found', 'the mailbox answers 127.0.0.1 only');
+      if (!LOOPBACK_ADDRESSES.includes(socket.remoteAddress ?? '')) {
+        throw new DomainError('not_found', 'the mailbox answers loopback addresses only');
       }
       await waitForMailJobs(databaseUrl);
       return mailbox.messages.filter((message) => message.to === query.to);

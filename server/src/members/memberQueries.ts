@@ -9,7 +9,7 @@ import { isActiveMember } from '../homes/homeAccess';
 export const IS_PENDING = eq(memberships.status, 'invited');
 const IS_ACTIVE = eq(memberships.status, 'active');
 
-export interface PendingInvite {
+interface PendingInvite {
   id: string;
   homeId: string;
   homeName: string;
