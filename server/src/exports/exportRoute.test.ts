@@ -4,6 +4,7 @@ import path from 'node:path';
 import { seedDemoHousehold } from '@gable/dev/seed/seedDemoHousehold';
 import { previewTable } from '@gable/dev/testing/csvImport';
 import { downloadBytes, readZipEntries } from '@gable/dev/testing/downloads';
+import { createHousehold } from '@gable/dev/testing/households';
 import { setUpTestServer } from '@gable/dev/testing/setUpTestServer';
 import { compareStrings, readCsvTable } from '@gable/domain';
 import { describe, expect, it } from 'vitest';
@@ -87,6 +88,14 @@ it('omits a deleted document and its pages', async () => {
   await home.deleteRecord('documents', documentId);
 
   expect(await fetchExportText(home)).not.toContain('Survey');
+});
+
+it('is available to a member who is not the owner', async () => {
+  const { member, home } = await createHousehold(transport);
+
+  const entries = readZipEntries(await downloadBytes(member.api, `/homes/${home.id}/export`));
+
+  expect(JSON.parse(entries.get('Records/home.json'))).toMatchObject({ id: home.id });
 });
 
 it('omits share tokens', async () => {

@@ -117,6 +117,18 @@ describe('import', () => {
     expect(await screen.findByText('2 of 2 matched')).toBeOnTheScreen();
   });
 
+  it('returns to the columns with the reason when the phone cannot save', async () => {
+    const { phone } = await pickCsv(Buffer.from('Name\nFurnace'));
+    await pressButton('Preview');
+    await screen.findByText('Review import');
+    jest.spyOn(phone.services.storage, 'multiSet').mockRejectedValueOnce(new Error('disk is full'));
+
+    await pressButton('Import 1 item');
+
+    await screen.findByText(/Couldn’t save on this phone/);
+    expect(screen.getByText('Match columns')).toBeOnTheScreen();
+  });
+
   it('says how to save a file that is not UTF-8', async () => {
     await pickCsv(Buffer.from('Name\nÉchelle', 'latin1'));
 
