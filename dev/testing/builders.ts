@@ -86,6 +86,7 @@ export function buildTask(overrides: Partial<Task> = {}): Task {
     status: 'open',
     completedAt: null,
     completedOn: null,
+    completedOdometer: null,
     ...overrides,
   };
 }

@@ -26,6 +26,7 @@ export * from './models/task';
 export * from './models/unit';
 export * from './mutations/applyMutation';
 export * from './mutations/applyMutationBatch';
+export * from './mutations/dueOdometers';
 export * from './mutations/homeEdits';
 export * from './mutations/homeState';
 export * from './mutations/mutation';

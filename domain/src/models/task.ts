@@ -51,6 +51,8 @@ export const taskSchema = recordMetadataSchema.extend({
   completedAt: timestampSchema.nullable(),
   /** The phone's date at completion. `completedAt` is later when the phone was offline. */
   completedOn: calendarDateSchema.nullable(),
+  /** The reading that was entered at completion. */
+  completedOdometer: odometerSchema.nullable(),
 });
 
 export const taskCompletionSchema = z.strictObject({

@@ -1,18 +1,24 @@
+import { addMissingDueOdometers, hasOdometerReading } from './dueOdometers';
 import { advanceOdometer, buildUpdatedHome } from './homeEdits';
 import type { HomeChanges, HomeState } from './homeState';
 import type { Edit, MutationContext } from './mutation';
 import { buildEditedRecord, getExistingRecord, type RecordEdit } from './recordEdits';
-import { applyTaskCompletion, applyTaskSkip } from './taskEdits';
+import { applyTaskCompletion, applyTaskSkip, isSkippedTask } from './taskEdits';
 import { findNestingError } from '../rules/parts';
 
 const NO_CHANGES: HomeChanges = { records: {} };
 
 /**
  * Computes what `edit` changes in `state`, or throws a DomainError. The phone and the server both
- * call it. `state` must hold the records of `listEditReferences(edit)` and, for an item, its
- * ancestors and parts.
+ * call it. `state` must hold the records of `listEditReferences(edit)`; for an item, its ancestors
+ * and parts; and for an odometer reading, the mileage tasks that have no due reading.
  */
 export function applyMutation(state: HomeState, edit: Edit, context: MutationContext): HomeChanges {
+  const changes = applyEdit(state, edit, context);
+  return hasOdometerReading(edit) ? addMissingDueOdometers(state, changes, context) : changes;
+}
+
+function applyEdit(state: HomeState, edit: Edit, context: MutationContext): HomeChanges {
   switch (edit.type) {
     case 'updateHome':
       return { home: buildUpdatedHome(state.home, edit.fields), records: {} };
@@ -37,6 +43,7 @@ function applyRecordEdit(
 ): HomeChanges {
   if (edit.table === 'items') return applyItemEdit(state, edit, context);
   if (edit.table === 'serviceEvents') return applyServiceEventEdit(state, edit, context);
+  if (edit.table === 'tasks') return applyTaskEdit(state, edit, context);
   if (edit.table === 'projects') return applyProjectEdit(state, edit, context);
   const record = buildEditedRecord(state, edit.table, edit, context);
   return record ? { records: { [edit.table]: [record] } } : NO_CHANGES;
@@ -74,6 +81,15 @@ function applyServiceEventEdit(
   const home =
     previousReading === state.home.odometer ? { ...state.home, odometer: null } : state.home;
   return { home: advanceOdometer(home, event.odometer), records };
+}
+
+function applyTaskEdit(state: HomeState, edit: RecordEdit, context: MutationContext): HomeChanges {
+  // Restoring a skipped occurrence would leave its series with two open tasks.
+  if (edit.type === 'restore' && isSkippedTask(state.records.tasks, edit.recordId)) {
+    return NO_CHANGES;
+  }
+  const task = buildEditedRecord(state, 'tasks', edit, context);
+  return task ? { records: { tasks: [task] } } : NO_CHANGES;
 }
 
 function applyProjectEdit(

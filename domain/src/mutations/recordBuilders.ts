@@ -108,6 +108,7 @@ export const RECORD_BUILDERS: { [Table in TableName]: RecordBuilder<RecordByTabl
         status: 'open',
         completedAt: null,
         completedOn: null,
+        completedOdometer: null,
       };
       return mergeTaskFields(emptyTask, fields, members);
     },

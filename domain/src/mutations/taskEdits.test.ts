@@ -2,7 +2,6 @@ import { applyEdits, buildCar, buildHomeState, buildTask } from '@gable/dev/test
 import { expect, it } from 'vitest';
 
 import { buildUpdateEdit } from './mutation';
-import { buildOdometerEdits } from './taskEdits';
 
 function listTasks(state, status) {
   return [...state.records.tasks.values()].filter((task) => task.status === status);
@@ -82,19 +81,4 @@ it('counts the next due reading from the reading at completion', () => {
   expect(listTasks(completeOpenTask(state, { odometer: 65_200 }), 'open')[0].dueOdometer).toBe(
     70_200,
   );
-});
-
-it('gives a due reading only to the mileage tasks that lack one when the odometer is set', () => {
-  const tasks = [
-    buildTask({ odometerInterval: 5000 }),
-    buildTask({ odometerInterval: 5000, dueOdometer: 62_000 }),
-    buildTask(),
-  ];
-
-  const state = applyEdits(
-    buildHomeState({ tasks }, buildCar()),
-    ...buildOdometerEdits(61_000, tasks),
-  );
-
-  expect(listTasks(state, 'open').map((task) => task.dueOdometer)).toEqual([66_000, 62_000, null]);
 });

@@ -2,19 +2,19 @@ import { v5 as createUuidV5 } from 'uuid';
 
 import { advanceOdometer } from './homeEdits';
 import type { HomeChanges, HomeState } from './homeState';
-import { buildUpdateEdit, type Edit, type EditOfType, type MutationContext } from './mutation';
+import type { EditOfType, MutationContext } from './mutation';
 import type { Task } from '../models/task';
 import { isPastRestoreWindow } from '../rules/deletion';
-import {
-  computeFirstDueOdometer,
-  computeNextSchedule,
-  computeScheduleAfterSkip,
-  isRecurring,
-} from '../rules/recurrence';
+import { computeNextSchedule, computeScheduleAfterSkip, isRecurring } from '../rules/recurrence';
 
 /** Every phone derives the same id, so completions and skips of one task create one successor. */
 export function deriveSuccessorId(taskId: string): string {
   return createUuidV5('successor', taskId);
+}
+
+/** An open task has a successor only after a skip. */
+export function isSkippedTask(tasks: ReadonlyMap<string, Task>, taskId: string): boolean {
+  return tasks.get(taskId)?.status === 'open' && tasks.has(deriveSuccessorId(taskId));
 }
 
 export function applyTaskCompletion(
@@ -25,9 +25,8 @@ export function applyTaskCompletion(
 ): HomeChanges {
   if (task.status === 'done' || isPastRestoreWindow(task, now)) return { records: {} };
 
-  const successorId = deriveSuccessorId(task.id);
-  // An open task has a successor only after a skip, over which a completion takes precedence.
-  const wasSkipped = records.tasks.has(successorId);
+  // A completion takes precedence over another phone's skip.
+  const wasSkipped = isSkippedTask(records.tasks, task.id);
   const stampedTask = { ...task, revision, updatedAt: now };
   const tasks: Task[] = [
     {
@@ -35,6 +34,7 @@ export function applyTaskCompletion(
       status: 'done',
       completedAt: now,
       completedOn: edit.completedOn,
+      completedOdometer: edit.odometer ?? null,
       deletedAt: wasSkipped ? null : task.deletedAt,
     },
   ];
@@ -43,7 +43,7 @@ export function applyTaskCompletion(
     tasks.push({
       ...stampedTask,
       ...computeNextSchedule(task, edit.completedOn, edit.odometer ?? home.odometer),
-      id: successorId,
+      id: deriveSuccessorId(task.id),
       createdAt: now,
     });
   }
@@ -55,7 +55,7 @@ export function applyTaskCompletion(
  * concurrent skip or completion of the same occurrence consume the next one.
  */
 export function applyTaskSkip(
-  { home, records }: HomeState,
+  { home }: HomeState,
   task: Task,
   edit: EditOfType<'skipTask'>,
   { now, revision }: MutationContext,
@@ -64,30 +64,12 @@ export function applyTaskSkip(
     return { records: {} };
   }
 
-  const successorId = deriveSuccessorId(task.id);
   const stampedTask = { ...task, revision, updatedAt: now };
-  const tasks: Task[] = [{ ...stampedTask, deletedAt: now }];
-  // A skipped occurrence that was restored already has its successor.
-  if (!records.tasks.has(successorId)) {
-    tasks.push({
-      ...stampedTask,
-      ...computeScheduleAfterSkip(task, edit.skippedOn, home.odometer),
-      id: successorId,
-      createdAt: now,
-    });
-  }
-  return { records: { tasks } };
-}
-
-/** Sets the car's odometer, and gives a due reading to each mileage task in `tasks` that lacks one. */
-export function buildOdometerEdits(odometer: number, tasks: readonly Task[]): Edit[] {
-  const taskEdits = tasks
-    .filter(
-      (task) =>
-        task.status === 'open' && task.odometerInterval !== null && task.dueOdometer === null,
-    )
-    .map((task) =>
-      buildUpdateEdit('tasks', task.id, { dueOdometer: computeFirstDueOdometer(task, odometer) }),
-    );
-  return [{ type: 'updateHome', fields: { odometer } }, ...taskEdits];
+  const successor = {
+    ...stampedTask,
+    ...computeScheduleAfterSkip(task, edit.skippedOn, home.odometer),
+    id: deriveSuccessorId(task.id),
+    createdAt: now,
+  };
+  return { records: { tasks: [{ ...stampedTask, deletedAt: now }, successor] } };
 }

@@ -62,6 +62,10 @@ export function listScheduleFacts(task: Task, home: Home): Fact[] {
       label: task.due === null ? 'Due at' : 'Or, if sooner, at',
       value: task.dueOdometer !== null && formatDistance(task.dueOdometer, home),
     },
+    {
+      label: 'Done at',
+      value: task.completedOdometer !== null && formatDistance(task.completedOdometer, home),
+    },
     { label: 'Repeats', value: describeRecurrence(task, home) },
     { label: 'Repeats from', value: repeatsFromCompletion && 'The day it’s finished' },
   ];

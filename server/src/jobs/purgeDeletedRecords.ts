@@ -51,6 +51,7 @@ const TOMBSTONE_FIELDS: { [Table in TableName]: Omit<RecordByTable[Table], keyof
       status: 'open',
       completedAt: null,
       completedOn: null,
+      completedOdometer: null,
     },
     expenses: { ...EXPENSE_DEFAULTS, date: TOMBSTONE_DATE, amountCents: 0 },
     projects: { ...PROJECT_DEFAULTS, title: TOMBSTONE_NAME, shareToken: null, shareExpires: null },

@@ -1,15 +1,17 @@
 import {
   type Edit,
   groupByKey,
+  hasOdometerReading,
   listEditReferences,
   type RecordLists,
   type RecordReference,
 } from '@gable/domain';
-import { sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 
 import { RECORD_TABLES } from './recordTables';
 import { isAnyOf } from '../db/columns';
 import type { Queryable } from '../db/database';
+import { tasks } from '../db/schema/records';
 
 function canChangeNesting(edit: Edit): boolean {
   if (!('table' in edit) || edit.table !== 'items') return false;
@@ -49,6 +51,23 @@ async function listHierarchyReferences(
   return rows.map(({ id }) => ({ table: 'items', id }));
 }
 
+/** The mileage tasks with no due reading, to which an odometer reading in `edits` gives one. */
+async function listMileageTaskReferences(
+  transaction: Queryable,
+  homeId: string,
+  edits: Edit[],
+): Promise<RecordReference[]> {
+  if (!edits.some(hasOdometerReading)) return [];
+
+  const rows = await transaction
+    .select({ id: tasks.id })
+    .from(tasks)
+    .where(
+      and(eq(tasks.homeId, homeId), isNotNull(tasks.odometerInterval), isNull(tasks.dueOdometer)),
+    );
+  return rows.map(({ id }) => ({ table: 'tasks', id }));
+}
+
 interface EditedRecords {
   records: RecordLists;
   /** The referenced ids that belong to other homes. */
@@ -64,6 +83,7 @@ export async function loadEditedRecords(
   const references = [
     ...edits.flatMap(listEditReferences),
     ...(await listHierarchyReferences(transaction, homeId, edits)),
+    ...(await listMileageTaskReferences(transaction, homeId, edits)),
   ];
   let records: RecordLists = {};
   const foreignRecordIds = new Set<string>();

@@ -1,13 +1,10 @@
-import { buildOdometerEdits } from '@gable/domain';
-
 import { useOdometerPrompt } from './useOdometerPrompt';
-import { useHome, useRecords } from '../core/useOpenHome';
+import { useHome } from '../core/useOpenHome';
 import { useSaveEdits } from '../core/useRecordActions';
 
 /** Returns the function that asks for the open car's reading and saves it. */
 export function useUpdateOdometer(): () => void {
   const car = useHome();
-  const tasks = useRecords('tasks');
   const saveEdits = useSaveEdits();
   const openPrompt = useOdometerPrompt();
 
@@ -17,6 +14,6 @@ export function useUpdateOdometer(): () => void {
       title: 'Update odometer',
       message: 'The reading decides which tasks are due by mileage.',
       saveLabel: 'Save',
-      onSave: (odometer) => saveEdits(buildOdometerEdits(odometer, tasks)),
+      onSave: (odometer) => saveEdits([{ type: 'updateHome', fields: { odometer } }]),
     });
 }

@@ -1,8 +1,8 @@
 import {
   compareStrings,
-  deriveSuccessorId,
   getRecordName,
   isPastRestoreWindow,
+  isSkippedTask,
   RECORD_NOUNS,
   type RecordMaps,
   TABLE_NAMES,
@@ -26,8 +26,7 @@ function listDeletedRecords(records: RecordMaps): DeletedRecord[] {
     for (const record of records[table].values()) {
       if (record.deletedAt === null || isPastRestoreWindow(record, now)) continue;
       // Skipping an occurrence also sets `deletedAt`, but the task lives on in its successor.
-      const isOpenTask = records.tasks.get(record.id)?.status === 'open';
-      if (isOpenTask && records.tasks.has(deriveSuccessorId(record.id))) continue;
+      if (isSkippedTask(records.tasks, record.id)) continue;
       const name = getRecordName(record) || `Unnamed ${RECORD_NOUNS[table]}`;
       deletedRecords.push({ id: record.id, table, name, deletedAt: record.deletedAt });
     }

@@ -126,6 +126,22 @@ it('asks for the reading when a mileage task is completed', async () => {
   expect(await screen.findByText('Change the oil done. Next: 70,200 mi')).toBeOnTheScreen();
 });
 
+it('prefills a later service with the reading of the completion', async () => {
+  const phone = await createPhoneWithHome(DRIVEN_CAR_FIELDS);
+  const recordId = await phone.home.createRecord('tasks', OIL_TASK_FIELDS);
+  await phone.home.saveEdits([
+    { type: 'completeTask', recordId, completedOn: '2025-03-10', odometer: 60_900 },
+  ]);
+  await renderApp(phone);
+  await openTab('Tasks');
+  await pressSegment('Done');
+  await pressButton(/^Change the oil/);
+
+  await pressButton('Log service');
+
+  expect(await screen.findByDisplayValue('60900')).toBeOnTheScreen();
+});
+
 it('leaves a mileage task open when its dialog is cancelled', async () => {
   await openTaskList(OIL_TASK_FIELDS, DRIVEN_CAR_FIELDS);
   await pressButton(/^Change the oil/);

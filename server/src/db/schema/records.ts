@@ -209,6 +209,7 @@ export const tasks = pgTable(
     status: taskStatus().notNull(),
     completedAt: isoTimestamp(),
     completedOn: date(),
+    completedOdometer: integer(),
   },
   (table) => [
     ...indexMetadata(table),

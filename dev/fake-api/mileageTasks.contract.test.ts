@@ -1,0 +1,66 @@
+import { toCalendarDate } from '@gable/domain';
+import { describe, expect, it } from 'vitest';
+
+import { FakeApi } from './FakeApi';
+import { setUpTestServer } from '../testing/setUpTestServer';
+import { CAR_FIELDS, createOwnerWithHome } from '../testing/TestUser';
+
+const testServer = await setUpTestServer();
+const TODAY = toCalendarDate(new Date());
+
+describe.each([
+  ['the server', testServer.transport],
+  ['the fake', new FakeApi()],
+])('%s, for a car with no reading', (_name, transport) => {
+  async function createMileageTask() {
+    const { home } = await createOwnerWithHome(transport, { ...CAR_FIELDS, odometer: null });
+    const taskId = await home.createRecord('tasks', {
+      title: 'Change the oil',
+      odometerInterval: 5000,
+    });
+    const fetchTask = async () =>
+      (await home.fetchRecords('tasks')).find(({ id }) => id === taskId);
+    return { home, taskId, fetchTask };
+  }
+
+  it('sets the due reading from an edit of the car', async () => {
+    const { home, fetchTask } = await createMileageTask();
+
+    await home.saveEdits([{ type: 'updateHome', fields: { odometer: 61_000 } }]);
+
+    expect(await fetchTask()).toMatchObject({ dueOdometer: 66_000 });
+  });
+
+  it('sets the due reading from a logged service', async () => {
+    const { home, fetchTask } = await createMileageTask();
+
+    await home.createRecord('serviceEvents', {
+      description: 'Alignment',
+      date: TODAY,
+      odometer: 61_000,
+    });
+
+    expect(await fetchTask()).toMatchObject({ dueOdometer: 66_000 });
+  });
+
+  it('sets the due reading from the completion of another task', async () => {
+    const { home, fetchTask } = await createMileageTask();
+    const recordId = await home.createRecord('tasks', { title: 'Rotate tires' });
+
+    await home.saveEdits([
+      { type: 'completeTask', recordId, completedOn: TODAY, odometer: 61_000 },
+    ]);
+
+    expect(await fetchTask()).toMatchObject({ dueOdometer: 66_000 });
+  });
+
+  it('stores the reading of a completion on the done task', async () => {
+    const { home, taskId, fetchTask } = await createMileageTask();
+
+    await home.saveEdits([
+      { type: 'completeTask', recordId: taskId, completedOn: TODAY, odometer: 61_000 },
+    ]);
+
+    expect(await fetchTask()).toMatchObject({ status: 'done', completedOdometer: 61_000 });
+  });
+});

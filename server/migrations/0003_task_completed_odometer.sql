@@ -1,0 +1,1 @@
+ALTER TABLE "tasks" ADD COLUMN "completed_odometer" integer;
