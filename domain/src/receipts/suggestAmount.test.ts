@@ -23,6 +23,16 @@ describe('suggestAmount', () => {
       'a product named Total',
       'TOTAL CARE RINSE 6.99\nBTL DEPOSIT 0.10\n**** BALANCE 84.50\nVISA 84.50',
     ],
+    ['a discounted product named Total', 'RINSE TOTAL 99.00\nSUBTOTAL 80.00\nTOTAL 84.50'],
+    [
+      'suggested tips on rows of their own',
+      'Total 84.50\nTip 15.00\nTotal 99.50\nTip 17.00\nTotal 101.50',
+    ],
+    [
+      'the total of a savings summary',
+      'BALANCE 84.50\nVISA 84.50\nCHANGE 0.00\nMember savings 90.00\nTotal 90.00',
+    ],
+    ['a balance that equals the deposit', 'Total 84.50\nDeposit 42.25\nBalance due 42.25'],
     ['fuel volume and unit price', 'GALLONS 121.130\nPRICE/GAL $3.999\nFUEL SALE $84.50'],
     ['a phone number and a date', '416.555.0142\n27.11.2025\nRepair 84.50'],
   ])('ignores %s', (_, text) => {

@@ -27,6 +27,22 @@ function removeCashBackTotals(amounts: readonly ReceiptAmount[]): ReceiptAmount[
   return amounts.filter(({ cents }) => !sums.includes(cents));
 }
 
+/** A "total" above the subtotal is a product's name or one section of the bill. */
+function removeItemTotals(amounts: readonly ReceiptAmount[]): ReceiptAmount[] {
+  const subtotalIndex = amounts.findIndex(({ kind }) => kind === 'subtotal');
+  const lastTotalIndex = amounts.findLastIndex(({ kind }) => kind === 'total');
+  if (lastTotalIndex < subtotalIndex) return [...amounts];
+  return amounts.filter(({ kind }, index) => kind !== 'total' || index > subtotalIndex);
+}
+
+/** Several tips, each with its own total, are choices. Only a payment confirms one. */
+function removeSuggestedTotals(amounts: readonly ReceiptAmount[]): ReceiptAmount[] {
+  const sums = listPairSums(listByKind(amounts, 'total', 'due'), listByKind(amounts, 'tip'));
+  const tippedTotals = listByKind(amounts, 'total').filter((cents) => sums.includes(cents));
+  if (tippedTotals.length < 2) return [...amounts];
+  return amounts.filter(({ kind, cents }) => kind !== 'total' || !tippedTotals.includes(cents));
+}
+
 /** After a payment of the total, an unpaid balance is the rest of the bill or of a gift card. */
 function removeRemainingBalances(amounts: readonly ReceiptAmount[]): ReceiptAmount[] {
   const totalIndex = amounts.findIndex(({ kind }) => kind === 'total');
@@ -61,9 +77,12 @@ function rankAmounts(amounts: readonly ReceiptAmount[]): number[] {
   const chargesWithTip = listPairSums(charges, listByKind(amounts, 'tip'));
   const taxedSubtotals = listPairSums(listByKind(amounts, 'subtotal'), listByKind(amounts, 'tax'));
   const paidAmounts = listPaidAmounts(amounts);
+  // At a register, which prints the change, the balance is the whole bill. On an invoice it is not.
+  const hasChangeRow = amounts.some(({ kind }) => kind === 'change');
+  const totals = hasChangeRow ? listByKind(amounts, 'total', 'due') : listByKind(amounts, 'total');
   return [
     ...charges.filter((cents) => chargesWithTip.includes(cents)),
-    ...listByKind(amounts, 'total').filter((cents) => paidAmounts.includes(cents)),
+    ...totals.filter((cents) => paidAmounts.includes(cents)),
     ...paidAmounts.filter((cents) => taxedSubtotals.includes(cents)),
     ...listByKind(amounts, 'total', 'due'),
     ...(listByKind(amounts, 'change').length > 0 ? paidAmounts : []),
@@ -73,7 +92,8 @@ function rankAmounts(amounts: readonly ReceiptAmount[]): number[] {
 
 export function suggestAmount(rows: readonly OcrRow[]): Suggestion<number> {
   const amounts = findAmounts(rows.map(getRowText));
-  const rankedAmounts = rankAmounts(removeRemainingBalances(removeCashBackTotals(amounts)));
+  const billedAmounts = removeSuggestedTotals(removeItemTotals(amounts));
+  const rankedAmounts = rankAmounts(removeRemainingBalances(removeCashBackTotals(billedAmounts)));
   const largestAmounts = listLargest(amounts);
   const isFreeOfCharge =
     amounts.some(({ kind }) => kind === 'total') &&

@@ -45,6 +45,12 @@ describe('suggestDate', () => {
     },
   );
 
+  it('ignores a date whose label ends the previous row with a colon', () => {
+    const text = 'Next service due:\n06/02/2025 or 48,500 miles\nDate 03/02/2025';
+
+    expect(suggestFromText(text).value).toBe('2025-03-02');
+  });
+
   it('ignores both ends of a billing period', () => {
     expect(suggestFromText('Period 01/01/2025 - 01/31/2025\nIssued 02/04/2025').value).toBe(
       '2025-02-04',

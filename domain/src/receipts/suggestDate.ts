@@ -30,8 +30,13 @@ const FRENCH_WORD = createWordPattern('sous.?total|tvq|facture|montant');
 const MAX_LABEL_WORD_COUNT = 4;
 const RECENT_DAY_COUNT = 60;
 
-/** The cell above the one that holds only `dateText`, when both rows have the same columns. */
+/**
+ * The previous row when it ends with a colon. Otherwise the cell above the one that holds only
+ * `dateText`, when both rows have the same columns.
+ */
 function findHeading(dateText: string, row: OcrRow, previousRow: OcrRow = []): string {
+  const previousText = foldText(getRowText(previousRow));
+  if (previousRow.length === 1 && previousText.endsWith(':')) return previousText;
   if (previousRow.length !== row.length) return '';
   const cellIndex = row.findIndex(({ text }) => foldText(text).replace(/\.$/, '') === dateText);
   const heading = foldText(previousRow[cellIndex]?.text ?? '');

@@ -23,6 +23,8 @@ describe('suggestVendor', () => {
       'Tell us how we did\nFree Tape Measure\nSurvey code 4471\nLarch Hardware\n12 Elm St',
     ],
     ['below a slogan, by its website', 'Tools for every job\nLarch Hardware\nlarchhardware.com'],
+    ['below a slogan, by its words', 'Where the job gets done\nLarch Hardware\n12 Elm St'],
+    ['below a slogan, by its punctuation', 'Build more. Spend less.\nLarch Hardware\n12 Elm St'],
     ['in a two-row logo', 'Larch\nHardware\nTOTAL 4.00\nwww.larchhardware.com'],
     [
       'in the closing greeting',
@@ -39,9 +41,15 @@ describe('suggestVendor', () => {
     '9-Twelve',
     'Gagnon, Côté et Fils inc.',
     'Elm Street Cafe',
+    'Larch Bros. Hardware',
+    'Where Pigs Fly',
     'Your Corner Grocer',
   ])('keeps %s intact', (name) => {
     expect(suggestFromText(`${name}\n12 Elm St`).value).toBe(name);
+  });
+
+  it('joins two stacked words in capitals', () => {
+    expect(suggestFromText('LARCH\nTOOLS\n12 Elm St').value).toBe('LARCH TOOLS');
   });
 
   it('keeps the first line as a candidate', () => {

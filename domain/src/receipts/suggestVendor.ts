@@ -3,6 +3,7 @@ import { getRowText, type OcrRow } from './ocrRows';
 import { listCandidates, type Suggestion } from './suggestion';
 import {
   isContactDetail,
+  isSlogan,
   parseGreetingName,
   parseVendorName,
   parseWebsiteName,
@@ -11,6 +12,7 @@ import { foldText, joinParts, truncateText } from '../rules/text';
 
 const MAX_HEADER_ROW_COUNT = 15;
 const MIN_PREFIX_LENGTH = 4;
+const MAX_LOGO_LENGTH_DIFFERENCE = 2;
 
 /** The first price, or the customer's address block of an invoice. */
 const HEADER_END =
@@ -18,6 +20,7 @@ const HEADER_END =
 
 const SURVEY_WORD = /survey|feedback|sweepstakes|validation|sondage/i;
 const NAME_CONTINUATION = /^(?:& |(?:inc|ltd|llc|co)\W?$)/i;
+const LOGO_WORD = /^[\p{Lu}'’]{3,}$/u;
 
 function createNameKey(name: string): string {
   return foldText(name)
@@ -61,6 +64,15 @@ function listJoinedNames(names: readonly string[]): string[] {
     ]);
 }
 
+/** The first two rows as one name, when they are capitalized words of about the same length. */
+function listStackedNames(rows: readonly OcrRow[]): string[] {
+  const [firstText = '', secondText = ''] = rows.map(getRowText);
+  const isStacked =
+    Math.abs(firstText.length - secondText.length) <= MAX_LOGO_LENGTH_DIFFERENCE &&
+    [firstText, secondText].every((text) => LOGO_WORD.test(text) && parseVendorName(text) !== null);
+  return isStacked ? [`${firstText} ${secondText}`] : [];
+}
+
 /** A survey invitation can precede the name, and some of its rows look like names. */
 function rankLetterheadNames(rows: readonly OcrRow[]): string[] {
   const surveyEndIndex = rows.findLastIndex((row) => SURVEY_WORD.test(getRowText(row))) + 1;
@@ -81,19 +93,23 @@ function rankVendors(rows: readonly OcrRow[]): string[] {
   const mentionKeys = [...greetingNames, ...websiteNames].map(createNameKey);
   const startsWithArticle = /^the$/i.test(headerNames[0] ?? '');
   const contactIndex = rowTexts.findIndex(isContactDetail);
-
-  return [
-    ...listJoinedNames(headerNames).filter(
-      (name) => startsWithArticle || mentionKeys.includes(createNameKey(name)),
-    ),
-    ...headerNames.filter((name) =>
-      mentionKeys.some((key) => haveSamePrefix(key, createNameKey(name))),
-    ),
+  const unconfirmedNames = [
     ...rankLetterheadNames(
       contactIndex === -1 ? headerRows : headerRows.slice(0, contactIndex + 1),
     ),
     ...greetingNames,
     ...listNames(rows.filter((_, index) => index === contactIndex - 1)),
+  ];
+
+  return [
+    ...listJoinedNames(headerNames).filter(
+      (name) => startsWithArticle || mentionKeys.some((key) => key.startsWith(createNameKey(name))),
+    ),
+    ...headerNames.filter((name) =>
+      mentionKeys.some((key) => haveSamePrefix(key, createNameKey(name))),
+    ),
+    ...listStackedNames(headerRows),
+    ...unconfirmedNames.filter((name) => !isSlogan(name)),
     ...websiteNames.slice(0, 1),
     ...headerNames,
   ];

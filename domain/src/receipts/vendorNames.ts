@@ -35,6 +35,20 @@ const NON_VENDOR_TEXT = createWordPattern(
   '^(?:sub|sous|grand)?.?total$|(?:amount|balance|total) due|qty|items?|amount|description|[gh]st|tps|tvq|tel|fax',
 );
 
+/** Verbs, adverbs and claims, which a sentence has and a name rarely does. */
+const SLOGAN_WORD = createWordPattern(
+  "^(?:how|where|more|get|let'?s)|is|are|it's|our|always|never|every(?:one|day|thing)?|prices",
+  '^(?:since|est\\.?) \\d{4}|^(?:proudly|serving|open \\d+)|(?:family|locally).owned',
+  'toujours|chaque|depuis|bas prix',
+);
+/** A period after a word that is too long for an abbreviation. */
+const SENTENCE_END = /[a-z]{4}(?<!corp|bros|assoc|dept|ltee)\.+(?: (?!inc|ltd|llc)|$)/;
+
+export function isSlogan(text: string): boolean {
+  const foldedText = foldText(text);
+  return text.includes(' ') && (SLOGAN_WORD.test(foldedText) || SENTENCE_END.test(foldedText));
+}
+
 export function isContactDetail(text: string): boolean {
   return STREET_ADDRESS.test(foldText(text)) || LOCALITY.test(text) || PHONE_NUMBER.test(text);
 }
