@@ -79,6 +79,16 @@ export const DOCUMENT_FILE_ROUTES: FakeRoute[] = [
   },
   {
     method: 'GET',
+    path: '/documents/:id/pages',
+    handleRequest: (state, request, documentId) => {
+      const { pageKeys, deletedAt } = requireDocument(state, request, documentId);
+      if (deletedAt || pageKeys.length === 0)
+        throw new DomainError('not_found', `document ${documentId} has no pages`);
+      return { status: 200, body: Buffer.from(`%PDF-${'\n/Type /Page'.repeat(pageKeys.length)}`) };
+    },
+  },
+  {
+    method: 'GET',
     path: '/pages/:id',
     handleRequest: (state, request, key) => {
       const document = requireDocument(state, request, state.files.rowByKey.get(key)?.documentId);

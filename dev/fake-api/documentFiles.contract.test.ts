@@ -33,6 +33,19 @@ describe.each([
     return (await home.fetchState()).records.documents.get(documentId);
   }
 
+  it('joins the pages into one PDF', async () => {
+    await home.addPage(documentId);
+    await home.addPage(documentId);
+
+    const pdf = await home.downloadFile(`/documents/${documentId}/pages`);
+
+    expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(2);
+  });
+
+  it('has no PDF of a document without pages', async () => {
+    expect((await user.sendRequest('GET', `/documents/${documentId}/pages`)).status).toBe(404);
+  });
+
   it('returns an uploaded page unchanged', async () => {
     const key = await home.addPage(documentId);
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { FileHandle } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 
 import {
@@ -16,6 +17,12 @@ import { z } from 'zod';
 
 import { createFileNotFoundError } from './documentFileQueries';
 import type { PageStorage } from './PageStorage';
+
+interface StoredFile {
+  homeId: string;
+  key: string;
+  variant: FileVariant;
+}
 
 export const uploadHeadersSchema = z.looseObject({
   'idempotency-key': z.string().min(1).max(MAX_NAME_LENGTH).optional(),
@@ -47,19 +54,28 @@ export async function receiveFile(request: FastifyRequest, kind: UploadKind): Pr
   return bytes;
 }
 
-export async function sendStoredFile(
+export async function openStoredFile(
   reply: FastifyReply,
   pageStorage: PageStorage,
-  { homeId, key, variant }: { homeId: string; key: string; variant: FileVariant },
-): Promise<FastifyReply> {
+  { homeId, key, variant }: StoredFile,
+): Promise<FileHandle> {
   const handle = await pageStorage.openFile(homeId, key, variant);
   if (!handle) {
     reply.log.warn({ homeId, key, variant }, 'file is missing from the storage directory');
     throw createFileNotFoundError(key);
   }
+  return handle;
+}
+
+export async function sendStoredFile(
+  reply: FastifyReply,
+  pageStorage: PageStorage,
+  file: StoredFile,
+): Promise<FastifyReply> {
+  const handle = await openStoredFile(reply, pageStorage, file);
   const { size } = await handle.stat();
   return reply
-    .type(variant === 'pdf' ? 'application/pdf' : 'image/jpeg')
+    .type(file.variant === 'pdf' ? 'application/pdf' : 'image/jpeg')
     .header('content-length', size)
     .send(handle.createReadStream());
 }

@@ -1,3 +1,6 @@
+import { rm } from 'node:fs/promises';
+import path from 'node:path';
+
 import { buildPdf } from '@gable/dev/testing/buildPdf';
 import { setUpTestServer } from '@gable/dev/testing/setUpTestServer';
 import { startTestServer } from '@gable/dev/testing/testServer';
@@ -52,6 +55,18 @@ it('replaces the text of a replaced PDF', async () => {
   await home.addPdf(document.id, await buildPdf(['New policy']));
 
   expect(await home.fetchRecords('documents')).toMatchObject([{ ocrText: 'New policy' }]);
+});
+
+it('refuses to join the pages when the file of one is missing', async () => {
+  const { user, home } = await createOwnerWithHome(defaultServer.transport);
+  const documentId = await home.createRecord('documents', { title: 'Deed' });
+  await home.addPage(documentId);
+  const missingKey = await home.addPage(documentId);
+  await rm(path.join(defaultServer.storageDirectory, 'homes', home.id, `${missingKey}.jpg`));
+
+  const response = await user.sendRequest('GET', `/documents/${documentId}/pages`);
+
+  expect(response.status).toBe(404);
 });
 
 it.each([{ timeoutMs: 1 }, { maxMemoryBytes: 1 }])(

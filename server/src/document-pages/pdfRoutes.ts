@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
-
 import {
+  deriveFileKey,
   documentSchema,
   DomainError,
   type HomeDocument,
@@ -24,6 +23,7 @@ import {
 import { getUploadKey, receiveFile, sendStoredFile, uploadHeadersSchema } from './fileTransfer';
 import { buildPageFiles } from './pageImages';
 import type { NewFile } from './PageStorage';
+import { sendPagesAsPdf } from './sendPagesAsPdf';
 
 /** Marks the document's PDF and the pages rendered from it as removed, and returns their keys. */
 async function removePdfRows({ transaction, document, now }: DocumentWrite): Promise<string[]> {
@@ -49,7 +49,12 @@ async function savePdf(
   pdf: Buffer,
 ): Promise<HomeDocument> {
   const { pageImages, text, pageCount, failure } = await context.pdfRenderer.renderPdf(pdf);
-  const pages = pageImages.map((jpeg) => ({ key: randomUUID(), kind: 'pdf_page' as const, jpeg }));
+  // With derived keys, a retry overwrites the files of an attempt that did not commit.
+  const pages = pageImages.map((jpeg, index) => ({
+    key: deriveFileKey(caller.documentId, `${pdfKey}/${index}`),
+    kind: 'pdf_page' as const,
+    jpeg,
+  }));
   const files: NewFile[] = [{ key: pdfKey, variant: 'pdf', bytes: pdf }];
   for (const { key, jpeg } of pages) files.push(...(await buildPageFiles(key, jpeg)));
 
@@ -113,6 +118,19 @@ export function registerPdfRoutes(server: Server, context: ServerContext): void 
       if (!pdfKey) throw new DomainError('not_found', `document ${id} has no PDF`);
       reply.header('content-disposition', 'attachment');
       return sendStoredFile(reply, pageStorage, { homeId, key: pdfKey, variant: 'pdf' });
+    },
+  );
+
+  server.get(
+    '/documents/:id/pages',
+    { schema: { summary: 'Download all pages as one PDF', params: idParamsSchema } },
+    async (request, reply) => {
+      const document = documentSchema.parse(
+        await readRecord(request.params.id, request.session.userId),
+      );
+      if (document.pageKeys.length === 0)
+        throw new DomainError('not_found', `document ${document.id} has no pages`);
+      return sendPagesAsPdf(reply, pageStorage, document);
     },
   );
 }

@@ -73,6 +73,20 @@ it('shares the page in view', async () => {
   );
 });
 
+it('shares all pages as one PDF', async () => {
+  const { phone } = await launchWithManual('Docs');
+  await pressButton(/^Owner’s guide/);
+
+  await pressButton('Share all');
+
+  await waitFor(() =>
+    expect(phone.services.sharing.shareFile).toHaveBeenCalledWith(
+      expect.objectContaining({ name: expect.stringMatching(/guide\.pdf$/) }),
+      'application/pdf',
+    ),
+  );
+});
+
 it('removes a page together with its text', async () => {
   const { phone, pageKeys } = await openManualForm();
 
