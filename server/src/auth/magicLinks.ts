@@ -14,7 +14,7 @@ import { generateToken, hashToken } from './tokens';
 import { NOW } from '../db/columns';
 import type { Queryable } from '../db/database';
 import { magicLinks } from '../db/schema/accounts';
-import { enqueueMailJob } from '../jobs/enqueueMailJob';
+import { enqueueJob } from '../jobs/enqueueJob';
 
 type MagicLink = typeof magicLinks.$inferSelect;
 
@@ -35,7 +35,7 @@ export async function requestMagicLink(
   await countAttempt(transaction, MAGIC_LINKS_PER_EMAIL, request.email);
   const id = randomUUID();
   await transaction.insert(magicLinks).values({ ...request, id });
-  await enqueueMailJob(transaction, 'send_magic_link', id);
+  await enqueueJob(transaction, 'send_magic_link', id);
 }
 
 /**

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { type FileHandle, mkdir, open, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { buildStoredFileName, type FileVariant, idSchema, parseFileKey } from '@gable/domain';
+import { buildStoredFileName, type FileVariant } from '@gable/domain';
 
 const FILE_VARIANTS: FileVariant[] = ['page', 'thumbnail', 'pdf'];
 const DIRECTORY_OPTIONS = { recursive: true, mode: 0o700 };
@@ -80,7 +80,7 @@ export class PageStorage {
     }
   }
 
-  /** The caller holds the home's row lock, which keeps `removeOrphanedFiles` away until it commits. */
+  /** The caller holds the home's row lock, so the home is not deleted meanwhile. */
   async publishFiles(homeId: string, stagedFiles: StagedFile[]): Promise<void> {
     const homeDirectory = this.getHomeDirectory(homeId);
     const createdPath = await mkdir(homeDirectory, DIRECTORY_OPTIONS);
@@ -89,16 +89,6 @@ export class PageStorage {
       await rename(stagingPath, this.getFilePath(homeId, key, variant));
     }
     await syncDirectory(homeDirectory);
-  }
-
-  async listHomeIds(): Promise<string[]> {
-    const names = await readdir(this.homesDirectory);
-    return names.filter((name) => idSchema.safeParse(name).success);
-  }
-
-  async listKeys(homeId: string): Promise<string[]> {
-    const names = await catchMissingPath(readdir(this.getHomeDirectory(homeId)));
-    return [...new Set(names?.map(parseFileKey))];
   }
 
   async deleteFiles(homeId: string, keys: string[]): Promise<void> {

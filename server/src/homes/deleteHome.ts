@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import { type HomeCaller, type HomeWrite, runHomeTransaction } from './homeTransaction';
 import { homes } from '../db/schema/homes';
 import { removeHomeFiles } from '../document-pages/fileRemoval';
+import { enqueueJob } from '../jobs/enqueueJob';
 import type { ServerContext } from '../serverContext';
 
 /** Deletes a home with every record and file, unless `assertAllowed` throws under the home's lock. */
@@ -14,6 +15,8 @@ export async function deleteHome(
   await runHomeTransaction(context, caller, async (write) => {
     assertAllowed(write);
     await write.transaction.delete(homes).where(eq(homes.id, caller.homeId));
+    // Removes the files even if this process stops after the commit.
+    await enqueueJob(write.transaction, 'remove_home_files', caller.homeId);
   });
   await removeHomeFiles(context, caller.homeId);
 }

@@ -3,8 +3,9 @@ import type { FastifyBaseLogger } from 'fastify';
 import { Logger, run, type Runner, type Task } from 'graphile-worker';
 import { z } from 'zod';
 
-import type { MailJobName } from './enqueueMailJob';
+import type { JobName } from './enqueueJob';
 import { purgeExpiredData } from './purgeExpiredData';
+import { removeHomeFiles } from '../document-pages/fileRemoval';
 import { sendInviteMail } from '../mail/inviteMail';
 import { sendMagicLinkMail } from '../mail/magicLinkMail';
 import type { Server, ServerContext } from '../serverContext';
@@ -13,13 +14,13 @@ const CONCURRENT_JOB_COUNT = 4;
 /** Daily at 08:00 UTC. `fill` makes up for a run that fell in a downtime. */
 const CRONTAB = '0 8 * * * purge_expired_data ?fill=1d';
 
-const mailPayloadSchema = z.object({ rowId: idSchema });
+const payloadSchema = z.object({ rowId: idSchema });
 
-function buildTaskList(context: ServerContext): Record<MailJobName | 'purge_expired_data', Task> {
+function buildTaskList(context: ServerContext): Record<JobName | 'purge_expired_data', Task> {
   return {
-    send_magic_link: (payload) =>
-      sendMagicLinkMail(context, mailPayloadSchema.parse(payload).rowId),
-    send_invite: (payload) => sendInviteMail(context, mailPayloadSchema.parse(payload).rowId),
+    send_magic_link: (payload) => sendMagicLinkMail(context, payloadSchema.parse(payload).rowId),
+    send_invite: (payload) => sendInviteMail(context, payloadSchema.parse(payload).rowId),
+    remove_home_files: (payload) => removeHomeFiles(context, payloadSchema.parse(payload).rowId),
     purge_expired_data: () => purgeExpiredData(context),
   };
 }

@@ -14,7 +14,7 @@ import { countAttempt, type RateLimit } from '../auth/rateLimits';
 import { profiles } from '../db/schema/accounts';
 import { memberships } from '../db/schema/homes';
 import { type HomeCaller, runHomeTransaction } from '../homes/homeTransaction';
-import { enqueueMailJob } from '../jobs/enqueueMailJob';
+import { enqueueJob } from '../jobs/enqueueJob';
 import type { ServerContext } from '../serverContext';
 
 const INVITES_PER_SENDER: RateLimit = {
@@ -73,7 +73,7 @@ export function sendInvite(
       .insert(memberships)
       .values(invite)
       .onConflictDoUpdate({ target: memberships.id, set: invite });
-    await enqueueMailJob(transaction, 'send_invite', invite.id);
+    await enqueueJob(transaction, 'send_invite', invite.id);
     return getMembership(transaction, invite.id, userId);
   });
 }

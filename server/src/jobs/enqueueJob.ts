@@ -2,15 +2,15 @@ import { sql } from 'drizzle-orm';
 
 import type { Queryable } from '../db/database';
 
-export type MailJobName = 'send_magic_link' | 'send_invite';
+export type JobName = 'send_magic_link' | 'send_invite' | 'remove_home_files';
 
 /**
  * The job commits or rolls back with `transaction`. Its payload is only the id of the row that the
- * mail is about, so the queue holds no address, token or code.
+ * job is about, so the queue holds no address, token or code.
  */
-export async function enqueueMailJob(
+export async function enqueueJob(
   transaction: Queryable,
-  jobName: MailJobName,
+  jobName: JobName,
   rowId: string,
 ): Promise<void> {
   await transaction.execute(
