@@ -13,6 +13,8 @@ describe('suggestVendor', () => {
     ['in a greeting', 'Welcome to Larch Hardware!\n12 Elm St'],
     ['in a French greeting', 'Bienvenue chez\nLarch Hardware'],
     ['below a title', '*** CUSTOMER COPY ***\nSALES RECEIPT\nLarch Hardware'],
+    ['below the kind of order', 'Self Checkout\nPREPAID RECEIPT\nLarch Hardware'],
+    ['below a promotion', 'Spring Rebate\nLarch Hardware'],
     ['beside a title', 'Larch Hardware INVOICE'],
     ['before a store number', '** Larch Hardware Store #0412 **'],
     ['before a branch name', 'Larch Hardware (Downtown)'],

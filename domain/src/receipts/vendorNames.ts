@@ -19,7 +19,7 @@ const LOCALITY =
 const PHONE_NUMBER = /(?:\b(?:tel|ph|phone)\W{0,3})?(?:1-)?\(?\d{3}\W{1,2}\d{3}\W\d{4}/i;
 
 const DOCUMENT_TITLE =
-  /(?:\b(?:sales?|tax|cash|customer|service|official|original|your|transaction|payment) )?\b(?:receipt|invoice|estimate|quote|statement|(?:work|repair) order|facture|re[cç]u|soumission)\b.*/i;
+  /(?:\b(?:sales?|tax|cash|customer|service|official|original|your|transaction|payment|purchase|prepaid|gift|fuel|guest|credit card) )?\b(?:receipt|invoice|estimate|quote|statement|(?:work|repair) order|facture|re[cç]u|soumission)\b.*/i;
 const BRANCH_SUFFIX =
   /(?:(?:\b(?:store|restaurant|magasin|succursale) ?)?# ?\d|\bstore \d|[-,] \d|\().*/i;
 
@@ -27,11 +27,13 @@ const NON_VENDOR_TEXT = createWordPattern(
   // Greetings and promotions
   'welcome|thanks?|thankyou|please|bienvenue|merci|^(?:hello|bonjour)$|have a|come again',
   'survey|feedback|sondage|chance|win|tell us|visit|visiting|download|join|sign up|save \\d',
-  'buy one|how was|you|(?<= )your|we|votre|vous|expires?|valid|return\\w*|see back|www|https?',
+  'coupons?|rebates?|sweepstakes|gift cards?|now hiring',
+  'buy one|how was|you|(?<=[ -])your|we|votre|vous|expires?|valid|return\\w*|see back|www|https?',
   // Transaction details
   'copy$|copie|duplicate|reprint|transaction|approved|cashier|server|served by|(?<= )number|manager|mgr|caissier',
   '^(?:order|check|chk|table|ticket|guests?|reg|pump|store|page|no)\\W{0,3}\\d+',
   '^(?:(?:cash )?sale|purchase|paid|order|check|table|store|date|cash|change|tax|dine.?in|take.?out|to go)$',
+  '^(?:self.?check.?out|pick.?up|carry.?out|drive.?thru|delivery|for here|eat in|guest check|pour emporter)$',
   '^(?:sub|sous|grand)?.?total$|(?:amount|balance|total) due|qty|items?|amount|description|[gh]st|tps|tvq|tel|fax',
 );
 
