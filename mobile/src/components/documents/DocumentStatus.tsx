@@ -9,6 +9,7 @@ import { describeUpload } from '../../utils/documentLabels';
 import { Button } from '../buttons/Button';
 import { Columns } from '../layout/Columns';
 import { Notice } from '../ui/Notice';
+import { ProgressBar } from '../ui/ProgressBar';
 
 /** Why some of a document's pages are not on the server, or have no preview. */
 export function DocumentStatus({ document }: { document: HomeDocument }): ReactElement | null {
@@ -17,6 +18,7 @@ export function DocumentStatus({ document }: { document: HomeDocument }): ReactE
 
   if (progress) {
     const { text, ...appearance } = describeUpload(progress);
+    const { status, uploadedCount, totalCount } = progress;
     return (
       <>
         <Notice
@@ -24,7 +26,13 @@ export function DocumentStatus({ document }: { document: HomeDocument }): ReactE
           title={text}
           message={progress.errorMessage ?? 'It’s saved on this phone.'}
         />
-        {progress.status === 'failed' && <FailedUploadActions documentId={document.id} />}
+        {status === 'uploading' && (
+          <ProgressBar
+            label="Upload progress"
+            fraction={totalCount > 1 ? uploadedCount / totalCount : undefined}
+          />
+        )}
+        {status === 'failed' && <FailedUploadActions documentId={document.id} />}
       </>
     );
   }
