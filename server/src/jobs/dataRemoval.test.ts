@@ -120,9 +120,9 @@ describe('the purge job', () => {
     ).toEqual([]);
   });
 
-  it('removes a file that no row refers to', async () => {
-    const { home, pageKey } = await createDocumentWithPage();
-    await runQuery('delete from homes where id = $1', [home.id]);
+  it('removes a file whose removal was interrupted', async () => {
+    const { pageKey } = await createDocumentWithPage();
+    await runQuery('update document_files set removed_at = now() where key = $1', [pageKey]);
 
     await runPurgeJob();
 
