@@ -37,6 +37,11 @@ export function foldText(text: string): string {
     .replace(/[“”]/g, '"')
     .replace(/[‐‑–—]/g, '-')
     .replace(/×/g, 'x')
+    .replace(/ø/g, 'o')
+    .replace(/ł/g, 'l')
+    .replace(/đ/g, 'd')
+    .replace(/ß/g, 'ss')
+    .replace(/æ/g, 'ae')
     .replace(/œ/g, 'oe');
 }
 

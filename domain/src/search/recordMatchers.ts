@@ -53,6 +53,7 @@ export const contractorMatcher = createMatcher<Contractor>((contractor) => [
   contractor.name,
   contractor.trade,
   contractor.phone,
+  contractor.phone && contractor.phone.replace(/\D/g, ''),
   contractor.email,
   contractor.notes,
 ]);
