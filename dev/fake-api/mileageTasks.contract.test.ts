@@ -54,6 +54,18 @@ describe.each([
     expect(await fetchTask()).toMatchObject({ dueOdometer: 66_000 });
   });
 
+  it('moves the next due reading when a mistyped completion reading is corrected', async () => {
+    const { home, taskId } = await createMileageTask();
+    await home.saveEdits([
+      { type: 'completeTask', recordId: taskId, completedOn: TODAY, odometer: 610_000 },
+    ]);
+
+    await home.saveEdits([{ type: 'updateHome', fields: { odometer: 61_000 } }]);
+
+    const tasks = await home.fetchRecords('tasks');
+    expect(tasks.find(({ status }) => status === 'open').dueOdometer).toBe(66_000);
+  });
+
   it('stores the reading of a completion on the done task', async () => {
     const { home, taskId, fetchTask } = await createMileageTask();
 

@@ -123,6 +123,7 @@ export function buildTasksCsv({ home, members, records }: HomeState): string {
     'Due odometer': (task) => task.dueOdometer,
     Repeats: (task) => describeRecurrence(task, home),
     'Completed on': (task) => task.completedOn,
+    'Completed odometer': (task) => task.completedOdometer,
     'Assigned to': (task) => members.find(({ userId }) => userId === task.assigneeId)?.displayName,
     Item: (task) => findLiveRecord(records.items, task.itemId)?.name,
     Contractor: (task) => findLiveRecord(records.contractors, task.contractorId)?.name,

@@ -1,4 +1,4 @@
-import { addMissingDueOdometers, hasOdometerReading } from './dueOdometers';
+import { addDueOdometerChanges, hasOdometerReading } from './dueOdometers';
 import { advanceOdometer, buildUpdatedHome } from './homeEdits';
 import type { HomeChanges, HomeState } from './homeState';
 import type { Edit, MutationContext } from './mutation';
@@ -11,11 +11,11 @@ const NO_CHANGES: HomeChanges = { records: {} };
 /**
  * Computes what `edit` changes in `state`, or throws a DomainError. The phone and the server both
  * call it. `state` must hold the records of `listEditReferences(edit)`; for an item, its ancestors
- * and parts; and for an odometer reading, the mileage tasks that have no due reading.
+ * and parts; and for an odometer reading, the open mileage tasks.
  */
 export function applyMutation(state: HomeState, edit: Edit, context: MutationContext): HomeChanges {
   const changes = applyEdit(state, edit, context);
-  return hasOdometerReading(edit) ? addMissingDueOdometers(state, changes, context) : changes;
+  return hasOdometerReading(edit) ? addDueOdometerChanges(state, changes, context) : changes;
 }
 
 function applyEdit(state: HomeState, edit: Edit, context: MutationContext): HomeChanges {

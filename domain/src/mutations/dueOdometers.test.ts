@@ -5,7 +5,9 @@ import { expect, it } from 'vitest';
 
 import { buildCreateEdit } from './mutation';
 
-const ODOMETER_UPDATE = { type: 'updateHome', fields: { odometer: 61_000 } };
+function buildOdometerEdit(odometer) {
+  return { type: 'updateHome', fields: { odometer } };
+}
 
 function buildServiceEdit(date, odometer) {
   return buildCreateEdit('serviceEvents', randomUUID(), { description: 'Brakes', date, odometer });
@@ -19,11 +21,11 @@ function getDueOdometerAfter(edits, taskFields = {}) {
 }
 
 it('keeps an existing due reading', () => {
-  expect(getDueOdometerAfter([ODOMETER_UPDATE], { dueOdometer: 62_000 })).toBe(62_000);
+  expect(getDueOdometerAfter([buildOdometerEdit(61_000)], { dueOdometer: 62_000 })).toBe(62_000);
 });
 
 it('gives no due reading to a task without a distance', () => {
-  expect(getDueOdometerAfter([ODOMETER_UPDATE], { odometerInterval: null })).toBeNull();
+  expect(getDueOdometerAfter([buildOdometerEdit(61_000)], { odometerInterval: null })).toBeNull();
 });
 
 it('counts from a service of four weeks ago', () => {
@@ -37,5 +39,15 @@ it('does not count from a service of five weeks ago', () => {
 it('counts from the current reading when an old service was logged first', () => {
   const oldService = buildServiceEdit('2019-05-01', 10_000);
 
-  expect(getDueOdometerAfter([oldService, ODOMETER_UPDATE])).toBe(66_000);
+  expect(getDueOdometerAfter([oldService, buildOdometerEdit(61_000)])).toBe(66_000);
+});
+
+it('keeps the due reading when the odometer advances', () => {
+  expect(getDueOdometerAfter([buildOdometerEdit(61_000), buildOdometerEdit(63_000)])).toBe(66_000);
+});
+
+it('keeps a due reading that was not counted from the corrected reading', () => {
+  const edits = [buildOdometerEdit(610_000), buildOdometerEdit(61_000)];
+
+  expect(getDueOdometerAfter(edits, { dueOdometer: 100_000 })).toBe(100_000);
 });

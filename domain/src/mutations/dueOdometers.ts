@@ -1,8 +1,9 @@
 import type { HomeChanges, HomeState } from './homeState';
 import type { Edit, MutationContext } from './mutation';
+import type { Task } from '../models/task';
 import { countDaysBetween, toCalendarDate } from '../rules/calendarDate';
 import { listLiveRecords } from '../rules/deletion';
-import { computeFirstDueOdometer } from '../rules/recurrence';
+import { computeNextDueOdometer } from '../rules/recurrence';
 
 /** Counting from an older service would make the tasks overdue as soon as a newer one is logged. */
 const MAX_READING_AGE_DAYS = 30;
@@ -12,8 +13,16 @@ export function hasOdometerReading(edit: Edit): boolean {
   return 'fields' in edit && typeof edit.fields.odometer === 'number';
 }
 
-/** Extends the `changes` of an odometer reading with a due reading for each task that lacks one. */
-export function addMissingDueOdometers(
+/** Whether the mileage `task` has no due reading, or one counted from `incorrectOdometer`. */
+function needsDueOdometer(task: Task, incorrectOdometer: number | null): boolean {
+  if (task.status !== 'open' || task.odometerInterval === null) return false;
+  return (
+    task.dueOdometer === null || task.dueOdometer - task.odometerInterval === incorrectOdometer
+  );
+}
+
+/** Extends the `changes` of an odometer reading with the mileage tasks that count from it. */
+export function addDueOdometerChanges(
   state: HomeState,
   changes: HomeChanges,
   { now, revision }: MutationContext,
@@ -26,15 +35,14 @@ export function addMissingDueOdometers(
   );
   if (odometer === null || isStaleReading) return changes;
 
+  // An odometer decreases only when a mistyped reading is corrected.
+  const incorrectOdometer = odometer < (state.home.odometer ?? 0) ? state.home.odometer : null;
   const scheduledTasks = listLiveRecords(state.records.tasks)
-    .filter(
-      (task) =>
-        task.status === 'open' && task.odometerInterval !== null && task.dueOdometer === null,
-    )
+    .filter((task) => needsDueOdometer(task, incorrectOdometer))
     .filter((task) => !changedTasks.some(({ id }) => id === task.id))
     .map((task) => ({
       ...task,
-      dueOdometer: computeFirstDueOdometer(task, odometer),
+      dueOdometer: computeNextDueOdometer(task, odometer),
       revision,
       updatedAt: now,
     }));

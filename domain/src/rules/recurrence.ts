@@ -61,7 +61,7 @@ export function computeNextDueDate(task: Task, completedOn: CalendarDate): Calen
   return isCalendarDate(nextDue) ? nextDue : null;
 }
 
-function computeNextDueOdometer(task: MileageRule, odometer: number | null): number | null {
+export function computeNextDueOdometer(task: MileageRule, odometer: number | null): number | null {
   const startOdometer = odometer ?? task.dueOdometer;
   if (task.odometerInterval === null || startOdometer === null) return null;
   return Math.min(startOdometer + task.odometerInterval, MAX_ODOMETER);

@@ -6,7 +6,7 @@ import {
   type RecordLists,
   type RecordReference,
 } from '@gable/domain';
-import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 
 import { RECORD_TABLES } from './recordTables';
 import { isAnyOf } from '../db/columns';
@@ -51,7 +51,7 @@ async function listHierarchyReferences(
   return rows.map(({ id }) => ({ table: 'items', id }));
 }
 
-/** The mileage tasks with no due reading, to which an odometer reading in `edits` gives one. */
+/** The open mileage tasks, whose due readings an odometer reading in `edits` can set. */
 async function listMileageTaskReferences(
   transaction: Queryable,
   homeId: string,
@@ -63,7 +63,7 @@ async function listMileageTaskReferences(
     .select({ id: tasks.id })
     .from(tasks)
     .where(
-      and(eq(tasks.homeId, homeId), isNotNull(tasks.odometerInterval), isNull(tasks.dueOdometer)),
+      and(eq(tasks.homeId, homeId), isNotNull(tasks.odometerInterval), eq(tasks.status, 'open')),
     );
   return rows.map(({ id }) => ({ table: 'tasks', id }));
 }
