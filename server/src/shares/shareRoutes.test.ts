@@ -79,6 +79,21 @@ describe.each([
   ['is older than 30 days', (projectId) => backdateLink(projectId, '720 hours')],
   ['was revoked', (projectId) => user.sendRequest('DELETE', `/projects/${projectId}/share`)],
   ['belongs to a deleted project', (projectId) => home.deleteRecord('projects', projectId)],
+  [
+    'belongs to a deleted and then restored project',
+    async (projectId) => {
+      await home.deleteRecord('projects', projectId);
+      await home.saveEdits([{ type: 'restore', table: 'projects', recordId: projectId }]);
+    },
+  ],
+  [
+    'belongs to a project deleted and restored in one batch',
+    (projectId) =>
+      home.saveEdits([
+        { type: 'delete', table: 'projects', recordId: projectId },
+        { type: 'restore', table: 'projects', recordId: projectId },
+      ]),
+  ],
 ])('a link that %s', async (_name, invalidateLink) => {
   const { projectId, token } = await shareProject();
   await invalidateLink(projectId);
