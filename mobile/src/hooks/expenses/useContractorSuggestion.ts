@@ -1,11 +1,14 @@
 import { getVendorKey } from '@gable/domain';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import type { ExpenseFormController } from './useExpenseForm';
 import { useRecords } from '../core/useOpenHome';
 
-/** Links the contractor whose name is typed as the vendor, unless the user has set that field. */
+/**
+ * Links the contractor whose name is typed as the vendor, unless the form opened with a contractor
+ * or the user has picked one.
+ */
 export function useContractorSuggestion({
   control,
   getValues,
@@ -15,10 +18,12 @@ export function useContractorSuggestion({
   const vendorKey = getVendorKey(useWatch({ control, name: 'vendor' }));
   const suggestedId = contractors.find(({ name }) => getVendorKey(name) === vendorKey)?.id ?? null;
   const lastSuggestedIdRef = useRef(suggestedId);
+  const [hasInitialContractor] = useState(() => getValues('contractorId') !== null);
 
   useEffect(() => {
+    if (hasInitialContractor) return;
     const isUntouched = getValues('contractorId') === lastSuggestedIdRef.current;
     if (isUntouched) setValue('contractorId', suggestedId);
     lastSuggestedIdRef.current = suggestedId;
-  }, [getValues, setValue, suggestedId]);
+  }, [getValues, hasInitialContractor, setValue, suggestedId]);
 }

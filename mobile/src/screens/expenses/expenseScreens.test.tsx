@@ -176,6 +176,19 @@ describe('the form', () => {
     expect(await screen.findByLabelText('Contractor, Dane Heating')).toBeOnTheScreen();
   });
 
+  it('keeps the saved contractor when the vendor is edited', async () => {
+    const { home } = await openExpenseList();
+    const contractorId = await home.createRecord('contractors', { name: 'Dane Heating' });
+    await addExpenses(home, [{ vendor: 'Dane Heating', contractorId }]);
+    await pressButton(/Dane Heating/);
+    await pressButton('Edit expense');
+
+    await fillField('Vendor', 'Dane Heating Inc.');
+    await pressButton('Save expense');
+
+    await waitForServerRecords(home, 'expenses', [{ vendor: 'Dane Heating Inc.', contractorId }]);
+  });
+
   it('opens the new expense from its snackbar', async () => {
     await openDashboard();
     await pressButton('Add expense');
