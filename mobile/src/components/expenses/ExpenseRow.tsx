@@ -8,6 +8,7 @@ import {
 import type { ReactElement } from 'react';
 
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
+import { useIsCompact } from '../../hooks/core/useIsCompact';
 import { useCurrency, useRecord } from '../../hooks/core/useOpenHome';
 import { useToday } from '../../hooks/core/useToday';
 import { EXPENSE_APPEARANCES } from '../../styles/appearance';
@@ -22,6 +23,9 @@ interface ExpenseRowProps {
   isTitledByNote?: boolean;
 }
 
+/** Below this screen width, an amount beside the subtitle would truncate the category. */
+const MIN_INLINE_AMOUNT_WIDTH = 340;
+
 export function ExpenseRow({ expense, isTitledByNote = false }: ExpenseRowProps): ReactElement {
   const navigation = useAppNavigation();
   const today = useToday();
@@ -32,6 +36,8 @@ export function ExpenseRow({ expense, isTitledByNote = false }: ExpenseRowProps)
   const { category, note } = expense;
   const payee = expense.vendor || contractor?.name;
   const title = isTitledByNote ? (note ?? payee) : (payee ?? note);
+  const isAmountStacked = useIsCompact(MIN_INLINE_AMOUNT_WIDTH);
+  const amount = <Text variant="amount">{formatAmount(expense.amountCents, currency)}</Text>;
 
   return (
     <ListRow
@@ -40,11 +46,17 @@ export function ExpenseRow({ expense, isTitledByNote = false }: ExpenseRowProps)
       subtitleIcon={receipt && 'paperclip'}
       subtitle={joinParts([
         formatShortDate(expense.date, today),
-        unit?.label,
         !isTitledByNote && SHORT_CATEGORY_LABELS[category],
       ])}
-      value={<Text variant="amount">{formatAmount(expense.amountCents, currency)}</Text>}
+      value={!isAmountStacked && amount}
       onPress={() => navigation.navigate('ExpenseDetail', { expenseId: expense.id })}
-    />
+    >
+      {unit && (
+        <Text variant="detail" tone="muted" numberOfLines={1}>
+          {unit.label}
+        </Text>
+      )}
+      {isAmountStacked && amount}
+    </ListRow>
   );
 }
