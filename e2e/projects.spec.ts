@@ -57,3 +57,14 @@ test('acceptance 8: a link older than 30 days says that it has expired', async (
   expect(response.status()).toBe(410);
   await expect(page.getByRole('heading')).toHaveText('This link has expired');
 });
+
+test('the share page loads both weights of the app’s typeface', async ({ page, transport }) => {
+  const { user, home } = await createOwnerWithHome(transport);
+  const projectId = await home.createRecord('projects', { title: 'Replace blower' });
+
+  await page.goto((await postShareLink(user.api, projectId)).url);
+
+  await expect
+    .poll(() => page.evaluate(() => [...document.fonts].map((font) => font.status)))
+    .toEqual(['loaded', 'loaded']);
+});

@@ -34,6 +34,7 @@ import { registerLabelRoutes } from './labels/labelRoutes';
 import type { Mailer } from './mail/mailer';
 import { registerMemberRoutes } from './members/memberRoutes';
 import { registerEntitlementsRoute } from './plans/entitlementsRoute';
+import { registerFontRoute } from './public-pages/fontRoute';
 import { registerRecordRoutes } from './records/recordRoutes';
 import { registerReportRoutes } from './reports/reportRoutes';
 import type { Server, ServerContext } from './serverContext';
@@ -105,6 +106,7 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
   registerRecordRoutes(server, context);
   registerLabelRoutes(server, context);
   registerShareRoutes(server, context);
+  registerFontRoute(server);
   registerPageRoutes(server, context);
   registerPdfRoutes(server, context);
   registerReportRoutes(server, context);

@@ -13,6 +13,7 @@ const nonMember = await TestUser.signUp(transport);
 
 const PUBLIC_ROUTES = [
   'GET /dev/mail',
+  'GET /fonts/{weight}',
   'GET /health',
   'GET /label/{id}',
   'GET /join',

@@ -26,7 +26,7 @@ function Logo(): ReactElement {
   );
 }
 
-/** The document around every page that opens in a browser. It loads no other resource. */
+/** The document around every page that opens in a browser. Its only subresources are the fonts. */
 export function PublicPage({ title, children }: PublicPageProps): ReactElement {
   return (
     <html lang="en">

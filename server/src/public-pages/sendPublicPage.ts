@@ -13,6 +13,7 @@ export const PUBLIC_PAGE_HEADERS = {
   'content-security-policy': [
     "default-src 'none'",
     `style-src 'sha256-${STYLESHEET_HASH}'`,
+    "font-src 'self'",
     'img-src data:',
     "base-uri 'none'",
     "form-action 'none'",

@@ -1,5 +1,7 @@
 /** The styles of every public page, with the colours of the app's theme. */
 export const STYLESHEET = `
+@font-face { font-family: Inter; font-weight: 400; font-display: swap; src: url(/fonts/regular); }
+@font-face { font-family: Inter; font-weight: 600; font-display: swap; src: url(/fonts/semibold); }
 :root {
   color-scheme: light;
   --primary: #0A7EA4; --on-primary: #FFFFFF; --background: #FFFFFF; --card: #FFFFFF;
@@ -20,7 +22,7 @@ body {
 }
 header {
   display: flex; align-items: center; gap: 0.5rem; padding-bottom: 1rem;
-  border-bottom: 1px solid var(--border); font-size: 1.25rem; font-weight: 700;
+  border-bottom: 1px solid var(--border); font-size: 1.25rem; font-weight: 600;
 }
 main, section { display: flex; flex-direction: column; gap: 0.75rem; }
 main { padding: 1.5rem 0; }
@@ -29,7 +31,7 @@ h1 { font-size: 1.5rem; line-height: 1.25; letter-spacing: -0.02em; }
 h2 { font-size: 1.125rem; font-weight: 600; }
 h3 { font-size: 1rem; font-weight: 600; }
 a { color: var(--accent); }
-dd { font-size: 1.25rem; font-weight: 700; font-variant-numeric: tabular-nums; }
+dd { font-size: 1.25rem; font-weight: 600; font-variant-numeric: tabular-nums; }
 dt, .detail { color: var(--muted); font-size: 0.875rem; }
 .muted { color: var(--muted); }
 .multiline { white-space: pre-wrap; }

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+import { PDF_FONTS } from '../pdf/pdfTheme';
+import type { Server } from '../serverContext';
+
+const MAX_AGE_SECONDS = 30 * 24 * 60 * 60;
+
+/** Public pages load their typeface from this server, so that no third party sees their visitors. */
+export function registerFontRoute(server: Server): void {
+  server.get(
+    '/fonts/:weight',
+    {
+      config: { isPublic: true },
+      schema: {
+        summary: "Get one weight of the public pages' typeface",
+        params: z.object({ weight: z.enum(['regular', 'semibold']) }),
+      },
+    },
+    (request, reply) =>
+      reply
+        .header('cache-control', `public, max-age=${MAX_AGE_SECONDS}`)
+        .type('font/ttf')
+        .send(PDF_FONTS[request.params.weight]),
+  );
+}
