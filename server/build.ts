@@ -2,7 +2,12 @@ import { build } from 'esbuild';
 
 // @gable/domain exports TypeScript source, so it is the one dependency that is bundled.
 await build({
-  entryPoints: ['src/main.ts', 'src/setPlan.ts', 'src/document-pages/pdfProcess.ts'],
+  entryPoints: [
+    'src/main.ts',
+    'src/setPlan.ts',
+    'src/afterRestore.ts',
+    'src/document-pages/pdfProcess.ts',
+  ],
   entryNames: '[name]',
   outdir: 'dist',
   bundle: true,

@@ -48,6 +48,17 @@ export async function createTemporaryDatabase(): Promise<string> {
   return databaseUrl;
 }
 
+/** Copies a database that has no open connection, and returns the copy's URL. */
+export async function copyDatabase(databaseUrl: string): Promise<string> {
+  const name = getDatabaseName(databaseUrl);
+  const copyName = `${name}_copy`;
+  await runQuery(
+    replaceDatabaseName(databaseUrl, 'postgres'),
+    `create database ${pg.escapeIdentifier(copyName)} template ${pg.escapeIdentifier(name)}`,
+  );
+  return replaceDatabaseName(databaseUrl, copyName);
+}
+
 export async function dropDatabase(databaseUrl: string): Promise<void> {
   const name = pg.escapeIdentifier(getDatabaseName(databaseUrl));
   await runQuery(
