@@ -79,6 +79,7 @@ export function registerAccountPages(server: Server, { db }: ServerContext): voi
       config: { isPublic: true },
       schema: {
         summary: 'Get the page of an emailed sign-in link, which opens the app',
+        produces: ['text/html'],
         querystring: z.object({ token: z.string().default('') }),
       },
     },
@@ -90,13 +91,19 @@ export function registerAccountPages(server: Server, { db }: ServerContext): voi
 
   server.get(
     '/join',
-    { config: { isPublic: true }, schema: { summary: 'Get the page of an emailed invite' } },
+    {
+      config: { isPublic: true },
+      schema: { summary: 'Get the page of an emailed invite', produces: ['text/html'] },
+    },
     (_request, reply) => sendPublicPage(reply, <JoinPage />),
   );
 
   server.get(
     '/privacy',
-    { config: { isPublic: true }, schema: { summary: 'Get the privacy page' } },
+    {
+      config: { isPublic: true },
+      schema: { summary: 'Get the privacy page', produces: ['text/html'] },
+    },
     (_request, reply) => sendPublicPage(reply, <PrivacyPage />),
   );
 }

@@ -14,7 +14,7 @@ import { getProfileRow, toProfile } from './profileRows';
 import { updateProfile } from './updateProfile';
 import { IS_SESSION_LIVE } from '../auth/authentication';
 import { sessions } from '../db/schema/accounts';
-import { idParamsSchema } from '../http/schemas';
+import { emptyResponseSchema, idParamsSchema } from '../http/schemas';
 import type { Server, ServerContext } from '../serverContext';
 
 export function registerAccountRoutes(server: Server, context: ServerContext): void {
@@ -43,7 +43,12 @@ export function registerAccountRoutes(server: Server, context: ServerContext): v
 
   server.delete(
     '/me',
-    { schema: { summary: "Delete the caller's account and the homes that it owns" } },
+    {
+      schema: {
+        summary: "Delete the caller's account and the homes that it owns",
+        response: { 204: emptyResponseSchema },
+      },
+    },
     async (request, reply) => {
       await deleteAccount(context, request.session.userId);
       return reply.status(204).send();
@@ -56,6 +61,7 @@ export function registerAccountRoutes(server: Server, context: ServerContext): v
       schema: {
         summary: 'Set the password and sign out the other devices',
         body: passwordChangeSchema,
+        response: { 204: emptyResponseSchema },
       },
     },
     async (request, reply) => {
@@ -87,7 +93,13 @@ export function registerAccountRoutes(server: Server, context: ServerContext): v
 
   server.delete(
     '/me/sessions/:id',
-    { schema: { summary: 'Sign out a device', params: idParamsSchema } },
+    {
+      schema: {
+        summary: 'Sign out a device',
+        params: idParamsSchema,
+        response: { 204: emptyResponseSchema },
+      },
+    },
     async ({ params, session }, reply) => {
       const { rowCount } = await db
         .delete(sessions)

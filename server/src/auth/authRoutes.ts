@@ -2,6 +2,7 @@ import { credentialsSchema, loginSchema, signUpSchema } from '@gable/domain';
 import { eq } from 'drizzle-orm';
 
 import { sessions } from '../db/schema/accounts';
+import { emptyResponseSchema } from '../http/schemas';
 import type { Server, ServerContext } from '../serverContext';
 import { createAccount, logInWithPassword } from './passwordLogin';
 
@@ -37,7 +38,7 @@ export function registerAuthRoutes(server: Server, context: ServerContext): void
 
   server.post(
     '/auth/logout',
-    { schema: { summary: "Revoke the request's token" } },
+    { schema: { summary: "Revoke the request's token", response: { 204: emptyResponseSchema } } },
     async (request, reply) => {
       await db.delete(sessions).where(eq(sessions.id, request.session.id));
       return reply.status(204).send();

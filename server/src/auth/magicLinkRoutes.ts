@@ -5,6 +5,7 @@ import { requestMagicLink } from './magicLinks';
 import { countAttempt, type RateLimit } from './rateLimits';
 import { redeemMagicLink } from './redeemMagicLink';
 import { runTransaction } from '../db/database';
+import { emptyResponseSchema } from '../http/schemas';
 import type { Server, ServerContext } from '../serverContext';
 
 const MAGIC_LINKS_PER_IP: RateLimit = {
@@ -20,7 +21,11 @@ export function registerMagicLinkRoutes(server: Server, context: ServerContext):
     '/auth/magic',
     {
       config: { isPublic: true },
-      schema: { summary: 'Email a sign-in link and code', body: magicLinkRequestSchema },
+      schema: {
+        summary: 'Email a sign-in link and code',
+        body: magicLinkRequestSchema,
+        response: { 202: emptyResponseSchema },
+      },
     },
     async (request, reply) => {
       await countAttempt(db, MAGIC_LINKS_PER_IP, request.ip);

@@ -24,9 +24,15 @@ interface StoredFile {
   variant: FileVariant;
 }
 
-export const uploadHeadersSchema = z.looseObject({
+const uploadHeadersSchema = z.looseObject({
   'idempotency-key': z.string().min(1).max(MAX_NAME_LENGTH).optional(),
 });
+
+export const UPLOAD_ROUTE_SCHEMA = {
+  headers: uploadHeadersSchema,
+  consumes: ['multipart/form-data'],
+  documentedBody: z.object({ file: z.file() }),
+};
 
 export function getUploadKey(
   documentId: string,

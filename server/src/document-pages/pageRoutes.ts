@@ -9,7 +9,7 @@ import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { documentFiles } from '../db/schema/documentFiles';
-import { idParamsSchema } from '../http/schemas';
+import { emptyResponseSchema, idParamsSchema } from '../http/schemas';
 import { getRecordCaller } from '../records/recordQueries';
 import type { Server, ServerContext } from '../serverContext';
 import {
@@ -20,7 +20,7 @@ import {
   storeFiles,
   updateDocument,
 } from './documentFileQueries';
-import { getUploadKey, receiveFile, sendStoredFile, uploadHeadersSchema } from './fileTransfer';
+import { getUploadKey, receiveFile, sendStoredFile, UPLOAD_ROUTE_SCHEMA } from './fileTransfer';
 import { buildPageFiles } from './pageImages';
 
 const keyParamsSchema = z.object({ key: z.string() });
@@ -65,9 +65,9 @@ export function registerPageRoutes(server: Server, context: ServerContext): void
     '/documents/:id/pages',
     {
       schema: {
-        summary: 'Add a JPEG page, sent as the multipart field "file"',
+        summary: 'Add a JPEG page',
         params: idParamsSchema,
-        headers: uploadHeadersSchema,
+        ...UPLOAD_ROUTE_SCHEMA,
         response: { 201: uploadedPageSchema },
       },
     },
@@ -85,6 +85,7 @@ export function registerPageRoutes(server: Server, context: ServerContext): void
     {
       schema: {
         summary: 'Download a page or its thumbnail',
+        produces: ['image/jpeg'],
         params: keyParamsSchema,
         querystring: z.object({ size: z.enum(['full', 'thumbnail']).optional() }),
       },
@@ -99,7 +100,13 @@ export function registerPageRoutes(server: Server, context: ServerContext): void
 
   server.delete(
     '/pages/:key',
-    { schema: { summary: 'Remove a page permanently', params: keyParamsSchema } },
+    {
+      schema: {
+        summary: 'Remove a page permanently',
+        params: keyParamsSchema,
+        response: { 204: emptyResponseSchema },
+      },
+    },
     async (request, reply) => {
       const { userId } = request.session;
       const { homeId, documentId, key } = await getPageRow(db, request.params.key, userId);

@@ -20,7 +20,7 @@ import {
   storeFiles,
   updateDocument,
 } from './documentFileQueries';
-import { getUploadKey, receiveFile, sendStoredFile, uploadHeadersSchema } from './fileTransfer';
+import { getUploadKey, receiveFile, sendStoredFile, UPLOAD_ROUTE_SCHEMA } from './fileTransfer';
 import { buildPageFiles } from './pageImages';
 import type { NewFile } from './PageStorage';
 import { sendPagesAsPdf } from './sendPagesAsPdf';
@@ -91,9 +91,9 @@ export function registerPdfRoutes(server: Server, context: ServerContext): void 
     '/documents/:id/pdf',
     {
       schema: {
-        summary: 'Store a PDF, sent as the multipart field "file", and render its first pages',
+        summary: 'Store a PDF and render its first pages',
         params: idParamsSchema,
-        headers: uploadHeadersSchema,
+        ...UPLOAD_ROUTE_SCHEMA,
         response: { 200: documentSchema },
       },
     },
@@ -110,7 +110,13 @@ export function registerPdfRoutes(server: Server, context: ServerContext): void 
 
   server.get(
     '/documents/:id/pdf',
-    { schema: { summary: 'Download the original PDF', params: idParamsSchema } },
+    {
+      schema: {
+        summary: 'Download the original PDF',
+        produces: ['application/pdf'],
+        params: idParamsSchema,
+      },
+    },
     async (request, reply) => {
       const { id, homeId, pdfKey } = documentSchema.parse(
         await readRecord(request.params.id, request.session.userId),
@@ -123,7 +129,13 @@ export function registerPdfRoutes(server: Server, context: ServerContext): void 
 
   server.get(
     '/documents/:id/pages',
-    { schema: { summary: 'Download all pages as one PDF', params: idParamsSchema } },
+    {
+      schema: {
+        summary: 'Download all pages as one PDF',
+        produces: ['application/pdf'],
+        params: idParamsSchema,
+      },
+    },
     async (request, reply) => {
       const document = documentSchema.parse(
         await readRecord(request.params.id, request.session.userId),

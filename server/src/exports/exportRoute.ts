@@ -44,7 +44,11 @@ export function registerExportRoute(server: Server, context: ServerContext): voi
     {
       // Fastify answers HEAD by reading the whole stream and discarding it.
       exposeHeadRoute: false,
-      schema: { summary: 'Get every record and file as a ZIP', params: idParamsSchema },
+      schema: {
+        summary: 'Get every record and file as a ZIP',
+        produces: ['application/zip'],
+        params: idParamsSchema,
+      },
     },
     async (request, reply) => {
       const caller = { homeId: request.params.id, userId: request.session.userId };

@@ -2,7 +2,7 @@ import { assertOwner, DomainError, matchesConfirmation, shortTextSchema } from '
 import { z } from 'zod';
 
 import { deleteHome } from './deleteHome';
-import { idParamsSchema } from '../http/schemas';
+import { emptyResponseSchema, idParamsSchema } from '../http/schemas';
 import type { Server, ServerContext } from '../serverContext';
 
 export function registerHomeDeletionRoute(server: Server, context: ServerContext): void {
@@ -13,6 +13,7 @@ export function registerHomeDeletionRoute(server: Server, context: ServerContext
         summary: 'Delete a home with its records and files',
         params: idParamsSchema,
         body: z.strictObject({ confirmationName: shortTextSchema }),
+        response: { 204: emptyResponseSchema },
       },
     },
     async (request, reply) => {

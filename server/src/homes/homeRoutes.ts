@@ -10,10 +10,13 @@ import {
   homeWithRoleSchema,
   idSchema,
   listMutationResults,
+  MAX_BATCH_MUTATION_COUNT,
   mutationBatchSchema,
   mutationResultsSchema,
+  mutationSchema,
 } from '@gable/domain';
 import { and, eq } from 'drizzle-orm';
+import { z } from 'zod';
 
 import { type Database, runTransaction } from '../db/database';
 import { homes, memberships } from '../db/schema/homes';
@@ -127,6 +130,9 @@ export function registerHomeRoutes(server: Server, context: ServerContext): void
         summary: 'Apply a batch of mutations in order',
         params: idParamsSchema,
         body: mutationBatchSchema,
+        documentedBody: z.object({
+          mutations: z.array(mutationSchema).max(MAX_BATCH_MUTATION_COUNT),
+        }),
         response: { 200: mutationResultsSchema },
       },
     },

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 
+import { emptyResponseSchema } from './schemas';
 import type { Server, ServerContext } from '../serverContext';
 
 export function registerHealthRoute(server: Server, { db }: ServerContext): void {
@@ -8,7 +9,10 @@ export function registerHealthRoute(server: Server, { db }: ServerContext): void
     {
       config: { isPublic: true },
       logLevel: 'warn',
-      schema: { summary: 'Answer 204 when the database does' },
+      schema: {
+        summary: 'Answer 204 when the database does',
+        response: { 204: emptyResponseSchema },
+      },
     },
     async (_request, reply) => {
       await db.execute(sql`select 1`);

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import type { Server } from '../serverContext';
 
 export const idParamsSchema = z.object({ id: idSchema });
+export const emptyResponseSchema = z.undefined();
 
 /** Requests are parsed by their zod schemas, and responses hold only what theirs list. */
 export function registerSchemaCompilers(server: Server): void {

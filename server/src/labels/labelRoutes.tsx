@@ -15,6 +15,7 @@ export function registerLabelRoutes(server: Server, context: ServerContext): voi
     {
       schema: {
         summary: 'Render QR labels for items and tasks as a PDF',
+        produces: ['application/pdf'],
         params: idParamsSchema,
         body: labelSheetSchema,
       },
@@ -34,6 +35,7 @@ export function registerLabelRoutes(server: Server, context: ServerContext): voi
       config: { isPublic: true },
       schema: {
         summary: "Serve the page that opens an item's label in the app",
+        produces: ['text/html'],
         params: idParamsSchema,
       },
     },

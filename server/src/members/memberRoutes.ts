@@ -14,7 +14,7 @@ import { listMemberships } from './memberQueries';
 import { removeMembership, transferOwnership } from './membershipChanges';
 import { memberships } from '../db/schema/homes';
 import { getHomeAccess } from '../homes/homeAccess';
-import { idParamsSchema } from '../http/schemas';
+import { emptyResponseSchema, idParamsSchema } from '../http/schemas';
 import type { Server, ServerContext } from '../serverContext';
 
 export function registerMemberRoutes(server: Server, context: ServerContext): void {
@@ -61,7 +61,13 @@ export function registerMemberRoutes(server: Server, context: ServerContext): vo
 
   server.post(
     '/invites/:id/decline',
-    { schema: { summary: 'Decline an invite', params: idParamsSchema } },
+    {
+      schema: {
+        summary: 'Decline an invite',
+        params: idParamsSchema,
+        response: { 204: emptyResponseSchema },
+      },
+    },
     async ({ params, session }, reply) => {
       await declineInvite(context, params.id, session.userId);
       return reply.status(204).send();
@@ -106,6 +112,7 @@ export function registerMemberRoutes(server: Server, context: ServerContext): vo
       schema: {
         summary: 'Revoke a member, cancel an invite, or leave a home',
         params: idParamsSchema,
+        response: { 204: emptyResponseSchema },
       },
     },
     async ({ params, session }, reply) => {

@@ -4,7 +4,7 @@ import { createListSchema, idSchema, taskCompletionSchema, taskSchema } from '@g
 import { z } from 'zod';
 
 import { getHomeAccess } from '../homes/homeAccess';
-import { idParamsSchema } from '../http/schemas';
+import { emptyResponseSchema, idParamsSchema } from '../http/schemas';
 import type { Server, ServerContext } from '../serverContext';
 import { getRecordCaller, listRecords, prepareRecordReader } from './recordQueries';
 import { RECORD_RESOURCES, type RecordResource } from './recordResources';
@@ -100,7 +100,13 @@ function registerResourceRoutes(
 
   server.delete(
     `${path}/:id`,
-    { schema: { summary: 'Delete a record', params: idParamsSchema } },
+    {
+      schema: {
+        summary: 'Delete a record',
+        params: idParamsSchema,
+        response: { 204: emptyResponseSchema },
+      },
+    },
     async (request, reply) => {
       const recordId = request.params.id;
       const caller = await getRecordCaller(db, table, recordId, request.session.userId);

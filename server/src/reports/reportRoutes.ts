@@ -45,7 +45,11 @@ export function registerReportRoutes(server: Server, { db, pageStorage }: Server
     });
   }
 
-  const schema = { params: idParamsSchema, querystring: reportQuerySchema };
+  const schema = {
+    params: idParamsSchema,
+    querystring: reportQuerySchema,
+    produces: ['application/pdf'],
+  };
 
   server.get(
     '/homes/:id/reports/tax-year',

@@ -11,7 +11,7 @@ import { ExpiredSharePage } from './ExpiredSharePage';
 import { findSharedProject } from './findSharedProject';
 import { ProjectSharePage } from './ProjectSharePage';
 import { createShareLink, revokeShareLink } from './shareLinks';
-import { idParamsSchema } from '../http/schemas';
+import { emptyResponseSchema, idParamsSchema } from '../http/schemas';
 import { PUBLIC_PAGE_HEADERS, sendPublicPage } from '../public-pages/sendPublicPage';
 import type { Server, ServerContext } from '../serverContext';
 
@@ -37,7 +37,13 @@ export function registerShareRoutes(server: Server, context: ServerContext): voi
 
   server.delete(
     '/projects/:id/share',
-    { schema: { summary: "Revoke a project's share link", params: idParamsSchema } },
+    {
+      schema: {
+        summary: "Revoke a project's share link",
+        params: idParamsSchema,
+        response: { 204: emptyResponseSchema },
+      },
+    },
     async (request, reply) => {
       await revokeShareLink(context, request.params.id, request.session.userId);
       return reply.status(204).send();
@@ -50,6 +56,7 @@ export function registerShareRoutes(server: Server, context: ServerContext): voi
       config: { isPublic: true },
       schema: {
         summary: 'Get a shared project as HTML, or as JSON for `Accept: application/json`',
+        produces: ['text/html'],
         params: z.object({ token: z.string() }),
         response: { 200: sharedProjectSchema },
       },
