@@ -43,7 +43,19 @@ function withoutFirebaseAutoInit(config: ExpoConfig): ExpoConfig {
   });
 }
 
+/** The Expo CLI sets NODE_ENV to `production` when it bundles for a release. */
+function assertReleaseApiUrl(): void {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+  const isHttpsUrl = apiUrl.startsWith('https://') && URL.canParse(apiUrl);
+  if (process.env.NODE_ENV === 'production' && !isHttpsUrl) {
+    throw new Error(
+      `EXPO_PUBLIC_API_URL must be an https:// URL in a release build, not "${apiUrl}"`,
+    );
+  }
+}
+
 /** Adds to app.json the native settings that it cannot express. */
 export default function extendConfig({ config }: { config: ExpoConfig }): ExpoConfig {
+  assertReleaseApiUrl();
   return withoutFirebaseAutoInit(withoutPushEntitlement(withLargerAsyncStorage(config)));
 }

@@ -29,9 +29,10 @@ async function checkBundle(platform: string): Promise<void> {
   );
 }
 
-await runExpo('mobile', [
-  'export',
-  '--source-maps',
-  ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
-]);
+await runExpo(
+  'mobile',
+  ['export', '--source-maps', ...PLATFORMS.flatMap((platform) => ['--platform', platform])],
+  // A release bundle requires an address, and these bundles are only inspected.
+  { EXPO_PUBLIC_API_URL: process.env.EXPO_PUBLIC_API_URL ?? 'https://gable.invalid' },
+);
 for (const platform of PLATFORMS) await checkBundle(platform);

@@ -22,8 +22,12 @@ export function spawnExpo(
   });
 }
 
-export async function runExpo(workspace: 'mobile' | 'dev', args: string[]): Promise<void> {
-  const child = spawnExpo(workspace, args);
+export async function runExpo(
+  workspace: 'mobile' | 'dev',
+  args: string[],
+  environment: Record<string, string> = {},
+): Promise<void> {
+  const child = spawnExpo(workspace, args, environment);
   await once(child, 'exit');
   if (child.exitCode !== 0)
     throw new Error(`expo ${args.join(' ')} exited with code ${child.exitCode}`);
