@@ -14,6 +14,7 @@ export function registerFontRoute(server: Server): void {
       schema: {
         summary: "Get one weight of the public pages' typeface",
         params: z.object({ weight: z.enum(['regular', 'semibold']) }),
+        produces: ['font/ttf'],
       },
     },
     (request, reply) =>
