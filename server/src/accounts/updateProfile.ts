@@ -2,13 +2,12 @@ import { DomainError, type ProfileUpdate } from '@gable/domain';
 import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
 
+import { lockAccountHomes, publishHomeChanges } from './accountHomes';
 import { lockProfileRow, updateProfileRow } from './profileRows';
 import { requestMagicLink } from '../auth/magicLinks';
 import { countAttempt, type RateLimit } from '../auth/rateLimits';
 import { type Queryable, runTransaction } from '../db/database';
-import { runHomeTransaction } from '../homes/homeTransaction';
 import { attachInvites, detachInvites } from '../members/inviteAttachment';
-import { listActiveMemberships } from '../members/memberQueries';
 import type { ServerContext } from '../serverContext';
 
 const UNIQUE_VIOLATION_CODE = '23505';
@@ -55,14 +54,12 @@ export async function updateProfile(
   userId: string,
   { displayName, email }: ProfileUpdate,
 ): Promise<void> {
-  await runTransaction(context.db, async (transaction) => {
+  const changedHomes = await runTransaction(context.db, async (transaction) => {
     if (email !== undefined) await correctEmail(transaction, userId, email);
-    if (displayName !== undefined) await updateProfileRow(transaction, userId, { displayName });
+    if (displayName === undefined) return [];
+    await updateProfileRow(transaction, userId, { displayName });
+    // A new revision makes the changes feed deliver the name to the other members.
+    return lockAccountHomes(transaction, userId);
   });
-  if (displayName === undefined) return;
-
-  // A new revision makes the changes feed deliver the name to the other members.
-  for (const { homeId } of await listActiveMemberships(context.db, userId)) {
-    await runHomeTransaction(context, { homeId, userId }, () => Promise.resolve());
-  }
+  await publishHomeChanges(context, changedHomes);
 }

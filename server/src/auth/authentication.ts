@@ -95,4 +95,8 @@ export function registerAuthentication(
     if (request.is404 || request.routeOptions.config.isPublic) return;
     request.session = await authenticator.requireSession(request);
   });
+  // The client decides how long its body takes to arrive, and the token can be revoked meanwhile.
+  server.addHook('preValidation', async (request) => {
+    if (request.session && request.body !== undefined) await authenticator.requireSession(request);
+  });
 }

@@ -10,13 +10,12 @@ import { eq, sql } from 'drizzle-orm';
 import { createSession } from './authentication';
 import { deleteMagicLinks, matchMagicLink } from './magicLinks';
 import { hashToken } from './tokens';
+import { lockAccountHomes } from '../accounts/accountHomes';
 import { type ProfileRow, toProfile, updateProfileRow } from '../accounts/profileRows';
 import { type Queryable, runTransaction } from '../db/database';
 import { profiles, sessions } from '../db/schema/accounts';
-import { runHomeTransaction } from '../homes/homeTransaction';
 import { clearShareLinks } from '../members/clearShareLinks';
 import { attachInvites } from '../members/inviteAttachment';
-import { listActiveMemberships } from '../members/memberQueries';
 import type { ServerContext } from '../serverContext';
 
 /** The valid bearer token that came with the request, and its account. */
@@ -40,23 +39,31 @@ async function upsertProfile(transaction: Queryable, email: string): Promise<Pro
   const [profile] = await transaction
     .insert(profiles)
     .values({ email, displayName })
-    .onConflictDoUpdate({ target: profiles.email, set: { email } })
+    // Setting a column that is not a key takes the same lock as `lockProfileRow`.
+    .onConflictDoUpdate({ target: profiles.email, set: { displayName: profiles.displayName } })
     .returning();
   if (!profile) throw new Error('upsert into profiles returned no row');
   return profile;
 }
 
+/** Revokes the sessions and share links of an unconfirmed account, whose homes have no other member. */
+async function revokeTokens(transaction: Queryable, userId: string): Promise<void> {
+  await transaction.delete(sessions).where(eq(sessions.userId, userId));
+  for (const lockedHome of await lockAccountHomes(transaction, userId)) {
+    await clearShareLinks(lockedHome);
+  }
+}
+
 /** Signs in as the link's address, creating and confirming its account as needed. */
 export async function redeemMagicLink(
-  context: ServerContext,
+  { db }: ServerContext,
   input: RedemptionInput,
   bearer: Bearer | null,
 ): Promise<Redemption> {
-  const { db } = context;
   const link = await matchMagicLink(db, input);
   if (!link) throw createRedemptionError(input);
 
-  const redemption = await runTransaction(db, async (transaction) => {
+  return runTransaction(db, async (transaction) => {
     const profile = await upsertProfile(transaction, link.email);
     const deletedLinkIds = await deleteMagicLinks(transaction, link.email);
     // A concurrent request redeemed the link first.
@@ -65,8 +72,7 @@ export async function redeemMagicLink(
     const ownToken = bearer?.userId === profile.id ? bearer.token : null;
     // Anyone can register an address, so what was set up before its confirmation is not trusted.
     const hasUntrustedCredentials = profile.emailVerifiedAt === null && ownToken === null;
-    if (hasUntrustedCredentials)
-      await transaction.delete(sessions).where(eq(sessions.userId, profile.id));
+    if (hasUntrustedCredentials) await revokeTokens(transaction, profile.id);
     const confirmedProfile = await updateProfileRow(transaction, profile.id, {
       emailVerifiedAt: profile.emailVerifiedAt ?? new Date().toISOString(),
       passwordHash: hasUntrustedCredentials ? null : profile.passwordHash,
@@ -87,12 +93,4 @@ export async function redeemMagicLink(
       isPasswordRemoved: hasUntrustedCredentials && profile.passwordHash !== null,
     };
   });
-
-  if (redemption.isPasswordRemoved) {
-    const userId = redemption.profile.id;
-    for (const { homeId } of await listActiveMemberships(db, userId)) {
-      await runHomeTransaction(context, { homeId, userId }, clearShareLinks);
-    }
-  }
-  return redemption;
 }

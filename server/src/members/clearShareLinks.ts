@@ -1,7 +1,7 @@
 import { and, eq, isNotNull } from 'drizzle-orm';
 
+import type { LockedHome } from '../accounts/accountHomes';
 import { projects } from '../db/schema/records';
-import type { HomeWrite } from '../homes/homeTransaction';
 
 /** Call when someone loses access: their phone holds the share tokens, which need no membership. */
 export async function clearShareLinks({
@@ -9,7 +9,7 @@ export async function clearShareLinks({
   home,
   revision,
   now,
-}: HomeWrite): Promise<void> {
+}: LockedHome): Promise<void> {
   await transaction
     .update(projects)
     .set({ shareToken: null, shareExpires: null, revision, updatedAt: now })

@@ -3,6 +3,7 @@ import { and, eq } from 'drizzle-orm';
 
 import { clearShareLinks } from './clearShareLinks';
 import { getMembership } from './memberQueries';
+import type { LockedHome } from '../accounts/accountHomes';
 import { homes, memberships } from '../db/schema/homes';
 import { tasks } from '../db/schema/records';
 import { type HomeWrite, runHomeTransaction } from '../homes/homeTransaction';
@@ -21,10 +22,9 @@ async function runMembershipTransaction<Result>(
   );
 }
 
-async function revokeMember(
-  { transaction, home, revision, now }: HomeWrite,
-  userId: string,
-): Promise<void> {
+/** Ends the membership, unassigns the member's open tasks, and clears the home's share links. */
+export async function revokeMember(lockedHome: LockedHome, userId: string): Promise<void> {
+  const { transaction, home, revision, now } = lockedHome;
   await transaction
     .update(memberships)
     .set({ status: 'revoked' })
@@ -33,6 +33,7 @@ async function revokeMember(
     .update(tasks)
     .set({ assigneeId: null, revision, updatedAt: now })
     .where(and(eq(tasks.homeId, home.id), eq(tasks.assigneeId, userId), eq(tasks.status, 'open')));
+  await clearShareLinks(lockedHome);
 }
 
 /** The owner revokes a member or cancels an invite; a member leaves. */
@@ -48,7 +49,6 @@ export function removeMembership(
     }
     if (membership.status === 'active' && membership.userId !== null) {
       await revokeMember(write, membership.userId);
-      await clearShareLinks(write);
     } else {
       await write.transaction.delete(memberships).where(eq(memberships.id, membershipId));
     }
