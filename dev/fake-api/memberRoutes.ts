@@ -138,8 +138,12 @@ export const MEMBER_ROUTES: FakeRoute[] = [
     method: 'POST',
     path: '/invites/:id/accept',
     handleRequest: (state, request, id) => {
-      const { homeState } = requireReceivedInvite(state, request, id);
       const { profile } = state.requireUser(request);
+      if (!state.accounts.inviteById.has(id)) {
+        const membership = requireMembership(state, request, id);
+        if (membership.userId === profile.id) return { status: 200, body: membership };
+      }
+      const { homeState } = requireReceivedInvite(state, request, id);
       assertEmailConfirmed(profile);
       const member: Member = {
         membershipId: id,

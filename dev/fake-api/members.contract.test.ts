@@ -118,6 +118,14 @@ describe.each([
       expect((await invitee.sendRequest('POST', `/invites/${inviteId}/accept`)).status).toBe(404);
     });
 
+    it('can be accepted again after a lost response', async () => {
+      const { member, membershipId } = await createHousehold(transport);
+
+      const response = await member.sendRequest('POST', `/invites/${membershipId}/accept`);
+
+      expect(response).toMatchObject({ status: 200, body: { status: 'active' } });
+    });
+
     it('can follow a declined one', async () => {
       const { owner, home, email, inviteId } = await createInvite();
       const invitee = await createConfirmedUser(transport, { email });

@@ -89,6 +89,7 @@ export async function listReceivedInvites(
   return invites.map(({ id, inviterName }) => ({ id, inviterName, homeId: null, homeName: null }));
 }
 
+/** Accepting again returns the membership, so that a request whose response was lost can be repeated. */
 export async function acceptInvite(
   context: ServerContext,
   inviteId: string,
@@ -100,7 +101,11 @@ export async function acceptInvite(
     eq(memberships.id, inviteId),
     eq(memberships.invitedEmail, profile.email),
   );
-  if (!invite) throw createMembershipNotFoundError(inviteId);
+  if (!invite) {
+    const membership = await getMembership(context.db, inviteId, userId);
+    if (membership.userId !== userId) throw createMembershipNotFoundError(inviteId);
+    return membership;
+  }
   assertEmailConfirmed(profile);
 
   // The invitee has no access yet, so the write runs as the owner.
