@@ -26,7 +26,6 @@ test('acceptance 6: an invitee adds a task, and loses the home when revoked', as
     '6-digit code',
     (await readMagicLink(transport, invitee.profile.email)).code,
   );
-  await secondPhone.pressButton('Continue');
   await secondPhone.openHome(home.name);
   await secondPhone.pressButton('Add task');
   await secondPhone.fillField('Title', 'Water the ferns');
@@ -53,7 +52,6 @@ test('a forgotten password is replaced with an emailed code', async ({ phone, tr
   await expect(phone.getText('Check your email')).toBeVisible();
 
   await phone.fillField('6-digit code', (await readMagicLink(transport, user.profile.email)).code);
-  await phone.pressButton('Continue');
   await phone.fillField('New password', 'a new password');
   await phone.pressButton('Save password');
 

@@ -33,7 +33,6 @@ test('an unconfirmed account', async ({ phone, transport }) => {
   await phone.getText('Check your email').waitFor();
   await captureScreen(phone, 'email-code');
   await phone.fillField('6-digit code', (await readMagicLink(transport, email)).code);
-  await phone.pressButton('Continue');
   await phone.getText('Choose a password').waitFor();
   await captureScreen(phone, 'password-removed');
 });

@@ -1,5 +1,6 @@
-import { magicCodeSchema, type MagicLinkRequest } from '@gable/domain';
-import { useEffect } from 'react';
+import { MAGIC_CODE_LENGTH, magicCodeSchema, type MagicLinkRequest } from '@gable/domain';
+import { useEffect, useEffectEvent } from 'react';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { useFeedback, useSessionManager } from '../core/contexts';
@@ -42,6 +43,12 @@ export function useEmailCodeForm(request: MagicLinkRequest): EmailCodeForm {
     form.reset();
     showSnackbar('New code sent');
   });
+
+  const typedCode = useWatch({ control: form.control, name: 'code' });
+  const submitCode = useEffectEvent(submission.startAction);
+  useEffect(() => {
+    if (typedCode.length === MAGIC_CODE_LENGTH) submitCode();
+  }, [typedCode]);
 
   return { form, submission, resending };
 }

@@ -47,16 +47,27 @@ export function useAccountDeletion(): AccountDeletion {
     },
   );
 
-  async function deleteAccount(): Promise<void> {
+  async function applyChosenOutcomes(): Promise<void> {
     for (const { homeState, isShared, outcome } of affectedHomes) {
       const { home } = homeState;
-      await waitUntilHomeSynced(account, home.id);
+      // An earlier attempt has transferred or deleted the home.
+      if (account.store.getState().homes.get(home.id)?.home.ownerId !== profile.id) continue;
       if (outcome?.type === 'transfer') {
         await transferOwnership(account.api, outcome.newOwner.membershipId);
       } else if (isShared && outcome?.type === 'delete') {
         await departHome(account, home.id, () => deleteHome(account.api, home));
       }
     }
+  }
+
+  async function deleteAccount(): Promise<void> {
+    await account.syncLoop.refreshAll();
+    // Every wait can fail, so all of them precede the first irreversible request.
+    for (const { homeState, outcome } of affectedHomes) {
+      const includesUploads = outcome?.type !== 'delete';
+      await waitUntilHomeSynced(account, homeState.home.id, { includesUploads });
+    }
+    await applyChosenOutcomes();
     await sessionManager.deleteAccount();
     showSnackbar('Your account was deleted');
   }

@@ -20,21 +20,27 @@ export function useHomeRemoval(): HomeRemoval {
   const { showSnackbar } = useFeedback();
 
   async function removeHome(sendRequest: () => Promise<void>, message: string): Promise<void> {
-    // A leaving member's last edits belong to the home, and a new home must reach the server first.
-    await waitUntilHomeSynced(account, home.id);
     await departHome(account, home.id, sendRequest);
     await account.syncLoop.refreshAll();
     showSnackbar(message);
   }
 
-  async function deleteOwnMembership(): Promise<void> {
-    if (!ownMember)
-      throw new DomainError('internal_error', `members of home ${home.id} are not pulled yet`);
-    await deleteMembership(account.api, ownMember.membershipId);
+  async function deleteOpenHome(): Promise<void> {
+    // A new home must reach the server before it can be deleted there.
+    await waitUntilHomeSynced(account, home.id);
+    await removeHome(() => deleteHome(account.api, home), `${home.name} deleted`);
   }
 
-  return {
-    deleteOpenHome: () => removeHome(() => deleteHome(account.api, home), `${home.name} deleted`),
-    leaveOpenHome: () => removeHome(deleteOwnMembership, `You left ${home.name}`),
-  };
+  async function leaveOpenHome(): Promise<void> {
+    if (!ownMember)
+      throw new DomainError('internal_error', `members of home ${home.id} are not pulled yet`);
+    // The member's last edits and pages belong to the home.
+    await waitUntilHomeSynced(account, home.id, { includesUploads: true });
+    await removeHome(
+      () => deleteMembership(account.api, ownMember.membershipId),
+      `You left ${home.name}`,
+    );
+  }
+
+  return { deleteOpenHome, leaveOpenHome };
 }

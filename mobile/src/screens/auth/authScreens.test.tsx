@@ -75,7 +75,6 @@ it('warns about an unsent change before signing out', async () => {
 describe('an emailed code', () => {
   async function submitEmailedCode({ api }, email) {
     await fillField('6-digit code', (await readMagicLink(api, email)).code);
-    await pressButton('Continue');
   }
 
   async function requestCode(phone, buttonName) {
@@ -97,7 +96,6 @@ describe('an emailed code', () => {
     await requestCode(createPhone(), 'Email me a sign-in link');
 
     await fillField('6-digit code', '000 000');
-    await pressButton('Continue');
 
     expect(await screen.findByText(/^That code isn’t right/)).toBeOnTheScreen();
   });

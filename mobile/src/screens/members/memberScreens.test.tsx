@@ -72,7 +72,6 @@ it('asks an unconfirmed invitee for the emailed code, then accepts', async () =>
 
   await pressButton('Accept');
   await fillField('6-digit code', (await readMagicLink(phone.api, phone.user.profile.email)).code);
-  await pressButton('Continue');
 
   expect(await screen.findByRole('button', { name: /^Maple Street/ })).toBeOnTheScreen();
 });

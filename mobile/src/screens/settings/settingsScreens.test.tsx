@@ -1,3 +1,4 @@
+import { enqueuePageOffline } from '@gable/dev/testing/enqueuePageOffline';
 import { createHousehold, signInOnTablet } from '@gable/dev/testing/households';
 import { fillField, openTab, pressButton, pressRadio } from '@gable/dev/testing/jest/interactions';
 import {
@@ -5,6 +6,7 @@ import {
   createPhoneWithHome,
   createSignedInPhone,
   renderApp,
+  setOnline,
 } from '@gable/dev/testing/jest/renderApp';
 import { readMagicLink } from '@gable/dev/testing/mail';
 import { TEST_PASSWORD } from '@gable/dev/testing/TestUser';
@@ -25,6 +27,12 @@ async function openAccountSetting(phone, rowName) {
   await renderApp(phone);
   await pressButton('Account');
   await pressButton(rowName);
+}
+
+async function submitAccountDeletion() {
+  await pressButton('Delete my account');
+  await fillField('Type “delete” to confirm', 'Delete');
+  await pressButton('Delete');
 }
 
 describe('Home settings', () => {
@@ -114,7 +122,6 @@ describe('Account', () => {
       '6-digit code',
       (await readMagicLink(phone.api, phone.user.profile.email)).code,
     );
-    await pressButton('Continue');
 
     expect(await saveNewPassword(phone)).toBe('a new password');
     expect(screen.getByText('Signed-in devices')).toBeOnTheScreen();
@@ -142,15 +149,66 @@ describe('Account', () => {
 
     await pressButton(/^Maple Street/);
     await pressRadio('Transfer to Sam');
-    await pressButton('Delete my account');
-    await fillField('Type “delete” to confirm', 'Delete');
-    await pressButton('Delete');
+    await submitAccountDeletion();
 
     await screen.findByText('Your account was deleted');
     expect((await member.sendRequest('GET', '/homes')).body.data).toMatchObject([
       { role: 'owner' },
     ]);
     expect([phone.device.token, ...phone.device.storage.values.keys()]).toEqual([null]);
+  });
+
+  it('is deleted on Retry after the response to a transfer was lost', async () => {
+    const phone = createPhone();
+    await phone.device.storeSession((await createHousehold(phone.api)).owner);
+    phone.device.shouldLoseResponse = ({ method }) => method === 'PATCH';
+    await openAccountSetting(phone, 'Delete account');
+    await pressButton(/^Maple Street/);
+    await pressRadio('Transfer to Sam');
+    await submitAccountDeletion();
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('Your account was deleted')).toBeOnTheScreen();
+  });
+});
+
+describe('a member with a page that has not uploaded', () => {
+  /** The phone reaches every route but the upload's. */
+  async function createMemberPhone() {
+    const phone = createPhone();
+    const { member, home } = await createHousehold(phone.api);
+    await phone.device.storeSession(member, home.id);
+    await enqueuePageOffline(phone.device, home);
+    phone.device.shouldLoseResponse = ({ path }) => path.endsWith('/pages');
+    phone.device.setOnline(true);
+    return { ...phone, member };
+  }
+
+  async function expectRefusalWhenOffline(phone) {
+    await setOnline(phone, false);
+    await screen.findByText('You’re offline. This needs a connection.');
+    expect((await phone.member.sendRequest('GET', '/homes')).body.data).toHaveLength(1);
+  }
+
+  it('does not leave the home', async () => {
+    const phone = await createMemberPhone();
+    await openSetting(phone, /^Home settings/);
+    await pressButton('Leave this home');
+
+    await pressButton('Leave');
+
+    await expectRefusalWhenOffline(phone);
+  });
+
+  it('keeps their account', async () => {
+    const phone = await createMemberPhone();
+    await openSetting(phone, /^Account/);
+    await pressButton('Delete account');
+
+    await submitAccountDeletion();
+
+    await expectRefusalWhenOffline(phone);
   });
 });
 

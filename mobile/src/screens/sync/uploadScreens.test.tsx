@@ -1,24 +1,13 @@
+import { enqueuePageOffline } from '@gable/dev/testing/enqueuePageOffline';
 import { pressButton } from '@gable/dev/testing/jest/interactions';
 import { createPhoneWithHome, renderApp } from '@gable/dev/testing/jest/renderApp';
-import { SAMPLE_JPEG } from '@gable/dev/testing/sampleFiles';
 import { expect, it } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
-
-import { SessionManager } from '../../services/session/SessionManager';
 
 /** An offline phone on which the app was quit with one page in its queue. */
 async function createPhoneWithQueuedPage() {
   const phone = await createPhoneWithHome();
-  const { device, home } = phone;
-  const documentId = await home.createRecord('documents', { title: 'Deed' });
-  const sessionManager = new SessionManager(device.services);
-  await sessionManager.restoreSession();
-  const { syncLoop, files } = sessionManager.getAccount();
-  await syncLoop.refreshAll();
-  device.setOnline(false);
-  const uri = device.fileStore.addExternalFile(SAMPLE_JPEG);
-  await files.pageEditor.addPages({ homeId: home.id, documentId }, [uri]);
-  await sessionManager.suspendSession();
+  await enqueuePageOffline(phone.device, phone.home);
   return phone;
 }
 

@@ -1,6 +1,12 @@
 import { waitForAbort } from '../../utils/async';
 import { NetworkError, REQUEST_TIMEOUT_MS } from '../api/apiTransport';
 import type { Account } from '../session/Account';
+import { isUnsent } from '../uploads/uploads';
+
+interface SyncWaitOptions {
+  /** Also waits for the home's queued pages and PDFs. */
+  includesUploads?: boolean;
+}
 
 /**
  * Resolves when the server has received every queued change of the home. Rejects with a
@@ -9,8 +15,15 @@ import type { Account } from '../session/Account';
 export async function waitUntilHomeSynced(
   { store, syncLoop }: Account,
   homeId: string,
+  { includesUploads = false }: SyncWaitOptions = {},
 ): Promise<void> {
-  const isSynced = (): boolean => !store.getState().unsentCountByHomeId.has(homeId);
+  function isSynced(): boolean {
+    const { unsentCountByHomeId, uploads } = store.getState();
+    if (unsentCountByHomeId.has(homeId)) return false;
+    return (
+      !includesUploads || !uploads.some((upload) => upload.homeId === homeId && isUnsent(upload))
+    );
+  }
   const isOffline = (): boolean => store.getState().connectionStatus === 'offline';
   if (isSynced()) return;
 
