@@ -34,10 +34,20 @@ export interface DateQuestion {
 }
 
 const DATE_FIELD_KEYS: ImportFieldKey[] = ['date', 'warrantyEnd'];
+/** In a table that has one of these, "Unit" is a unit of measure and not a rental unit. */
+const QUANTITY_HEADINGS = ['qty', 'quantity', 'qte', 'quantite'];
+const UNIT_OF_MEASURE_HEADINGS = ['unit', 'unite'];
+
+/** The normalized headings. That of a unit of measure is empty, so that it matches no field. */
+function listMatchableHeadings(table: CsvTable): string[] {
+  const headings = table.headings.map(normalizeHeading);
+  if (!headings.some((heading) => QUANTITY_HEADINGS.includes(heading))) return headings;
+  return headings.map((heading) => (UNIT_OF_MEASURE_HEADINGS.includes(heading) ? '' : heading));
+}
 
 /** Matches each column to a field of `kind` by its heading. */
 export function matchColumns(table: CsvTable, kind: ImportKind): ColumnMapping {
-  const headings = table.headings.map(normalizeHeading);
+  const headings = listMatchableHeadings(table);
   const fieldKeys: ColumnMapping['fieldKeys'] = table.headings.map((heading) =>
     kind === 'items' && CUSTOM_FIELD_PREFIX.test(heading) ? 'spec' : null,
   );

@@ -60,6 +60,13 @@ describe('buildExpensesCsv', () => {
     expect(parseRows(exportExpense({ note }))[0].Note).toBe(`'${note}`);
   });
 
+  it.each(['0', '0.50', '731', '16x25', '0A31', '608-555-0142', 'a=b', "O'Neil", "'90s tile"])(
+    'adds no apostrophe to %j',
+    (note) => {
+      expect(parseRows(exportExpense({ note }))[0].Note).toBe(note);
+    },
+  );
+
   it.each(['Pacific/Honolulu', 'America/Toronto', 'Pacific/Auckland'])(
     'keeps January 1 in %s',
     (timeZone) => {

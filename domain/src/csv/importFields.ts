@@ -145,7 +145,7 @@ export const IMPORT_FIELDS: Record<ImportKind, ImportField[]> = {
     CURRENCY_FIELD,
     UNIT_FIELD,
     defineField('contractor', 'Contractor', CONTRACTOR_ALIASES),
-    defineField('notes', 'Note', `${NOTES_ALIASES}, libellé`),
+    defineField('notes', 'Note', `${NOTES_ALIASES}, purpose, what for, for, libellé`),
     ID_FIELD,
   ],
   serviceEvents: [

@@ -214,3 +214,27 @@ describe('progress', () => {
     expect(progressValues).toEqual([0.1, 0.2, 0.5, 0.6, 0.7, 0.8, 0.9, 1]);
   });
 });
+
+it('creates no rental unit from a unit of measure', () => {
+  expect(previewCsv('Name,Qty,Unit\nChair,4,ea').ignoredHeadings).toEqual(['Qty', 'Unit']);
+});
+
+it.each(['What for', 'Purpose'])("imports an expense's %s column as its note", (heading) => {
+  const { edits } = previewCsv(`Date,${heading},Store,Cost\n2025-01-15,Paint,Rona,84.50`);
+
+  expect(edits).toMatchObject([{ table: 'expenses', fields: { note: 'Paint' } }]);
+});
+
+it("reads LubeLogger's odometer of 0 as unset", () => {
+  const { edits } = previewCsv(
+    'Date,Description,Cost,Notes,Odometer,Tags\n2025-03-02,Wipers,$9.00,,0,',
+  );
+
+  expect(edits[0]).not.toHaveProperty('fields.odometer');
+});
+
+it('keeps an odometer of 0 that has a unit', () => {
+  const { edits } = previewCsv('Date,Work done,Odometer,Odometer unit\n2025-03-02,Delivery,0,mi');
+
+  expect(edits[0]).toHaveProperty('fields.odometer', 0);
+});

@@ -120,7 +120,9 @@ export class RowReader {
   /** Converts the reading when its cell, the unit column or its heading names the other unit. */
   readOdometer(homeUnit: OdometerUnit): number | null {
     const cell = this.getCell('odometer');
-    if (NO_VALUE.test(cell)) return null;
+    // LubeLogger writes 0 for an unset reading. Gable writes a unit beside every real one.
+    const isUnset = cell === '0' && this.getCell('odometerUnit') === '';
+    if (isUnset || NO_VALUE.test(cell)) return null;
     const distance =
       parseDistanceCell(cell) ?? this.rejectCell('odometer', 'Enter a number, like 61240.');
     const unit =

@@ -13,6 +13,8 @@ const RECORD_NOUNS: Record<ImportKind, string> = {
 };
 
 const MAX_LISTED_NAME_COUNT = 4;
+/** Enough for every Homebox column that has no field in Gable. */
+const MAX_LISTED_HEADING_COUNT = 20;
 
 /** "3 service records" */
 export function formatImportCount(count: number, kind: ImportKind): string {
@@ -20,14 +22,20 @@ export function formatImportCount(count: number, kind: ImportKind): string {
 }
 
 /** "Tags, Quantity, Color, Size and 2 more" */
-export function formatNameList(names: string[]): string {
-  const hiddenCount = names.length - MAX_LISTED_NAME_COUNT;
-  const listedText = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
+function formatNameList(names: string[], maxCount: number): string {
+  const hiddenCount = names.length - maxCount;
+  const listedText = names.slice(0, maxCount).join(', ');
   return hiddenCount > 0 ? `${listedText} and ${formatInteger(hiddenCount)} more` : listedText;
 }
 
+export function describeIgnoredColumns({ ignoredHeadings }: ImportPreview): string {
+  return formatNameList(ignoredHeadings, MAX_LISTED_HEADING_COUNT);
+}
+
 function describeNames(names: string[], noun: string): string | null {
-  return names.length > 0 ? `${formatCount(names.length, noun)} (${formatNameList(names)})` : null;
+  return names.length > 0
+    ? `${formatCount(names.length, noun)} (${formatNameList(names, MAX_LISTED_NAME_COUNT)})`
+    : null;
 }
 
 /** "1 unit (Upstairs), 2 contractors (Dane Heating, Ortiz)"; empty when there are none. */

@@ -11,7 +11,11 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { ImportRow } from './ImportRow';
 import { StepScreen } from './StepScreen';
 import { useCurrency } from '../../hooks/core/useOpenHome';
-import { describeLinkedRecords, formatImportCount, formatNameList } from '../../utils/importLabels';
+import {
+  describeIgnoredColumns,
+  describeLinkedRecords,
+  formatImportCount,
+} from '../../utils/importLabels';
 import { EmptyState, type EmptyStateProps } from '../data/EmptyState';
 import { GroupedList } from '../data/GroupedList';
 import { SummaryStrip } from '../data/SummaryStrip';
@@ -127,7 +131,7 @@ function NewRowSummary({ kind, preview }: Omit<PreviewStepProps, 'onConfirm'>): 
         <Notice
           icon="table-column-remove"
           tone="muted"
-          message={`Columns left out: ${formatNameList(preview.ignoredHeadings)}`}
+          message={`Columns left out: ${describeIgnoredColumns(preview)}`}
         />
       )}
     </>
