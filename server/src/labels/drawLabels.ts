@@ -6,6 +6,8 @@ import QRCode from 'qrcode';
 import type { Label } from './loadLabels';
 import { PDF_COLORS } from '../pdf/pdfTheme';
 import type { PdfOutput } from '../pdf/sendPdf';
+import { clampText, drawLines } from '../pdf/textLines';
+import type { TextStyle } from '../pdf/textRuns';
 
 // The common sheet of 2⅝ × 1 in address labels, in points.
 const PAGE_LEFT_MARGIN = 13.5;
@@ -18,6 +20,12 @@ const LABEL_HEIGHT = 72;
 const PADDING = 7;
 const QR_SIZE = LABEL_HEIGHT - 2 * PADDING;
 const TEXT_WIDTH = LABEL_WIDTH - LABEL_HEIGHT - PADDING;
+
+const LABEL_STYLES = {
+  title: { font: 'semibold', size: 10, lineHeight: 12, color: PDF_COLORS.text },
+  detail: { font: 'regular', size: 8, lineHeight: 10, color: PDF_COLORS.text },
+  instruction: { font: 'regular', size: 7, lineHeight: 9, color: PDF_COLORS.accent },
+} satisfies Record<string, TextStyle>;
 
 /** Longer content gets the lowest error correction, which keeps its modules larger. */
 const MAX_MEDIUM_CORRECTION_BYTES = 120;
@@ -44,21 +52,15 @@ function drawLabel(document: PDFKit.PDFDocument, label: Label, labelIndex: numbe
   const x = PAGE_LEFT_MARGIN + columnIndex * COLUMN_PITCH;
   const y = PAGE_TOP_MARGIN + rowIndex * LABEL_HEIGHT;
 
-  function drawText(text: string, textY: number, maxLineCount: number): void {
-    document.text(text.replace(/\s+/g, ' '), x + LABEL_HEIGHT, textY, {
-      width: TEXT_WIDTH,
-      height: Math.ceil(document.currentLineHeight() * maxLineCount),
-      ellipsis: true,
-    });
+  function drawText(text: string, style: TextStyle, textY: number, maxLineCount = 1): number {
+    const lines = clampText(document, text, style, { width: TEXT_WIDTH, maxLineCount });
+    return drawLines(document, lines, { x: x + LABEL_HEIGHT, y: textY, width: TEXT_WIDTH });
   }
 
   drawQrCode(document, label.qrContent, x + PADDING, y + PADDING);
-  document.font('semibold').fontSize(10).fillColor(PDF_COLORS.text);
-  drawText(label.title, y + PADDING - 2, 3);
-  document.font('regular').fontSize(8);
-  drawText(label.detail, document.y + 1, 1);
-  document.fontSize(7).fillColor(PDF_COLORS.accent);
-  drawText(label.instruction, y + LABEL_HEIGHT - 2 * PADDING, 1);
+  const titleBottom = drawText(label.title, LABEL_STYLES.title, y + PADDING - 2, 3);
+  drawText(label.detail, LABEL_STYLES.detail, titleBottom + 1);
+  drawText(label.instruction, LABEL_STYLES.instruction, y + LABEL_HEIGHT - 2 * PADDING);
 }
 
 /** Leaves the first `usedLabelCount` positions of the first page blank. */

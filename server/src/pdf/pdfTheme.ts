@@ -1,19 +1,3 @@
-import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
-
-const require = createRequire(import.meta.url);
-
-function readInterFont(weight: string): Buffer {
-  return readFileSync(require.resolve(`@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`));
-}
-
-/** Every document registers these under their keys. */
-export const PDF_FONTS = {
-  regular: readInterFont('400Regular'),
-  semibold: readInterFont('600SemiBold'),
-  bold: readInterFont('700Bold'),
-};
-
 /** The app's light theme. */
 export const PDF_COLORS = {
   primary: '#0A7EA4',

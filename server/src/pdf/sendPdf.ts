@@ -5,7 +5,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { FastifyReply } from 'fastify';
 import PDFDocument from 'pdfkit';
 
-import { PDF_FONTS } from './pdfTheme';
+import { INTER_FONTS, registerFonts } from './pdfFonts';
 
 interface PdfOptions {
   title: string;
@@ -37,11 +37,11 @@ function createDocument(title: string): PDFKit.PDFDocument {
 
 /** A font's first measurement parses its tables, which is slow, so other requests run in between. */
 async function loadFonts(document: PDFKit.PDFDocument): Promise<void> {
-  for (const [name, font] of Object.entries(PDF_FONTS)) {
+  registerFonts(document);
+  for (const { name } of Object.values(INTER_FONTS)) {
     await setImmediate();
-    document.registerFont(name, font).font(name).widthOfString(name);
+    document.font(name).widthOfString('Gable');
   }
-  document.font('regular');
 }
 
 /** Streams the pages that `drawPages` draws. Check access first: the status is already 200. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { PDF_FONTS } from '../pdf/pdfTheme';
+import { INTER_FONTS } from '../pdf/pdfFonts';
 import type { Server } from '../serverContext';
 
 const MAX_AGE_SECONDS = 30 * 24 * 60 * 60;
@@ -21,6 +21,6 @@ export function registerFontRoute(server: Server): void {
       reply
         .header('cache-control', `public, max-age=${MAX_AGE_SECONDS}`)
         .type('font/ttf')
-        .send(PDF_FONTS[request.params.weight]),
+        .send(INTER_FONTS[request.params.weight].bytes),
   );
 }

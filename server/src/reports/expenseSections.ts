@@ -13,7 +13,7 @@ import {
 import { buildAmountColumn, buildDateColumn } from './columns';
 import { drawTable } from './layout/drawTable';
 import { CONTENT } from './layout/ReportWriter';
-import { TEXT_STYLES } from './layout/textLines';
+import { TEXT_STYLES } from './layout/textStyles';
 import type { ReportContext } from './reportContext';
 
 interface Receipt {

@@ -75,6 +75,8 @@ async function drawUnitTotals(context: ReportContext, expenses: Expense[]): Prom
       ),
     ],
   });
+  // A single group's table would repeat the totals by category.
+  if (groups.length === 1) return;
   for (const group of groups) {
     await drawCategoryTotals(context, `${group.label}, by category`, group.expenses);
   }

@@ -7,9 +7,11 @@ import {
   sumValues,
 } from '@gable/domain';
 
-import { drawLines, TEXT_STYLES, type TextLine, type TextStyle, wrapText } from './textLines';
+import { TEXT_STYLES } from './textStyles';
 import { PDF_COLORS } from '../../pdf/pdfTheme';
 import type { PdfOutput } from '../../pdf/sendPdf';
+import { clampText, drawLines, type TextLine, wrapText } from '../../pdf/textLines';
+import type { TextStyle } from '../../pdf/textRuns';
 
 /** The printed area of a US Letter page, in points. */
 export const CONTENT = { left: 48, top: 48, width: 516, bottom: 728 };
@@ -160,10 +162,9 @@ export class ReportWriter {
     const { detail } = TEXT_STYLES;
     const width = CONTENT.width - TRAILING_WIDTH;
     const label = joinParts([this.header.title, this.header.home.name]);
-    const [firstLine, secondLine] = wrapText(this.document, label, detail, width);
-    const text = joinParts([firstLine?.text.trimEnd(), secondLine && '…'], '');
+    const lines = clampText(this.document, label, detail, { width, maxLineCount: 1 });
     this.drawRule(FOOTER_Y - BLOCK_GAP);
-    drawLines(this.document, [{ text, style: detail }], { x: CONTENT.left, y: FOOTER_Y, width });
+    drawLines(this.document, lines, { x: CONTENT.left, y: FOOTER_Y, width });
     this.drawTrailingText(`Page ${this.pageNumber}`, detail, FOOTER_Y);
   }
 }

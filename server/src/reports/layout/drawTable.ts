@@ -1,15 +1,10 @@
 import { sumValues } from '@gable/domain';
 
 import { CONTENT, CORNER_RADIUS, type ReportWriter } from './ReportWriter';
-import {
-  drawLines,
-  TABLE_LINE_HEIGHT,
-  TEXT_STYLES,
-  type TextLine,
-  type TextStyle,
-  wrapText,
-} from './textLines';
+import { TABLE_LINE_HEIGHT, TEXT_STYLES } from './textStyles';
 import { PDF_COLORS } from '../../pdf/pdfTheme';
+import { drawLines, type TextLine, wrapText } from '../../pdf/textLines';
+import type { TextStyle } from '../../pdf/textRuns';
 
 type CellText = string | null | undefined;
 
