@@ -22,3 +22,20 @@ test('a page that exceeds the storage allowance', async ({ phone, transport, run
   await phone.pressButton(/^Discard /);
   await captureScreen(phone, 'upload-discard');
 });
+
+test('a scan whose second page is uploading', async ({ phone, transport }) => {
+  const { user, home } = await createOwnerWithHome(transport);
+  await phone.signIn(user, home.name);
+  // The later handler runs first, so the first upload passes and the second gets no answer.
+  await phone.page.route('**/documents/*/pages', () => {});
+  await phone.page.route('**/documents/*/pages', (route) => route.continue(), { times: 1 });
+  await phone.pressButton('Scan');
+  await scanSample(phone, 'Receipt');
+  await phone.getText('Review scan').waitFor();
+  await phone.pressButton('Add page');
+  await scanSample(phone, 'Receipt');
+  await phone.pressButton('Confirm and save');
+  await phone.pressButton('View');
+  await phone.getText('Uploading 2 of 2').waitFor();
+  await captureScreen(phone, 'upload-progress');
+});
