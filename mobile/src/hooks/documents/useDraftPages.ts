@@ -3,6 +3,7 @@ import {
   type HomeDocument,
   joinPageTexts,
   joinParts,
+  MAX_PAGE_COUNT,
   splitPageTexts,
 } from '@gable/domain';
 import { useEffect, useRef, useState } from 'react';
@@ -79,19 +80,25 @@ export function useDraftPages(
       : joinParts([document?.ocrText, ...pageTexts], '\n');
   }
 
-  async function savePages(documentId: string): Promise<void> {
+  async function saveRemovals(documentId: string): Promise<void> {
     const keyById = keyByIdRef.current;
     for (const [id, key] of keyById) {
       if (pages.some((page) => page.id === id)) continue;
       await fileActions.removePage(documentId, key);
       keyById.delete(id);
     }
+  }
 
+  async function savePages(documentId: string): Promise<void> {
+    const keyById = keyByIdRef.current;
     const newUris = pages.flatMap(({ id, scan }) => (scan && !keyById.has(id) ? [scan.uri] : []));
+    // A removal is permanent, so it waits for the new pages unless they need its room.
+    if (keyById.size + newUris.length > MAX_PAGE_COUNT) await saveRemovals(documentId);
     const newKeys = await fileActions.addPages(documentId, newUris);
     newUris.forEach((uri, index) => {
       if (newKeys[index]) keyById.set(uri, newKeys[index]);
     });
+    await saveRemovals(documentId);
 
     const orderedKeys = pages.flatMap((page) => keyById.get(page.id) ?? []);
     const isReordered = [...keyById.values()].some((key, index) => key !== orderedKeys[index]);

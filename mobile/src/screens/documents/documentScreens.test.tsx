@@ -2,12 +2,12 @@ import { scanPhoto } from '@gable/dev/testing/jest/fakeScanServices';
 import { fillField, openTab, pressButton, pressRadio } from '@gable/dev/testing/jest/interactions';
 import { createPhoneWithHome, renderApp, setOnline } from '@gable/dev/testing/jest/renderApp';
 import { SAMPLE_JPEG } from '@gable/dev/testing/sampleFiles';
-import { joinPageTexts, MAX_PDF_BYTES } from '@gable/domain';
-import { expect, it } from '@jest/globals';
+import { joinPageTexts, MAX_PAGE_COUNT, MAX_PDF_BYTES } from '@gable/domain';
+import { expect, it, jest } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
 
-/** A phone whose home has a furnace and a two-page manual. */
-async function launchWithManual(tabTitle) {
+/** A phone whose home has a furnace and a manual. */
+async function launchWithManual(tabTitle, pageCount = 2) {
   const phone = await createPhoneWithHome();
   const itemId = await phone.home.createRecord('items', { name: 'Furnace' });
   const documentId = await phone.home.createRecord('documents', {
@@ -15,14 +15,15 @@ async function launchWithManual(tabTitle) {
     type: 'manual',
     ocrText: joinPageTexts(['Échangeur', 'Filters']),
   });
-  const pageKeys = [await phone.home.addPage(documentId), await phone.home.addPage(documentId)];
+  const pageKeys = [];
+  while (pageKeys.length < pageCount) pageKeys.push(await phone.home.addPage(documentId));
   await renderApp(phone);
   await openTab(tabTitle);
   return { phone, itemId, documentId, pageKeys };
 }
 
-async function openManualForm() {
-  const context = await launchWithManual('Docs');
+async function openManualForm(pageCount) {
+  const context = await launchWithManual('Docs', pageCount);
   await pressButton(/^Owner’s guide/);
   await pressButton('Edit document');
   return context;
@@ -109,6 +110,34 @@ it('inserts a new page between two saved ones', async () => {
   await waitForRecord(phone, 'documents', {
     pageKeys: [pageKeys[0], expect.any(String), pageKeys[1]],
     ocrText: joinPageTexts(['Échangeur', 'Wiring', 'Filters']),
+  });
+});
+
+it('keeps a retaken page when its replacement cannot be saved', async () => {
+  const { phone } = await openManualForm();
+  jest.spyOn(phone.services.fileStore, 'copyFile').mockRejectedValueOnce(new Error('ENOSPC'));
+  await pressButton(/^Page 1,/);
+  await pressButton('Retake page');
+  await scanPhoto(phone, []);
+  await pressButton('Save document');
+  await screen.findByText('Something went wrong. Try again.');
+
+  await pressButton('Cancel');
+  await pressButton('Discard');
+
+  expect(await screen.findByText('Page 1 of 2')).toBeOnTheScreen();
+});
+
+it('retakes a page of a document that has 20', async () => {
+  const { phone, pageKeys } = await openManualForm(MAX_PAGE_COUNT);
+
+  await pressButton(/^Page 1,/);
+  await pressButton('Retake page');
+  await scanPhoto(phone, []);
+  await pressButton('Save document');
+
+  await waitForRecord(phone, 'documents', {
+    pageKeys: [expect.not.stringMatching(pageKeys[0]), ...pageKeys.slice(1)],
   });
 });
 
