@@ -16,6 +16,8 @@ interface ListRowProps {
   leading?: ReactNode;
   /** A badge or an amount. With large text it moves under the subtitle. */
   value?: ReactNode;
+  /** Also moves the value under the subtitle on a small phone, where it would truncate the text. */
+  isValueWide?: boolean;
   hasChevron?: boolean;
   onPress?: () => void;
   /** Controls of their own, outside the row's touch target. */
@@ -25,19 +27,22 @@ interface ListRowProps {
   children?: ReactNode;
 }
 
+const MIN_SCREEN_WIDTH_FOR_WIDE_VALUE = 340;
+
 export function ListRow({
   title,
   subtitle,
   subtitleIcon,
   leading,
   value,
+  isValueWide,
   hasChevron,
   onPress,
   leadingControl,
   trailingControl,
   children,
 }: ListRowProps): ReactElement {
-  const isCompact = useIsCompact();
+  const isCompact = useIsCompact(isValueWide ? MIN_SCREEN_WIDTH_FOR_WIDE_VALUE : undefined);
   const bodyStyle = [
     styles.body,
     Boolean(leadingControl) && styles.afterControl,

@@ -8,7 +8,6 @@ import {
 import type { ReactElement } from 'react';
 
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
-import { useIsCompact } from '../../hooks/core/useIsCompact';
 import { useCurrency, useRecord } from '../../hooks/core/useOpenHome';
 import { useToday } from '../../hooks/core/useToday';
 import { EXPENSE_APPEARANCES } from '../../styles/appearance';
@@ -23,9 +22,6 @@ interface ExpenseRowProps {
   isTitledByNote?: boolean;
 }
 
-/** Below this screen width, an amount beside the subtitle would truncate the category. */
-const MIN_INLINE_AMOUNT_WIDTH = 340;
-
 export function ExpenseRow({ expense, isTitledByNote = false }: ExpenseRowProps): ReactElement {
   const navigation = useAppNavigation();
   const today = useToday();
@@ -36,8 +32,6 @@ export function ExpenseRow({ expense, isTitledByNote = false }: ExpenseRowProps)
   const { category, note } = expense;
   const payee = expense.vendor || contractor?.name;
   const title = isTitledByNote ? (note ?? payee) : (payee ?? note);
-  const isAmountStacked = useIsCompact(MIN_INLINE_AMOUNT_WIDTH);
-  const amount = <Text variant="amount">{formatAmount(expense.amountCents, currency)}</Text>;
 
   return (
     <ListRow
@@ -48,7 +42,8 @@ export function ExpenseRow({ expense, isTitledByNote = false }: ExpenseRowProps)
         formatShortDate(expense.date, today),
         !isTitledByNote && SHORT_CATEGORY_LABELS[category],
       ])}
-      value={!isAmountStacked && amount}
+      value={<Text variant="amount">{formatAmount(expense.amountCents, currency)}</Text>}
+      isValueWide
       onPress={() => navigation.navigate('ExpenseDetail', { expenseId: expense.id })}
     >
       {unit && (
@@ -56,7 +51,6 @@ export function ExpenseRow({ expense, isTitledByNote = false }: ExpenseRowProps)
           {unit.label}
         </Text>
       )}
-      {isAmountStacked && amount}
     </ListRow>
   );
 }

@@ -40,6 +40,7 @@ export function ProjectRow({ project }: { project: Project }): ReactElement {
         estimateCents === null ? 'No estimate' : formatAmount(estimateCents, currency),
       ])}
       value={<Badge label={PROJECT_STATUS_LABELS[status]} tone={STATUS_TONES[status]} />}
+      isValueWide
       onPress={() => navigation.navigate('ProjectDetail', { projectId: project.id })}
     />
   );
