@@ -65,7 +65,8 @@ export class Replica {
   /** The server's records without the pending mutations. Undefined until all of them are here. */
   getServerState(homeId: string): HomeState | undefined {
     const cache = this.caches.get(homeId);
-    return cache?.isComplete ? cache.state : undefined;
+    // A cache that lost a shard has no cursor. It is still shown, but lacks records.
+    return cache?.isComplete && cache.cursor !== null ? cache.state : undefined;
   }
 
   isKnownToServer(homeId: string): boolean {
