@@ -107,6 +107,9 @@ export class PdfRenderer {
     await once(child, 'close');
     if (child.exitCode && messages.length === 0)
       throw new Error(`PDF process exited with code ${child.exitCode}`, { cause: sendError });
+    // The limits send SIGKILL. Stopping a service sends these to each of its processes.
+    if (child.signalCode === 'SIGTERM' || child.signalCode === 'SIGINT')
+      throw new Error(`PDF process was stopped by ${child.signalCode}`);
     return combineMessages(messages, child.signalCode !== null);
   }
 }
