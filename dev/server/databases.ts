@@ -24,8 +24,7 @@ function replaceDatabaseName(databaseUrl: string, name: string): string {
   return url.href;
 }
 
-/** Creates the database if it is missing, and migrates it. */
-export async function prepareDatabase(databaseUrl: string): Promise<void> {
+async function createMissingDatabase(databaseUrl: string): Promise<void> {
   const adminUrl = replaceDatabaseName(databaseUrl, 'postgres');
   const name = getDatabaseName(databaseUrl);
   const matches = await runQuery(adminUrl, 'select from pg_database where datname = $1', [name]);
@@ -35,16 +34,28 @@ export async function prepareDatabase(databaseUrl: string): Promise<void> {
       `create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8'`,
     );
   }
+}
+
+/** Creates the database if it is missing, and migrates it. */
+export async function prepareDatabase(databaseUrl: string): Promise<void> {
+  await createMissingDatabase(databaseUrl);
   await migrateDatabase(databaseUrl);
 }
 
-/** Creates a migrated database with a random name, and returns its URL. */
-export async function createTemporaryDatabase(): Promise<string> {
+/** Creates a database with a random name and no tables, and returns its URL. */
+export async function createEmptyDatabase(): Promise<string> {
   const databaseUrl = replaceDatabaseName(
     getDevDatabaseUrl(),
     `gable_test_${randomUUID().replaceAll('-', '')}`,
   );
-  await prepareDatabase(databaseUrl);
+  await createMissingDatabase(databaseUrl);
+  return databaseUrl;
+}
+
+/** Creates a migrated database with a random name, and returns its URL. */
+export async function createTemporaryDatabase(): Promise<string> {
+  const databaseUrl = await createEmptyDatabase();
+  await migrateDatabase(databaseUrl);
   return databaseUrl;
 }
 

@@ -7,7 +7,7 @@ import { readMagicLink } from './mail';
 import type { TestHome } from './TestHome';
 import { TEST_PASSWORD, TestUser } from './TestUser';
 
-interface Household {
+export interface Household {
   owner: TestUser;
   member: TestUser;
   membershipId: string;

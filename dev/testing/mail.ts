@@ -12,7 +12,7 @@ const sentMailSchema = z.object({
 
 export type SentMail = z.infer<typeof sentMailSchema>;
 
-interface MagicLinkSecrets {
+export interface MagicLinkSecrets {
   url: string;
   token: string;
   code: string;
@@ -27,15 +27,21 @@ export function listSentMail(transport: ApiTransport, email: string): Promise<Se
   });
 }
 
+/** Null when `text` is not that of a sign-in mail. */
+export function parseMagicLink(text: string): MagicLinkSecrets | null {
+  const [url, token] = /^http\S+\/sign-in\?token=(\S+)$/m.exec(text) ?? [];
+  const [code] = /^\d{6}$/m.exec(text) ?? [];
+  return url && token && code ? { url, token, code } : null;
+}
+
 /** The link and code of the latest sign-in mail to `email`. */
 export async function readMagicLink(
   transport: ApiTransport,
   email: string,
 ): Promise<MagicLinkSecrets> {
   for (const { text } of (await listSentMail(transport, email)).reverse()) {
-    const [url, token] = /^http\S+\/sign-in\?token=(\S+)$/m.exec(text) ?? [];
-    const [code] = /^\d{6}$/m.exec(text) ?? [];
-    if (url && token && code) return { url, token, code };
+    const secrets = parseMagicLink(text);
+    if (secrets) return secrets;
   }
   throw new Error(`no magic link was sent to ${email}`);
 }

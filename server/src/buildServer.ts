@@ -24,6 +24,7 @@ import { ChangeNotifier } from './homes/ChangeNotifier';
 import { registerChangesRoute } from './homes/changesRoute';
 import { registerHomeDeletionRoute } from './homes/homeDeletionRoute';
 import { registerHomeRoutes } from './homes/homeRoutes';
+import { registerConnectionDraining } from './http/connectionDraining';
 import { registerErrorHandlers, sendErrorResponse } from './http/errorHandlers';
 import { registerHealthRoute } from './http/healthRoute';
 import { buildLoggerOptions, type LogOptions } from './http/logging';
@@ -74,6 +75,7 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
     allowanceBytesByPlan: options.allowanceBytesByPlan ?? DEFAULT_ALLOWANCE_BYTES,
     publicUrl: options.publicUrl,
   };
+  registerConnectionDraining(server);
   server.addHook('onReady', () => context.pageStorage.createDirectories());
   server.addHook('onReady', () => changeNotifier.startListening());
   server.addHook('preClose', () => changeNotifier.stopListening());

@@ -22,7 +22,10 @@ async function startServer(): Promise<void> {
   });
 
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => void server.close());
+    process.once(signal, () => {
+      server.log.info({ signal }, 'shutting down');
+      void server.close();
+    });
   }
   await server.listen({ host: config.HOST, port: config.PORT });
 }

@@ -1,3 +1,4 @@
+import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type { FastifyBaseLogger } from 'fastify';
 import pg from 'pg';
@@ -19,6 +20,11 @@ export function openDatabase(databaseUrl: string, log: FastifyBaseLogger): Datab
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
   return drizzle({ client: pool, casing: 'snake_case' });
+}
+
+/** Returns the driver's error for a failed query, because Drizzle's message holds the parameters. */
+export function removeQueryParameters(error: Error): Error {
+  return error instanceof DrizzleQueryError ? (error.cause ?? new Error(error.query)) : error;
 }
 
 const BEGIN_STATEMENTS = {

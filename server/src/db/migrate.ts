@@ -1,5 +1,6 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { runMigrations as migrateJobQueue } from 'graphile-worker';
 import pg from 'pg';
 
 import { MIGRATIONS_DIRECTORY } from '../paths';
@@ -17,6 +18,7 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
     await client.query("select pg_advisory_lock(hashtext('gable_migrations'))");
     const db = drizzle({ client, casing: 'snake_case' });
     await migrate(db, { migrationsFolder: MIGRATIONS_DIRECTORY });
+    await migrateJobQueue({ connectionString: databaseUrl });
     await db.insert(syncEpoch).values({}).onConflictDoNothing();
   } finally {
     await client.end();

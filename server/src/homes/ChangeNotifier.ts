@@ -10,7 +10,7 @@ const CHANNEL = 'home_changes';
 const RECONNECT_DELAY_MS = 500;
 
 export interface HomeWatch {
-  /** Resolves when the home may have changed, or at the timeout. */
+  /** Resolves when the home may have changed, at the timeout, or on `cancelWatch`. */
   notification: Promise<void>;
   cancelWatch: () => void;
 }
@@ -75,6 +75,7 @@ export class ChangeNotifier {
       cancelWatch = (): void => {
         clearTimeout(timer);
         this.emitter.off(homeId, resolve);
+        resolve();
       };
     });
     return { notification, cancelWatch };

@@ -28,7 +28,7 @@ export function registerChangesRoute(server: Server, context: ServerContext): vo
         response: { 200: changesPageSchema },
       },
     },
-    async (request) => {
+    async (request, reply) => {
       const caller = { homeId: request.params.id, userId: request.session.userId };
       const { cursor, timeoutSeconds } = request.query;
       const deadline = Date.now() + timeoutSeconds * 1000;
@@ -36,11 +36,15 @@ export function registerChangesRoute(server: Server, context: ServerContext): vo
       while (Date.now() < deadline && !changeNotifier.isStopped) {
         // The watch starts before the read, so that a change between the two is not missed.
         const watch = changeNotifier.watchHome(caller.homeId, deadline - Date.now());
+        reply.raw.once('close', watch.cancelWatch);
         try {
           const page = await readChanges(caller, cursor);
           if (page.nextCursor !== cursor) return page;
           await watch.notification;
+          // The app aborts its poll for each edit, and shutdown does not wait for an aborted one.
+          if (request.socket.destroyed) return page;
         } finally {
+          reply.raw.off('close', watch.cancelWatch);
           watch.cancelWatch();
         }
         // The token may have been revoked during the wait. The next read checks membership.

@@ -1,5 +1,6 @@
-import { DrizzleQueryError } from 'drizzle-orm';
 import type { FastifyServerOptions } from 'fastify';
+
+import { removeQueryParameters } from '../db/database';
 
 export interface LogOptions {
   level: 'info' | 'warn' | 'error' | 'silent';
@@ -7,10 +8,9 @@ export interface LogOptions {
   stream?: { write: (line: string) => void };
 }
 
-/** A query error's message holds its parameters, and its `detail` holds the failing row. */
+/** Omits the other properties, because a query error's `detail` holds the failing row. */
 function serializeError(error: Error): { type: string; message: string; stack: string } {
-  const source =
-    error instanceof DrizzleQueryError ? (error.cause ?? new Error(error.query)) : error;
+  const source = removeQueryParameters(error);
   return { type: source.name, message: source.message, stack: source.stack ?? '' };
 }
 
