@@ -5,6 +5,7 @@ import {
   type DocumentType,
   type Edit,
   type ExpenseCategory,
+  findServiceExpense,
   getVendorKey,
   indexLatestExpenseByVendor,
   isPaymentType,
@@ -58,11 +59,9 @@ export function useDocumentExpense({
     owner?.table === 'serviceEvents' ? owner.id : null,
   );
 
-  const isServicePaid =
-    serviceEvent &&
-    expenses.some(
-      ({ id, serviceEventId }) => serviceEventId === serviceEvent.id && id !== expenseId,
-    );
+  const serviceExpense = serviceEvent && findServiceExpense(expenses, serviceEvent);
+  // This form's own expense exists already after a save that failed while copying its files.
+  const isServicePaid = serviceExpense && serviceExpense.id !== expenseId;
   if (!hasAmount || owner?.table === 'expenses' || isServicePaid) return null;
 
   const isIncluded = chosenInclusion ?? isPaymentType(type);

@@ -205,6 +205,26 @@ it('attaches a scan to a paid service without adding a second expense', async ()
   expect(await phone.home.fetchRecords('expenses')).toHaveLength(1);
 });
 
+it('offers no expense for a scan of a service whose receipt already has one', async () => {
+  const { phone, itemId, documentId } = await launchWithManual('Items');
+  await phone.home.createRecord('expenses', { date: '2025-03-02', amountCents: 14900, documentId });
+  await phone.home.createRecord('serviceEvents', {
+    description: 'New igniter',
+    date: '2025-03-02',
+    itemId,
+    documentIds: [documentId],
+  });
+  await pressButton(/^Furnace/);
+  await pressButton(/^New igniter/);
+
+  await pressButton('Attach a document');
+  await pressButton('Scan a new document');
+  await scanPhoto(phone, ['Dane Heating', 'Total $149.00']);
+
+  await screen.findByText('Review scan');
+  expect(screen.queryByText('Add as an expense')).toBeNull();
+});
+
 it('uploads an item’s photo as a document of type photo', async () => {
   const { phone, itemId } = await launchWithManual('Items');
   await pressButton(/^Furnace/);
