@@ -1,12 +1,13 @@
 import { toFileBaseName } from '@gable/domain';
 
 import { getTemporaryDirectory } from './filePaths';
+import { appendToTail, isFileTrailer } from './fileTrailer';
 import type { TaskGroup } from './TaskGroup';
 import { writeFileAtomically } from './writeFile';
 import type { ApiClient } from '../api/ApiClient';
-import type { ApiRequest } from '../api/apiTransport';
+import { type ApiRequest, NetworkError } from '../api/apiTransport';
 import type { CoreServices } from '../appServices';
-import type { FilePath, LocalFile } from '../device/fileStore';
+import type { FilePath, FileWriter, LocalFile } from '../device/fileStore';
 
 export interface DownloadProgress {
   receivedByteCount: number;
@@ -51,25 +52,16 @@ export class TemporaryFiles {
     );
   }
 
-  /** Streams the response to a file. Aborting `request.signal` cancels, and leaves no file. */
+  /** Streams a PDF or ZIP to a file. Aborting `request.signal` cancels, and leaves no file. */
   downloadFile(
     fileName: string,
     request: ApiRequest,
     onProgress?: (progress: DownloadProgress) => void,
   ): Promise<LocalFile> {
-    let receivedByteCount = 0;
     return this.tasks.runTask(
       (signal) =>
         writeFileAtomically(this.services.fileStore, this.createPath(fileName), (writeChunk) =>
-          this.api.sendRequest({
-            ...request,
-            signal,
-            onChunk: (chunk, totalByteCount) => {
-              writeChunk(chunk);
-              receivedByteCount += chunk.byteLength;
-              onProgress?.({ receivedByteCount, totalByteCount });
-            },
-          }),
+          this.streamBody({ ...request, signal }, writeChunk, onProgress),
         ),
       request.signal,
     );
@@ -77,6 +69,27 @@ export class TemporaryFiles {
 
   removeFiles(): Promise<void> {
     return this.services.fileStore.deleteDirectory(this.directory);
+  }
+
+  private async streamBody(
+    request: ApiRequest,
+    writeChunk: FileWriter['writeChunk'],
+    onProgress?: (progress: DownloadProgress) => void,
+  ): Promise<void> {
+    const body = { byteCount: 0, tail: '', hasLength: false };
+    await this.api.sendRequest({
+      ...request,
+      onChunk: (chunk, totalByteCount) => {
+        writeChunk(chunk);
+        body.byteCount += chunk.byteLength;
+        body.tail = appendToTail(body.tail, chunk);
+        body.hasLength = totalByteCount !== null;
+        onProgress?.({ receivedByteCount: body.byteCount, totalByteCount });
+      },
+    });
+    // The transport detects a silently dropped connection only when the body has a length.
+    if (!body.hasLength && !isFileTrailer(body.tail))
+      throw new NetworkError(request, 'unreachable');
   }
 
   private createPath(fileName: string): FilePath {
