@@ -64,3 +64,11 @@ it.each([
     stderr: expect.stringContaining(message),
   });
 });
+
+it("revokes sessions with the operator's after-restore command", async () => {
+  const user = await TestUser.signUp(transport);
+
+  await runProgram(process.execPath, ['server/dist/afterRestore.js'], { env });
+
+  expect((await user.sendRequest('GET', '/me')).status).toBe(401);
+});
