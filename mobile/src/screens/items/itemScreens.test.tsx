@@ -6,7 +6,7 @@ import {
   pressRadio,
 } from '@gable/dev/testing/jest/interactions';
 import { createPhoneWithHome, renderApp, setOnline } from '@gable/dev/testing/jest/renderApp';
-import { expect, it } from '@jest/globals';
+import { expect, it, jest } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 async function openItemList(...itemFields) {
@@ -163,4 +163,25 @@ it('keeps the form open with a message when storage is full', async () => {
 
   expect(await screen.findByText(/^Couldn’t save on this phone/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Piano');
+});
+
+it('returns from the recovery screen to the saved records after a render error', async () => {
+  const phone = await createPhoneWithHome();
+  await phone.home.createRecord('items', { name: 'Piano' });
+  phone.services.DatePicker = () => {
+    throw new Error('DatePicker failed to render');
+  };
+  // React logs each error that a boundary catches.
+  const consoleSpy = jest.spyOn(console, 'error').mockImplementation(() => {});
+  await renderApp(phone);
+  await openTab('Items');
+  await pressButton('Add item');
+  await openPicker('Bought');
+  expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
+  consoleSpy.mockRestore();
+
+  await pressButton('Try again');
+  await openTab('Items');
+
+  expect(await screen.findByText('Piano')).toBeOnTheScreen();
 });
