@@ -1,6 +1,4 @@
-import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -9,6 +7,7 @@ import { createHttpTransport } from '@gable/mobile/src/services/api/httpTranspor
 import type { ServerOptions } from '@gable/server/buildServer';
 import type { Server } from '@gable/server/serverContext';
 
+import { findFreePort } from './findFreePort';
 import { buildDevServer } from '../server/buildDevServer';
 import { createTemporaryDatabase, dropDatabase } from '../server/databases';
 import { runQuery } from '../server/runQuery';
@@ -21,15 +20,6 @@ export interface TestServer {
   transport: ApiTransport;
   runQuery: (text: string, values?: unknown[]) => Promise<Record<string, unknown>[]>;
   stopServer: () => Promise<void>;
-}
-
-export async function findFreePort(): Promise<number> {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const address = probe.address();
-  await once(probe.close(), 'close');
-  if (address === null || typeof address === 'string') throw new Error('probe socket has no port');
-  return address.port;
 }
 
 /** The real server on a loopback port. Unless `databaseUrl` is given, it has its own database. */

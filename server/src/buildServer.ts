@@ -24,11 +24,11 @@ import { ChangeNotifier } from './homes/ChangeNotifier';
 import { registerChangesRoute } from './homes/changesRoute';
 import { registerHomeDeletionRoute } from './homes/homeDeletionRoute';
 import { registerHomeRoutes } from './homes/homeRoutes';
-import { registerConnectionDraining } from './http/connectionDraining';
 import { registerErrorHandlers, sendErrorResponse } from './http/errorHandlers';
 import { registerHealthRoute } from './http/healthRoute';
 import { buildLoggerOptions, type LogOptions } from './http/logging';
 import { registerOpenApi } from './http/openApi';
+import { registerRequestDraining } from './http/requestDraining';
 import { registerSchemaCompilers } from './http/schemas';
 import { registerJobRunner } from './jobs/jobRunner';
 import { registerLabelRoutes } from './labels/labelRoutes';
@@ -75,12 +75,13 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
     allowanceBytesByPlan: options.allowanceBytesByPlan ?? DEFAULT_ALLOWANCE_BYTES,
     publicUrl: options.publicUrl,
   };
-  registerConnectionDraining(server);
+
   server.addHook('onReady', () => context.pageStorage.createDirectories());
   server.addHook('onReady', () => changeNotifier.startListening());
   server.addHook('preClose', () => changeNotifier.stopListening());
   server.addHook('onClose', () => db.$client.end());
   registerJobRunner(server, context);
+  registerRequestDraining(server);
 
   await server.register(helmet);
   await server.register(multipart, { limits: { files: 1, fields: 10, fieldSize: 1024 } });

@@ -6,30 +6,24 @@ import { waitUntil } from '../waitUntil';
 const LOCK_HOLDER_NAME = 'test_lock_holder';
 
 interface TableLock {
-  /** Resolves once `queryCount` queries that start with `statement` wait for the lock. */
-  waitForBlockedQueries: (statement: string, queryCount?: number) => Promise<void>;
+  /** Resolves once a query that starts with `statement` waits for the lock. */
+  waitForBlockedQuery: (statement: string) => Promise<void>;
   releaseLock: () => Promise<void>;
 }
 
-/** Pauses the server at a known query. Share mode blocks writes; access exclusive, reads too. */
-export async function lockTable(
-  databaseUrl: string,
-  tableName: string,
-  mode: 'share' | 'access exclusive' = 'share',
-): Promise<TableLock> {
+/** Pauses the server at a known query, by blocking the writes to one table. */
+export async function lockTable(databaseUrl: string, tableName: string): Promise<TableLock> {
   const client = new pg.Client({
     connectionString: databaseUrl,
     application_name: LOCK_HOLDER_NAME,
   });
   await client.connect();
-  await client.query(`begin; lock table ${tableName} in ${mode} mode`);
+  await client.query(`begin; lock table ${tableName} in share mode`);
   return {
-    waitForBlockedQueries: async (statement, queryCount = 1) => {
+    waitForBlockedQuery: async (statement) => {
       const query = `select from pg_stat_activity
         where datname = current_database() and wait_event_type = 'Lock' and starts_with(query, $1)`;
-      await waitUntil(
-        async () => (await runQuery(databaseUrl, query, [statement])).length >= queryCount,
-      );
+      await waitUntil(async () => (await runQuery(databaseUrl, query, [statement])).length > 0);
     },
     releaseLock: () => client.end(),
   };

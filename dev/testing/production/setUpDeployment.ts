@@ -10,8 +10,8 @@ import { afterAll } from 'vitest';
 import { ServerProcess } from './ServerProcess';
 import { TestSmtpServer } from './TestSmtpServer';
 import { createEmptyDatabase, dropDatabase } from '../../server/databases';
+import { findFreePort } from '../findFreePort';
 import { type MagicLinkSecrets, parseMagicLink } from '../mail';
-import { findFreePort } from '../testServer';
 import { TestUser } from '../TestUser';
 
 interface Deployment {

@@ -41,7 +41,7 @@ export function registerChangesRoute(server: Server, context: ServerContext): vo
           const page = await readChanges(caller, cursor);
           if (page.nextCursor !== cursor) return page;
           await watch.notification;
-          // The app aborts its poll for each edit, and shutdown does not wait for an aborted one.
+          // The app aborts its poll for each edit. Nobody would receive another read.
           if (request.socket.destroyed) return page;
         } finally {
           reply.raw.off('close', watch.cancelWatch);

@@ -48,7 +48,7 @@ describe.each([
   async function interruptRequest(sendRequest) {
     const lock = await lockTable(databaseUrl, 'homes');
     const outcomes = Promise.allSettled([sendRequest()]);
-    await lock.waitForBlockedQueries('update "homes"');
+    await lock.waitForBlockedQuery('update "homes"');
     await injectFault();
     await lock.releaseLock();
     expect(await outcomes).toMatchObject([{ status: 'rejected' }]);
@@ -105,7 +105,7 @@ describe('after PostgreSQL dropped every connection', () => {
     const acceptMessage = await heldMessage;
     const lock = await lockTable(databaseUrl, JOB_TABLE);
     acceptMessage();
-    await lock.waitForBlockedQueries('delete from');
+    await lock.waitForBlockedQuery('delete from');
     await terminateConnections(databaseUrl);
     await lock.releaseLock();
 

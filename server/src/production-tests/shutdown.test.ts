@@ -33,13 +33,31 @@ async function terminateServer() {
 it('finishes a write that is in progress, then exits', async () => {
   const lock = await lockTable(databaseUrl, 'homes');
   const response = user.sendRequest('POST', '/items', { homeId: home.id, name: 'Furnace' });
-  await lock.waitForBlockedQueries('update "homes"');
+  await lock.waitForBlockedQuery('update "homes"');
 
   const termination = terminateServer();
   await server.waitForLogLine('shutting down');
   await lock.releaseLock();
 
   expect((await response).status).toBe(201);
+  expect(await termination).toEqual({ exitCode: 0, warnings: [] });
+});
+
+it('exits without a warning after a client aborted its write', async () => {
+  const controller = new AbortController();
+  const lock = await lockTable(databaseUrl, 'homes');
+  const request = { method: 'POST', path: '/items', body: { homeId: home.id, name: 'Furnace' } };
+  const outcomes = Promise.allSettled([
+    user.api.sendRequest({ ...request, signal: controller.signal }),
+  ]);
+  await lock.waitForBlockedQuery('update "homes"');
+  controller.abort();
+  await outcomes;
+
+  const termination = terminateServer();
+  await server.waitForLogLine('shutting down');
+  await lock.releaseLock();
+
   expect(await termination).toEqual({ exitCode: 0, warnings: [] });
 });
 

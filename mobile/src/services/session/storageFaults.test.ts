@@ -72,8 +72,8 @@ async function fetchPageKeys() {
 }
 
 describe('an app that is stopped between any two storage writes', () => {
-  /** Stops `useApp` after 0 writes, then after 1, and so on, until one run gets to its end. */
-  async function stopAtEveryWrite(useApp, checkAfterRestart) {
+  /** Stops `runScenario` after 0 writes, then after 1, and so on, until one run gets to its end. */
+  async function stopAtEveryWrite(runScenario, checkAfterRestart) {
     for (let writeCount = 0, wasStopped = true; wasStopped; writeCount++) {
       await setUpPhone();
       const { fileStore, storage } = device;
@@ -84,7 +84,7 @@ describe('an app that is stopped between any two storage writes', () => {
       });
       storage.remainingChangeCount = writeCount;
       const savedIds = [];
-      await useApp(savedIds).catch((error) => {
+      await runScenario(savedIds).catch((error) => {
         if (!isAppStopped()) throw error;
       });
       wasStopped = isAppStopped();

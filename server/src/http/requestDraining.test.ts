@@ -3,11 +3,11 @@ import { once } from 'node:events';
 import Fastify from 'fastify';
 import { expect, it, onTestFinished, vi } from 'vitest';
 
-import { DRAIN_TIMEOUT_MS, registerConnectionDraining } from './connectionDraining';
+import { DRAIN_TIMEOUT_MS, registerRequestDraining } from './requestDraining';
 
 it('closes the connection of a request that outlasts DRAIN_TIMEOUT_MS', async () => {
   const server = Fastify();
-  registerConnectionDraining(server);
+  registerRequestDraining(server);
   server.get('/', () => new Promise(() => {}));
   const outcomes = Promise.allSettled([fetch(await server.listen({ host: '127.0.0.1', port: 0 }))]);
   await once(server.server, 'request');
