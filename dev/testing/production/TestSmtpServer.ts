@@ -24,6 +24,10 @@ export class TestSmtpServer {
         );
       },
     });
+    server.on('error', (error: NodeJS.ErrnoException) => {
+      // These are the errors of a sender that a test has killed.
+      if (error.code !== 'ECONNRESET' && error.code !== 'EPIPE') throw error;
+    });
     this.server = server;
     await new Promise<void>((resolve) => server.listen(this.port, '127.0.0.1', resolve));
   }
