@@ -1,11 +1,11 @@
-import type { HomeState, Profile } from '@gable/domain';
+import { type HomeState, type Profile, sumValues } from '@gable/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { RejectedChange } from '../services/sync/MutationQueue';
 import { isUnsent, type Upload } from '../services/uploads/uploads';
 
 /** `failing`: the server answers with errors, or the phone cannot store what it sends. */
-export type ConnectionStatus = 'online' | 'offline' | 'failing';
+type ConnectionStatus = 'online' | 'offline' | 'failing';
 
 /** Everything that the screens of a signed-in account read. */
 export interface AccountState {
@@ -57,11 +57,16 @@ export function createAccountStore(profile: Profile): AccountStore {
 }
 
 export function selectUnsentCount(state: AccountState): number {
-  const editCount = [...state.unsentCountByHomeId.values()].reduce(
-    (total, count) => total + count,
-    0,
-  );
+  const editCount = sumValues([...state.unsentCountByHomeId.values()], (count) => count);
   return editCount + state.uploads.filter(isUnsent).length;
+}
+
+export function countUnsentEdits(state: AccountState, homeId: string): number {
+  return state.unsentCountByHomeId.get(homeId) ?? 0;
+}
+
+export function countUnsentUploads(state: AccountState, homeId: string): number {
+  return state.uploads.filter((upload) => upload.homeId === homeId && isUnsent(upload)).length;
 }
 
 /** The number of edits and uploads under "Not synced". */

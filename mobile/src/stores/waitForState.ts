@@ -6,17 +6,16 @@ import { waitForAbort } from '../utils/async';
 export async function waitForState<State>(
   store: StoreApi<State>,
   predicate: (state: State, previousState: State) => boolean,
-  signal: AbortSignal,
-  timeoutMs?: number,
+  { signal, timeoutMs }: { signal?: AbortSignal; timeoutMs?: number },
 ): Promise<void> {
-  if (signal.aborted) return;
+  if (signal?.aborted) return;
   const controller = new AbortController();
   const stopWaiting = (): void => controller.abort();
   const unsubscribe = store.subscribe((state, previousState) => {
     if (predicate(state, previousState)) stopWaiting();
   });
-  signal.addEventListener('abort', stopWaiting);
+  signal?.addEventListener('abort', stopWaiting);
   await waitForAbort(controller.signal, timeoutMs);
-  signal.removeEventListener('abort', stopWaiting);
+  signal?.removeEventListener('abort', stopWaiting);
   unsubscribe();
 }

@@ -2,6 +2,7 @@ import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIco
 import {
   type CatalogEntry,
   findCatalogEntry,
+  type DocumentType,
   type ExpenseCategory,
   type Home,
   type Item,
@@ -67,4 +68,15 @@ export const EXPENSE_APPEARANCES: Record<ExpenseCategory, Appearance> = {
   utility: { icon: 'flash', tone: 'warning' },
   vehicle: { icon: 'car', tone: 'info' },
   other: { icon: 'cash', tone: 'muted' },
+};
+
+export const DOCUMENT_APPEARANCES: Record<DocumentType, Appearance> = {
+  receipt: { icon: 'receipt-text-outline', tone: 'success' },
+  work_order: { icon: 'clipboard-text-outline', tone: 'orange' },
+  warranty: { icon: 'shield-check-outline', tone: 'warning' },
+  insurance: { icon: 'umbrella-outline', tone: 'purple' },
+  manual: { icon: 'book-open-outline', tone: 'info' },
+  deed: { icon: 'file-certificate-outline', tone: 'accent' },
+  other: { icon: 'file-document-outline', tone: 'muted' },
+  photo: { icon: 'image-outline', tone: 'muted' },
 };

@@ -4,17 +4,6 @@ import type { Option } from './options';
 import type { UploadProgress } from '../hooks/document-files/useUploadProgress';
 import type { Appearance } from '../styles/appearance';
 
-export const DOCUMENT_APPEARANCES: Record<DocumentType, Appearance> = {
-  receipt: { icon: 'receipt-text-outline', tone: 'success' },
-  work_order: { icon: 'clipboard-text-outline', tone: 'orange' },
-  warranty: { icon: 'shield-check-outline', tone: 'warning' },
-  insurance: { icon: 'umbrella-outline', tone: 'purple' },
-  manual: { icon: 'book-open-outline', tone: 'info' },
-  deed: { icon: 'file-certificate-outline', tone: 'accent' },
-  other: { icon: 'file-document-outline', tone: 'muted' },
-  photo: { icon: 'image-outline', tone: 'muted' },
-};
-
 /** The types that the Docs tab lists, in its order, with their headings. */
 export const DOCUMENT_GROUPS: Option<DocumentType>[] = [
   { value: 'receipt', label: 'Receipts' },

@@ -13,10 +13,10 @@ import {
   type SearchTable,
 } from '@gable/domain';
 
-import { DOCUMENT_APPEARANCES } from './documentLabels';
 import {
   type Appearance,
   CONTRACTOR_APPEARANCE,
+  DOCUMENT_APPEARANCES,
   EXPENSE_APPEARANCES,
   getItemAppearance,
   PROJECT_APPEARANCE,

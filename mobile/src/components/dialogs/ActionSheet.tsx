@@ -6,10 +6,14 @@ import { Sheet } from './Sheet';
 import type { IconButtonProps } from '../buttons/IconButton';
 import { IconTile } from '../ui/IconTile';
 
+interface SheetAction extends IconButtonProps {
+  detail?: string;
+}
+
 interface ActionSheetProps {
   title: string;
   /** A false entry is left out. */
-  actions: (IconButtonProps | false)[];
+  actions: (SheetAction | false)[];
   onDismiss: () => void;
   /** Shown above the actions. */
   children?: ReactNode;
@@ -28,11 +32,12 @@ export function ActionSheet({
         {children}
         {actions
           .filter((action) => action !== false)
-          .map(({ icon, label, tone = 'accent', onPress }) => (
+          .map(({ icon, label, detail, tone = 'accent', onPress }) => (
             <OptionRow
               key={label}
               role="button"
               label={label}
+              detail={detail}
               leading={<IconTile icon={icon} tone={tone} />}
               onPress={() => {
                 onDismiss();

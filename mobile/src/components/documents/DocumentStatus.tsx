@@ -1,10 +1,11 @@
 import { formatInteger, type HomeDocument, PDF_FAILURE_MESSAGES } from '@gable/domain';
 import type { ReactElement } from 'react';
 
-import { useFeedback } from '../../hooks/core/contexts';
+import { useAccount } from '../../hooks/core/contexts';
 import { useActionRunner } from '../../hooks/core/useActionRunner';
-import { useDocumentFileActions } from '../../hooks/document-files/useDocumentFileActions';
+import { useDiscardUploads } from '../../hooks/document-files/useDiscardUploads';
 import { useUploadProgress } from '../../hooks/document-files/useUploadProgress';
+import type { DocumentReference } from '../../services/uploads/uploads';
 import { describeUpload } from '../../utils/documentLabels';
 import { Button } from '../buttons/Button';
 import { Columns } from '../layout/Columns';
@@ -32,7 +33,9 @@ export function DocumentStatus({ document }: { document: HomeDocument }): ReactE
             fraction={totalCount > 1 ? uploadedCount / totalCount : undefined}
           />
         )}
-        {status === 'failed' && <FailedUploadActions documentId={document.id} />}
+        {status === 'failed' && (
+          <FailedUploadActions target={{ homeId: document.homeId, documentId: document.id }} />
+        )}
       </>
     );
   }
@@ -58,33 +61,22 @@ export function DocumentStatus({ document }: { document: HomeDocument }): ReactE
   return null;
 }
 
-function FailedUploadActions({ documentId }: { documentId: string }): ReactElement {
-  const { retryUploads, discardUploads } = useDocumentFileActions();
-  const { requestConfirmation } = useFeedback();
+function FailedUploadActions({ target }: { target: DocumentReference }): ReactElement {
+  const { pageEditor } = useAccount().files;
+  const discardUploads = useDiscardUploads();
   const runAction = useActionRunner();
-
-  async function confirmAndDiscard(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      icon: 'trash-can-outline',
-      title: 'Discard what didn’t upload?',
-      message: 'It’s only on this phone, so it can’t be brought back.',
-      confirmLabel: 'Discard',
-      isDestructive: true,
-    });
-    if (isConfirmed) await discardUploads(documentId);
-  }
 
   return (
     <Columns>
       <Button
         variant="dangerSecondary"
         label="Discard upload"
-        onPress={() => runAction(confirmAndDiscard)}
+        onPress={() => discardUploads(target)}
       />
       <Button
         variant="secondary"
         label="Retry upload"
-        onPress={() => runAction(() => retryUploads(documentId))}
+        onPress={() => runAction(() => pageEditor.retryFailedUploads(target))}
       />
     </Columns>
   );

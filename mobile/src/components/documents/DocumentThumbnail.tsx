@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Thumbnail, type ThumbnailProps } from './Thumbnail';
 import { useDocumentPages } from '../../hooks/document-files/useDocumentPages';
 import { usePageImage } from '../../hooks/document-files/usePageImage';
-import { DOCUMENT_APPEARANCES } from '../../utils/documentLabels';
+import { DOCUMENT_APPEARANCES } from '../../styles/appearance';
 
 interface DocumentThumbnailProps extends Pick<ThumbnailProps, 'style' | 'iconSize' | 'appearance'> {
   document: HomeDocument;

@@ -2,9 +2,8 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import type { Appearance } from '../../styles/appearance';
+import { type Appearance, DOCUMENT_APPEARANCES } from '../../styles/appearance';
 import { useAppTheme } from '../../styles/themedStyles';
-import { DOCUMENT_APPEARANCES } from '../../utils/documentLabels';
 import { Icon } from '../ui/Icon';
 
 export interface ThumbnailProps {

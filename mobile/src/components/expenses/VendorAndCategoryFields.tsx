@@ -5,10 +5,10 @@ import { useContractorSuggestion } from '../../hooks/expenses/useContractorSugge
 import type { ExpenseFormController } from '../../hooks/expenses/useExpenseForm';
 import { useVendorSuggestions } from '../../hooks/expenses/useVendorSuggestions';
 import { EXPENSE_CATEGORY_OPTIONS } from '../../utils/expenseLabels';
+import { USER_EDIT_OPTIONS } from '../../utils/formValues';
 import { ChipField } from '../form/ChipField';
 import { TextField } from '../form/TextField';
-import { Chip } from '../ui/Chip';
-import { ChipRow } from '../ui/ChipRow';
+import { SuggestionChips } from '../ui/ChipRow';
 
 interface VendorAndCategoryFieldsProps extends Pick<ExpenseFormController, 'form'> {
   /** The form opened with a chosen category, which no vendor may replace. */
@@ -33,17 +33,10 @@ export function VendorAndCategoryFields({
         autoCapitalize="words"
         autoCorrect={false}
       />
-      {vendors.length > 0 && (
-        <ChipRow>
-          {vendors.map((vendor) => (
-            <Chip
-              key={vendor}
-              label={vendor}
-              onPress={() => form.setValue('vendor', vendor, { shouldDirty: true })}
-            />
-          ))}
-        </ChipRow>
-      )}
+      <SuggestionChips
+        suggestions={vendors}
+        onSelect={(vendor) => form.setValue('vendor', vendor, USER_EDIT_OPTIONS)}
+      />
       <ChipField
         control={control}
         name="category"

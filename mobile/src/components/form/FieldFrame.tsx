@@ -6,7 +6,7 @@ import { createThemedStyles } from '../../styles/themedStyles';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
-export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
+function FieldError({ message }: { message: string | undefined }): ReactElement | null {
   const styles = useStyles();
   if (!message) return null;
   return (

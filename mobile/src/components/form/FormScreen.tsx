@@ -5,7 +5,6 @@ import { FormScrollView } from './FormScrollView';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { type FormSubmissionOptions, useFormSubmission } from '../../hooks/form/useFormSubmission';
 import { Button, type ButtonProps } from '../buttons/Button';
-import type { IconButtonProps } from '../buttons/IconButton';
 import { Columns } from '../layout/Columns';
 import { Screen } from '../layout/Screen';
 import { StackHeader } from '../layout/StackHeader';
@@ -17,7 +16,6 @@ interface FormScreenProps<Input extends FieldValues, Output> extends FormSubmiss
 > {
   title: string;
   saveLabel: string;
-  actions?: IconButtonProps[];
   /** Replaces Cancel. The header's close button still leaves the form. */
   secondaryAction?: Pick<ButtonProps, 'label' | 'onPress'>;
   children: ReactNode;
@@ -27,7 +25,6 @@ interface FormScreenProps<Input extends FieldValues, Output> extends FormSubmiss
 export function FormScreen<Input extends FieldValues, Output>({
   title,
   saveLabel,
-  actions,
   secondaryAction,
   children,
   ...submissionOptions
@@ -37,7 +34,7 @@ export function FormScreen<Input extends FieldValues, Output>({
 
   return (
     <Screen
-      header={<StackHeader title={title} actions={actions} isModal />}
+      header={<StackHeader title={title} isModal />}
       footer={
         <>
           <ActionErrorNotice action={submission} />

@@ -1,8 +1,7 @@
-import { sortByText } from '@gable/domain';
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { useHome, useRecords } from '../../hooks/core/useOpenHome';
+import { useUnits } from '../../hooks/homes/useUnits';
 import type { FieldProps } from '../form/fieldProps';
 import { SelectField } from '../form/SelectField';
 
@@ -10,9 +9,8 @@ import { SelectField } from '../form/SelectField';
 export function UnitField<Values extends FieldValues, Output>(
   props: FieldProps<Values, Output>,
 ): ReactElement | null {
-  const { propertyType } = useHome();
-  const units = sortByText(useRecords('units'), (unit) => unit.label);
-  if (propertyType !== 'multifamily' || units.length === 0) return null;
+  const units = useUnits();
+  if (units.length === 0) return null;
 
   const unitOptions = units.map(({ id, label }) => ({ value: id, label }));
   return (

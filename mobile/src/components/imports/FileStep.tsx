@@ -13,7 +13,7 @@ import { Screen } from '../layout/Screen';
 import { ScrollContent } from '../layout/ScrollContent';
 import { StackHeader } from '../layout/StackHeader';
 import { IconTile } from '../ui/IconTile';
-import { Notice } from '../ui/Notice';
+import { ErrorNotice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 
 interface FileStepProps {
@@ -40,9 +40,7 @@ export function FileStep({ errorMessage, onPickFile }: FileStepProps): ReactElem
       header={header}
       footer={
         <>
-          {errorMessage !== null && (
-            <Notice icon="alert-circle" tone="danger" message={errorMessage} />
-          )}
+          <ErrorNotice message={errorMessage} />
           <Button icon="folder-open-outline" label="Choose a CSV file" onPress={onPickFile} />
         </>
       }

@@ -3,9 +3,9 @@ import { useWatch } from 'react-hook-form';
 
 import type { ItemFormController } from '../../hooks/items/useItemForm';
 import { useLocationSuggestions } from '../../hooks/items/useLocationSuggestions';
+import { USER_EDIT_OPTIONS } from '../../utils/formValues';
 import { TextField } from '../form/TextField';
-import { Chip } from '../ui/Chip';
-import { ChipRow } from '../ui/ChipRow';
+import { SuggestionChips } from '../ui/ChipRow';
 
 /** A text field with the home's existing locations one tap away. */
 export function LocationField({ form }: Pick<ItemFormController, 'form'>): ReactElement {
@@ -14,17 +14,10 @@ export function LocationField({ form }: Pick<ItemFormController, 'form'>): React
   return (
     <>
       <TextField control={control} name="location" label="Location" nextName="brand" />
-      {suggestions.length > 0 && (
-        <ChipRow>
-          {suggestions.map((location) => (
-            <Chip
-              key={location}
-              label={location}
-              onPress={() => form.setValue('location', location, { shouldDirty: true })}
-            />
-          ))}
-        </ChipRow>
-      )}
+      <SuggestionChips
+        suggestions={suggestions}
+        onSelect={(location) => form.setValue('location', location, USER_EDIT_OPTIONS)}
+      />
     </>
   );
 }

@@ -4,7 +4,7 @@ import { Screen, type ScreenProps } from './Screen';
 import { StackHeader, type StackHeaderProps } from './StackHeader';
 import { SyncBanner } from './SyncBanner';
 
-type StackScreenProps = StackHeaderProps & Omit<ScreenProps, 'header'>;
+type StackScreenProps = Omit<StackHeaderProps, 'onBack'> & Omit<ScreenProps, 'header'>;
 
 /** A list or detail that is pushed onto a stack. */
 export function StackScreen({

@@ -7,9 +7,8 @@ import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useHome } from '../../hooks/core/useOpenHome';
 import { deleteMembership, transferOwnership } from '../../services/api/membersApi';
 import { ListRow } from '../data/ListRow';
-import { MenuRow } from '../data/Menu';
+import { ActionSheet } from '../dialogs/ActionSheet';
 import { RequestDialog } from '../dialogs/RequestDialog';
-import { Sheet } from '../dialogs/Sheet';
 import { Badge } from '../ui/Badge';
 
 interface MemberRowProps {
@@ -52,15 +51,19 @@ export function MemberRow({ member, email }: MemberRowProps): ReactElement {
         onPress={isOwner ? undefined : () => setOverlay('actions')}
       />
       {overlay === 'actions' && (
-        <Sheet title={displayName} onDismiss={closeOverlay}>
-          <MenuRow icon="key-variant" label="Make owner" onPress={() => setOverlay('transfer')} />
-          <MenuRow
-            icon="account-remove"
-            label="Revoke access"
-            isDestructive
-            onPress={() => setOverlay('revoke')}
-          />
-        </Sheet>
+        <ActionSheet
+          title={displayName}
+          actions={[
+            { icon: 'key-variant', label: 'Make owner', onPress: () => setOverlay('transfer') },
+            {
+              icon: 'account-remove',
+              tone: 'danger',
+              label: 'Revoke access',
+              onPress: () => setOverlay('revoke'),
+            },
+          ]}
+          onDismiss={closeOverlay}
+        />
       )}
       {overlay === 'transfer' && (
         <RequestDialog

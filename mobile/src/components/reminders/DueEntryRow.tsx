@@ -11,8 +11,7 @@ import type { ReactElement } from 'react';
 
 import { useOpenDestination } from '../../hooks/core/useOpenDestination';
 import { useToday } from '../../hooks/core/useToday';
-import { type Appearance, TASK_APPEARANCE } from '../../styles/appearance';
-import { DOCUMENT_APPEARANCES } from '../../utils/documentLabels';
+import { type Appearance, DOCUMENT_APPEARANCES, TASK_APPEARANCE } from '../../styles/appearance';
 import { ListRow } from '../data/ListRow';
 import { IconTile } from '../ui/IconTile';
 

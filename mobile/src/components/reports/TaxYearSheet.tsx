@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
 
 import { useTaxYears } from '../../hooks/reports/useReports';
-import { OptionRow } from '../dialogs/OptionRow';
-import { Sheet } from '../dialogs/Sheet';
-import { IconTile } from '../ui/IconTile';
+import { ActionSheet } from '../dialogs/ActionSheet';
 
 interface TaxYearSheetProps {
   onSelect: (year: number) => void;
@@ -14,22 +11,16 @@ interface TaxYearSheetProps {
 export function TaxYearSheet({ onSelect, onDismiss }: TaxYearSheetProps): ReactElement {
   const taxYears = useTaxYears();
   return (
-    <Sheet title="Which year?" onDismiss={onDismiss}>
-      <ScrollView>
-        {taxYears.map(({ year, summary }) => (
-          <OptionRow
-            key={year}
-            role="button"
-            leading={<IconTile icon="calendar-blank-outline" tone="success" />}
-            label={String(year)}
-            detail={summary}
-            onPress={() => {
-              onDismiss();
-              onSelect(year);
-            }}
-          />
-        ))}
-      </ScrollView>
-    </Sheet>
+    <ActionSheet
+      title="Which year?"
+      actions={taxYears.map(({ year, summary }) => ({
+        icon: 'calendar-blank-outline',
+        tone: 'success',
+        label: String(year),
+        detail: summary,
+        onPress: () => onSelect(year),
+      }))}
+      onDismiss={onDismiss}
+    />
   );
 }

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { CameraControls } from './CameraControls';
 import { CameraUnavailable } from './CameraUnavailable';
-import { ScanErrorNotice } from './ScanErrorNotice';
 import { useServices } from '../../hooks/core/contexts';
 import { useCameraPermission } from '../../hooks/scan/useCameraPermission';
 import type { ScanRequest, ScanSession } from '../../hooks/scan/useScanSession';
@@ -13,6 +12,7 @@ import type { CameraHandle } from '../../services/device/camera';
 import { DARK_THEME, GUTTER, RADIUS, SPACING } from '../../styles/theme';
 import { Button } from '../buttons/Button';
 import { MediaScreen } from '../layout/MediaScreen';
+import { ErrorNotice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 
 export interface CameraStepProps {
@@ -93,7 +93,7 @@ export function CameraStep({
         />
       )}
       <View style={styles.overlay}>
-        <ScanErrorNotice message={session.errorMessage} />
+        <ErrorNotice message={session.errorMessage} />
         {session.pageCount > 0 ? (
           <Button
             icon="check"

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { ScanErrorNotice } from './ScanErrorNotice';
 import { useServices } from '../../hooks/core/contexts';
 import { usePendingAction } from '../../hooks/core/usePendingAction';
 import type { ScanSession } from '../../hooks/scan/useScanSession';
@@ -9,6 +8,7 @@ import { GUTTER } from '../../styles/theme';
 import { Button } from '../buttons/Button';
 import { EmptyState } from '../data/EmptyState';
 import { MediaScreen } from '../layout/MediaScreen';
+import { ErrorNotice } from '../ui/Notice';
 
 interface CameraUnavailableProps {
   title: string;
@@ -43,7 +43,7 @@ export function CameraUnavailable({
       isAlwaysDark={false}
       footer={
         <>
-          <ScanErrorNotice message={session.errorMessage ?? openSettings.errorMessage} />
+          <ErrorNotice message={session.errorMessage ?? openSettings.errorMessage} />
           {isDenied && <Button label="Open Settings" onPress={openSettings.startAction} />}
           <Button
             variant="secondary"

@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CropEditor } from './CropEditor';
-import { ScanErrorNotice } from './ScanErrorNotice';
 import { useLayoutSize } from '../../hooks/core/useLayoutSize';
 import type { ScanSession } from '../../hooks/scan/useScanSession';
 import type { LocalImage } from '../../services/device/imageProcessor';
@@ -10,6 +9,7 @@ import { FULL_SELECTION, rotateSelection } from '../../services/scan/cropGeometr
 import { Button } from '../buttons/Button';
 import { Columns } from '../layout/Columns';
 import { MediaScreen } from '../layout/MediaScreen';
+import { ErrorNotice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 
 interface CropStepProps {
@@ -33,7 +33,7 @@ export function CropStep({ photo, session }: CropStepProps): ReactElement {
       ]}
       footer={
         <>
-          <ScanErrorNotice message={session.errorMessage} />
+          <ErrorNotice message={session.errorMessage} />
           <Columns>
             <Button
               variant="secondary"

@@ -26,6 +26,26 @@ export function ChipRow({ isWrapping = false, children }: ChipRowProps): ReactEl
   );
 }
 
+interface SuggestionChipsProps {
+  suggestions: string[];
+  onSelect: (suggestion: string) => void;
+}
+
+/** Completions for the text field above it. */
+export function SuggestionChips({
+  suggestions,
+  onSelect,
+}: SuggestionChipsProps): ReactElement | null {
+  if (suggestions.length === 0) return null;
+  return (
+    <ChipRow>
+      {suggestions.map((suggestion) => (
+        <Chip key={suggestion} label={suggestion} onPress={() => onSelect(suggestion)} />
+      ))}
+    </ChipRow>
+  );
+}
+
 interface ChoiceChipsProps<Value> {
   label: string;
   options: Option<Value>[];

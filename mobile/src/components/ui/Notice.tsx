@@ -36,13 +36,20 @@ export function Notice({ icon, tone, title, message, action }: NoticeProps): Rea
   );
 }
 
+interface ErrorNoticeProps extends Pick<NoticeProps, 'action'> {
+  /** Null renders nothing. */
+  message: string | null;
+}
+
+export function ErrorNotice({ message, action }: ErrorNoticeProps): ReactElement | null {
+  if (message === null) return null;
+  return <Notice icon="alert-circle" tone="danger" message={message} action={action} />;
+}
+
 /** The failure of `action`, if any, with Retry when it got no response. */
-export function ActionErrorNotice({ action }: { action: PendingAction }): ReactElement | null {
-  if (action.errorMessage === null) return null;
+export function ActionErrorNotice({ action }: { action: PendingAction }): ReactElement {
   return (
-    <Notice
-      icon="alert-circle"
-      tone="danger"
+    <ErrorNotice
       message={action.errorMessage}
       action={action.canRetry ? { label: 'Retry', onPress: action.startAction } : undefined}
     />

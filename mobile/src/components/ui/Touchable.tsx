@@ -9,7 +9,6 @@ interface TouchableProps extends AccessibilityProps {
   /** The default is `button`. */
   role?: Role;
   disabled?: boolean;
-  hitSlop?: number;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }

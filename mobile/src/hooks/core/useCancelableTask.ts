@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useServices } from './contexts';
 import { describeError, isExpectedError } from '../../utils/errorMessages';
 
-export interface TaskProgress {
+interface TaskProgress {
   title: string;
   message: string;
   /** From 0 to 1. Absent when the total is unknown. */

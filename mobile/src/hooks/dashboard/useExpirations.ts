@@ -7,8 +7,7 @@ import {
 } from '@gable/domain';
 import { useMemo } from 'react';
 
-import { type Appearance, getItemAppearance } from '../../styles/appearance';
-import { DOCUMENT_APPEARANCES } from '../../utils/documentLabels';
+import { type Appearance, DOCUMENT_APPEARANCES, getItemAppearance } from '../../styles/appearance';
 import { useAppNavigation } from '../core/useAppNavigation';
 import { useRecordMap, useRecords } from '../core/useOpenHome';
 import { useToday } from '../core/useToday';

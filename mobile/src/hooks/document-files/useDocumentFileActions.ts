@@ -11,8 +11,6 @@ interface DocumentFileActions {
   addPdf: (documentId: string, uri: string) => Promise<void>;
   removePage: (documentId: string, key: string) => Promise<void>;
   reorderPages: (documentId: string, keys: string[]) => Promise<void>;
-  retryUploads: (documentId: string) => Promise<void>;
-  discardUploads: (documentId: string) => Promise<void>;
   /** These two give a copy for the share sheet, named after the document. */
   getPageFile: (document: HomeDocument, key: string) => Promise<LocalFile>;
   getPdfFile: (document: HomeDocument) => Promise<LocalFile>;
@@ -48,8 +46,6 @@ export function useDocumentFileActions(): DocumentFileActions {
     addPdf: (documentId, uri) => pageEditor.addPdf({ homeId, documentId }, uri),
     removePage: (documentId, key) => pageEditor.removePage({ homeId, documentId }, key),
     reorderPages: (documentId, keys) => pageEditor.reorderPages({ homeId, documentId }, keys),
-    retryUploads: (documentId) => pageEditor.retryFailedUploads({ homeId, documentId }),
-    discardUploads: (documentId) => pageEditor.discardFailedUploads({ homeId, documentId }),
     getPageFile,
     getPdfFile,
   };

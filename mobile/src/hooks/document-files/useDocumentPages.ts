@@ -3,7 +3,6 @@ import { useMemo } from 'react';
 
 import { useDocumentUploads } from './useDocumentUploads';
 import { getUploadedFile, listVisiblePageKeys, type Upload } from '../../services/uploads/uploads';
-import { describeErrorCode } from '../../utils/errorMessages';
 
 export interface DocumentPage {
   homeId: string;
@@ -11,7 +10,6 @@ export interface DocumentPage {
   /** The same before and after the upload. */
   key: string;
   status: Upload['status'];
-  errorMessage: string | null;
 }
 
 /** The document's pages in order, uploaded and queued. */
@@ -27,7 +25,6 @@ export function useDocumentPages(document: HomeDocument | undefined): DocumentPa
         documentId: document.id,
         key,
         status: upload?.status ?? 'uploaded',
-        errorMessage: upload?.status === 'failed' ? describeErrorCode(upload.errorCode) : null,
       };
     });
   }, [document, uploads]);

@@ -13,7 +13,6 @@ interface LoadResult {
 }
 
 interface PageImage extends LoadResult {
-  isLoading: boolean;
   retryLoad: () => void;
 }
 
@@ -69,7 +68,6 @@ export function usePageImage(
   return {
     uri: result?.uri ?? null,
     errorMessage: result?.errorMessage ?? null,
-    isLoading: page !== undefined && result === null,
     retryLoad: () => {
       setLastResult(null);
       setRetryCount((count) => count + 1);

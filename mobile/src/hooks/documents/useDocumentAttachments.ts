@@ -8,7 +8,7 @@ import {
 } from '@gable/domain';
 
 import type { RecordChoice } from '../../components/dialogs/RecordPickerSheet';
-import { DOCUMENT_APPEARANCES } from '../../utils/documentLabels';
+import { DOCUMENT_APPEARANCES } from '../../styles/appearance';
 import { buildAttachEdit, buildDetachEdit, type DocumentOwner } from '../../utils/documentOwners';
 import { useFeedback } from '../core/contexts';
 import { useActionRunner } from '../core/useActionRunner';

@@ -28,7 +28,7 @@ import { useDocumentFileActions } from '../document-files/useDocumentFileActions
 import { useRecordDraft } from '../form/useRecordDraft';
 import { type FormController, useSchemaForm } from '../form/useSchemaForm';
 
-const { ocrText, ...editableShape } = documentFieldsSchema.shape;
+const editableShape = documentFieldsSchema.omit({ ocrText: true }).shape;
 
 const documentFormSchema = z.object({
   ...editableShape,

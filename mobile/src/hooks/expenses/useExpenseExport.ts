@@ -8,7 +8,7 @@ import { useHomeState } from '../core/useOpenHome';
 /** Returns the function that offers the listed expenses as a CSV file in the share sheet. */
 export function useExpenseExport({ matches, filter, units }: ExpenseList): () => void {
   const { sharing } = useServices();
-  const { temporaryFiles } = useAccount();
+  const { temporaryFiles } = useAccount().files;
   const homeState = useHomeState((state) => state);
   const runAction = useActionRunner();
 

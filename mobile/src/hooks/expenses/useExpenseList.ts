@@ -11,7 +11,6 @@ import {
   groupByKey,
   joinParts,
   listExpenseYears,
-  sortByText,
   sortNewestFirst,
   sumExpenses,
   sumExpensesByCategory,
@@ -20,8 +19,9 @@ import {
 import { useMemo, useState } from 'react';
 
 import type { ListGroup } from '../../components/data/GroupedList';
-import { useCurrency, useHome, useRecords } from '../core/useOpenHome';
+import { useCurrency, useRecords } from '../core/useOpenHome';
 import { useToday } from '../core/useToday';
+import { useUnits } from '../homes/useUnits';
 
 export interface ExpenseList {
   hasExpenses: boolean;
@@ -55,16 +55,14 @@ function groupByMonth(
 
 /** Starts on the current year or, when that has no expense, on the last year that has one. */
 export function useExpenseList(): ExpenseList {
-  const { propertyType } = useHome();
   const currency = useCurrency();
   const currentYear = getYear(useToday());
   const expenses = useRecords('expenses');
-  const allUnits = useRecords('units');
+  const units = useUnits();
   const [chosenFilter, setChosenFilter] = useState<Partial<ExpenseFilter>>({});
 
   const expenseYears = useMemo(() => listExpenseYears(expenses), [expenses]);
   const defaultYear = expenseYears.find((expenseYear) => expenseYear <= currentYear) ?? null;
-  const units = propertyType === 'multifamily' ? sortByText(allUnits, (unit) => unit.label) : [];
   const { year = defaultYear, category = null } = chosenFilter;
   // A deleted unit stops filtering.
   const unitId = units.find((unit) => unit.id === chosenFilter.unitId)?.id ?? null;

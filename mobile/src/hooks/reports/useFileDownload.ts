@@ -4,6 +4,7 @@ import { useState } from 'react';
 import type { SharedMimeType } from '../../services/device/sharing';
 import type { DownloadProgress } from '../../services/files/TemporaryFiles';
 import { waitForEmptyQueues } from '../../services/files/waitForEmptyQueues';
+import { formatByteCount } from '../../utils/formatByteCount';
 import { useAccount, useServices } from '../core/contexts';
 import {
   type CancelableTask,
@@ -32,7 +33,6 @@ export interface FileDownload {
 }
 
 const PROGRESS_INTERVAL_MS = 200;
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 /** Throttled, because a large file arrives in tens of thousands of chunks. */
 function createProgressListener(
@@ -45,7 +45,7 @@ function createProgressListener(
     reportedAtMs = Date.now();
     setProgress({
       title,
-      message: `${(receivedByteCount / BYTES_PER_MEGABYTE).toFixed(1)} MB so far`,
+      message: `${formatByteCount(receivedByteCount)} so far`,
       fraction: totalByteCount === null ? undefined : receivedByteCount / totalByteCount,
     });
   };
@@ -70,7 +70,7 @@ export function useFileDownload(): FileDownload {
     });
 
     setProgress({ title, message: 'This can take a moment.' });
-    const file = await account.temporaryFiles.downloadFile(
+    const file = await account.files.temporaryFiles.downloadFile(
       fileName,
       { method: body === undefined ? 'GET' : 'POST', path, query, body, signal },
       createProgressListener(title, context),

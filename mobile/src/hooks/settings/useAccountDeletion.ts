@@ -1,7 +1,8 @@
 import { type HomeState, isSharedByOwner, type Member, sortByText } from '@gable/domain';
 import { useState } from 'react';
 
-import { deleteHome, transferOwnership } from '../../services/api/membersApi';
+import { deleteHome } from '../../services/api/homesApi';
+import { transferOwnership } from '../../services/api/membersApi';
 import { departHome } from '../../services/session/departHome';
 import { waitUntilHomeSynced } from '../../services/sync/waitUntilHomeSynced';
 import { useProfile } from '../auth/useProfile';

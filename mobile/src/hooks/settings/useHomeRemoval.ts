@@ -1,6 +1,7 @@
 import { DomainError } from '@gable/domain';
 
-import { deleteHome, deleteMembership } from '../../services/api/membersApi';
+import { deleteHome } from '../../services/api/homesApi';
+import { deleteMembership } from '../../services/api/membersApi';
 import { departHome } from '../../services/session/departHome';
 import { waitUntilHomeSynced } from '../../services/sync/waitUntilHomeSynced';
 import { useProfile } from '../auth/useProfile';

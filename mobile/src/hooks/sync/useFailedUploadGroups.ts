@@ -4,8 +4,9 @@ import type { RejectedGroup } from './useRejectedGroups';
 import { ACCESS_LOST_CODE } from '../../services/sync/MutationQueue';
 import { getUploadedFile, type Upload } from '../../services/uploads/uploads';
 import { describeErrorCode } from '../../utils/errorMessages';
-import { useAccount, useAccountState, useFeedback } from '../core/contexts';
+import { useAccount, useAccountState } from '../core/contexts';
 import { useActionRunner } from '../core/useActionRunner';
+import { useDiscardUploads } from '../document-files/useDiscardUploads';
 
 function describeUploads(uploads: Upload[]): string {
   const variants = uploads.map((upload) => getUploadedFile(upload)?.variant);
@@ -20,23 +21,12 @@ function describeUploads(uploads: Upload[]): string {
 /** The entries of "Not synced" for refused uploads, one for each document. */
 export function useFailedUploadGroups(): RejectedGroup[] {
   const { pageEditor } = useAccount().files;
-  const { requestConfirmation } = useFeedback();
+  const discardUploads = useDiscardUploads();
   const runAction = useActionRunner();
   const homes = useAccountState((state) => state.homes);
   const uploads = useAccountState((state) => state.uploads);
   const failedUploads = uploads.filter((upload) => upload.status === 'failed');
   const uploadByDocumentId = new Map(failedUploads.map((upload) => [upload.documentId, upload]));
-
-  async function confirmAndDiscard(upload: Upload): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      icon: 'trash-can-outline',
-      title: 'Discard this upload?',
-      message: 'What wasn’t uploaded will be removed from this phone. This can’t be undone.',
-      confirmLabel: 'Discard',
-      isDestructive: true,
-    });
-    if (isConfirmed) await pageEditor.discardFailedUploads(upload);
-  }
 
   return [...uploadByDocumentId].map(([documentId, upload]) => {
     const documentUploads = failedUploads.filter((entry) => entry.documentId === documentId);
@@ -51,7 +41,7 @@ export function useFailedUploadGroups(): RejectedGroup[] {
       summary: joinParts([describeUploads(documentUploads), upload.homeName]),
       reason: [...new Set(errorCodes)].map(describeErrorCode).join(' '),
       onRetry: document && (() => runAction(() => pageEditor.retryFailedUploads(upload))),
-      onDiscard: () => runAction(() => confirmAndDiscard(upload)),
+      onDiscard: () => discardUploads(upload),
     };
   });
 }

@@ -18,7 +18,7 @@ import { useRecord } from '../../hooks/core/useOpenHome';
 import { useDeleteRecord } from '../../hooks/core/useRecordActions';
 import { useDocumentPages } from '../../hooks/document-files/useDocumentPages';
 import type { RouteProps } from '../../navigation/routes';
-import { DOCUMENT_APPEARANCES } from '../../utils/documentLabels';
+import { DOCUMENT_APPEARANCES } from '../../styles/appearance';
 
 export function DocumentDetailScreen({ route }: RouteProps<'DocumentDetail'>): ReactElement {
   const document = useRecord('documents', route.params.documentId);

@@ -19,6 +19,7 @@ import { IconTile } from '../../components/ui/IconTile';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useRecord } from '../../hooks/core/useOpenHome';
 import { useDeleteRecord } from '../../hooks/core/useRecordActions';
+import { useServiceHistory } from '../../hooks/service-history/useServiceHistory';
 import type { RouteProps } from '../../navigation/routes';
 import { EXPENSE_APPEARANCES } from '../../styles/appearance';
 import { SPACING } from '../../styles/theme';
@@ -32,10 +33,7 @@ function ExpenseDetail({ expense }: { expense: Expense }): ReactElement {
   const navigation = useAppNavigation();
   const deleteRecord = useDeleteRecord();
   const unit = useRecord('units', expense.unitId);
-  const event = useRecord('serviceEvents', expense.serviceEventId);
-  const servicedItem = useRecord('items', event?.itemId);
-  // A deleted item's service events are hidden with it.
-  const isEventVisible = event?.itemId === null || servicedItem !== undefined;
+  const event = useServiceHistory().find(({ id }) => id === expense.serviceEventId);
   const appearance = EXPENSE_APPEARANCES[expense.category];
 
   return (
@@ -65,7 +63,7 @@ function ExpenseDetail({ expense }: { expense: Expense }): ReactElement {
         <ContractorCard contractorId={expense.contractorId} />
         <ExpenseDocumentSection expense={expense} />
         <NotesSection notes={expense.note} />
-        {event && isEventVisible && (
+        {event && (
           <Section title="Paid for">
             <RowCard>
               <ServiceEventRow event={event} showsItem />

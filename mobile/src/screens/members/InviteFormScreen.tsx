@@ -1,31 +1,17 @@
-import { inviteInputSchema } from '@gable/domain';
 import type { ReactElement } from 'react';
 
 import { EmailField } from '../../components/form/EmailField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { Notice } from '../../components/ui/Notice';
-import { useAccount, useFeedback } from '../../hooks/core/contexts';
 import { useHome } from '../../hooks/core/useOpenHome';
-import { useSchemaForm } from '../../hooks/form/useSchemaForm';
-import { postInvite } from '../../services/api/membersApi';
-import { waitUntilHomeSynced } from '../../services/sync/waitUntilHomeSynced';
-
-const formSchema = inviteInputSchema.pick({ email: true });
+import { useInviteForm } from '../../hooks/members/useInviteForm';
 
 export function InviteFormScreen(): ReactElement {
-  const account = useAccount();
   const home = useHome();
-  const { showSnackbar } = useFeedback();
-  const form = useSchemaForm(formSchema, { email: '' });
-
-  async function sendInvite({ email }: { email: string }): Promise<void> {
-    await waitUntilHomeSynced(account, home.id);
-    await postInvite(account.api, { homeId: home.id, email });
-    showSnackbar('Invite sent');
-  }
+  const { form, saveValues } = useInviteForm();
 
   return (
-    <FormScreen title="Invite someone" saveLabel="Send invite" form={form} onSave={sendInvite}>
+    <FormScreen title="Invite someone" saveLabel="Send invite" form={form} onSave={saveValues}>
       <EmailField
         control={form.control}
         name="email"

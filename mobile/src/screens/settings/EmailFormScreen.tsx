@@ -1,39 +1,19 @@
-import { emailSchema, profileUpdateSchema } from '@gable/domain';
 import type { ReactElement } from 'react';
 
 import { EmailField } from '../../components/form/EmailField';
 import { FormScreen } from '../../components/form/FormScreen';
-import { useProfile } from '../../hooks/auth/useProfile';
-import { useSessionManager } from '../../hooks/core/contexts';
-import { useSchemaForm } from '../../hooks/form/useSchemaForm';
-import type { RouteProps } from '../../navigation/routes';
-
-const formSchema = profileUpdateSchema.pick({ email: true }).required();
+import { useEmailForm } from '../../hooks/settings/useEmailForm';
 
 /** Corrects an address that is not confirmed yet. */
-export function EmailFormScreen({ navigation }: RouteProps<'EmailForm'>): ReactElement {
-  const sessionManager = useSessionManager();
-  const profile = useProfile();
-  const form = useSchemaForm(formSchema, { email: profile.email });
-
-  /** The server mails a code by itself only when the address changes. */
-  function saveAndSendCode({ email }: { email: string }): Promise<void> {
-    return email === profile.email
-      ? sessionManager.requestMagicLink({ email, purpose: 'confirm_email' })
-      : sessionManager.updateProfile({ email });
-  }
-
-  function openCodeScreen(): void {
-    const email = emailSchema.parse(form.getValues('email'));
-    navigation.replace('EmailCode', { email, purpose: 'confirm_email' });
-  }
+export function EmailFormScreen(): ReactElement {
+  const { form, saveValues, openCodeScreen } = useEmailForm();
 
   return (
     <FormScreen
       title="Change email"
       saveLabel="Send code"
       form={form}
-      onSave={saveAndSendCode}
+      onSave={saveValues}
       onSaved={openCodeScreen}
     >
       <EmailField

@@ -1,5 +1,4 @@
-import { PLAN_LABELS } from '@gable/domain';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 
 import { Button } from '../../components/buttons/Button';
 import { ServerDataFallback } from '../../components/data/ServerDataFallback';
@@ -9,25 +8,11 @@ import { StoragePanel } from '../../components/settings/StoragePanel';
 import { UpgradeCard } from '../../components/settings/UpgradeCard';
 import { ActionErrorNotice, Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
-import { useAccount, useFeedback, useServices } from '../../hooks/core/contexts';
-import { usePendingAction } from '../../hooks/core/usePendingAction';
-import { useServerData } from '../../hooks/core/useServerData';
-
-const NEARLY_FULL_FRACTION = 0.9;
+import { usePlan } from '../../hooks/settings/usePlan';
 
 export function PlanScreen(): ReactElement {
-  const { createBilling } = useServices();
-  const { api } = useAccount();
-  const { showSnackbar } = useFeedback();
-  const billing = useMemo(() => createBilling(api), [api, createBilling]);
-  const serverData = useServerData(billing.getEntitlements);
+  const { billing, serverData, isStorageNearlyFull, upgradePlans, restoring } = usePlan();
   const { data: entitlements, reloadData } = serverData;
-
-  const restoring = usePendingAction(async () => {
-    const { planId } = await billing.restore();
-    await reloadData();
-    showSnackbar(`You’re on ${PLAN_LABELS[planId]}`);
-  });
 
   return (
     <StackScreen title="Plan and storage">
@@ -36,7 +21,7 @@ export function PlanScreen(): ReactElement {
         {entitlements && (
           <>
             <StoragePanel entitlements={entitlements} />
-            {entitlements.usedBytes >= entitlements.allowanceBytes * NEARLY_FULL_FRACTION && (
+            {isStorageNearlyFull && (
               <Notice
                 icon="alert-outline"
                 tone="warning"
@@ -48,17 +33,14 @@ export function PlanScreen(): ReactElement {
               homes and cars that you own, including recently deleted ones.
               {!billing.canPurchase && ' To change your plan, ask whoever runs your Gable server.'}
             </Text>
-            {billing.canPurchase &&
-              entitlements.plans
-                .filter((plan) => plan.allowanceBytes > entitlements.allowanceBytes)
-                .map((plan) => (
-                  <UpgradeCard
-                    key={plan.planId}
-                    {...plan}
-                    billing={billing}
-                    reloadEntitlements={reloadData}
-                  />
-                ))}
+            {upgradePlans.map((plan) => (
+              <UpgradeCard
+                key={plan.planId}
+                {...plan}
+                billing={billing}
+                reloadEntitlements={reloadData}
+              />
+            ))}
             <ActionErrorNotice action={restoring} />
             <Button
               variant="secondary"

@@ -41,3 +41,10 @@ export class NetworkError extends Error {
     this.name = 'NetworkError';
   }
 }
+
+/** A weak mobile connection, on which a large body needs longer than the usual timeout. */
+const SLOW_UPLOAD_BYTES_PER_MS = 20;
+
+export function computeUploadTimeoutMs(byteCount: number): number {
+  return REQUEST_TIMEOUT_MS + Math.round(byteCount / SLOW_UPLOAD_BYTES_PER_MS);
+}

@@ -1,8 +1,7 @@
 import { type FileVariant, PDF_RENDER_TIMEOUT_MS, type UploadKind } from '@gable/domain';
 
 import type { ApiClient } from './ApiClient';
-import type { ApiRequest } from './apiTransport';
-import { computeUploadTimeoutMs } from './homesApi';
+import { type ApiRequest, computeUploadTimeoutMs } from './apiTransport';
 
 /** Identifies a page, a thumbnail or a PDF. */
 export interface DocumentFile {

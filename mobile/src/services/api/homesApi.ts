@@ -15,13 +15,6 @@ import { REQUEST_TIMEOUT_MS } from './apiTransport';
 
 const homeListSchema = createListSchema(homeSchema);
 
-/** A weak mobile connection, on which a large body needs longer than the usual timeout. */
-const SLOW_UPLOAD_BYTES_PER_MS = 20;
-
-export function computeUploadTimeoutMs(byteCount: number): number {
-  return REQUEST_TIMEOUT_MS + Math.round(byteCount / SLOW_UPLOAD_BYTES_PER_MS);
-}
-
 export async function fetchHomes(api: ApiClient, signal?: AbortSignal): Promise<Home[]> {
   const { data } = await api.fetchJson(homeListSchema, { method: 'GET', path: '/homes', signal });
   return data;
@@ -73,5 +66,14 @@ export function fetchChanges(
     query: { cursor: cursor ?? '', timeoutSeconds: String(timeoutSeconds) },
     timeoutMs: timeoutSeconds * 1000 + REQUEST_TIMEOUT_MS,
     signal,
+  });
+}
+
+/** Call only after the user has confirmed: the request repeats the home's name by itself. */
+export async function deleteHome(api: ApiClient, { id, name }: Home): Promise<void> {
+  await api.sendRequest({
+    method: 'DELETE',
+    path: `/homes/${id}`,
+    body: { confirmationName: name },
   });
 }

@@ -1,6 +1,5 @@
 import {
   createListSchema,
-  type Home,
   type Invite,
   type InviteInput,
   inviteSchema,
@@ -49,13 +48,4 @@ export async function transferOwnership(api: ApiClient, membershipId: string): P
 
 export async function deleteMembership(api: ApiClient, membershipId: string): Promise<void> {
   await api.sendRequest({ method: 'DELETE', path: `/members/${membershipId}` });
-}
-
-/** Call only after the user has confirmed: the request repeats the home's name by itself. */
-export async function deleteHome(api: ApiClient, { id, name }: Home): Promise<void> {
-  await api.sendRequest({
-    method: 'DELETE',
-    path: `/homes/${id}`,
-    body: { confirmationName: name },
-  });
 }

@@ -1,7 +1,6 @@
-import type { AccountState, AccountStore } from '../../stores/accountStore';
+import { type AccountStore, countUnsentEdits, countUnsentUploads } from '../../stores/accountStore';
 import { waitForAbort } from '../../utils/async';
 import { NetworkError } from '../api/apiTransport';
-import { isUnsent } from '../uploads/uploads';
 
 interface WaitOptions {
   signal: AbortSignal;
@@ -9,11 +8,6 @@ interface WaitOptions {
 }
 
 const POLL_INTERVAL_MS = 200;
-
-function countUnsent({ unsentCountByHomeId, uploads }: AccountState, homeId: string): number {
-  const unsentUploads = uploads.filter((upload) => upload.homeId === homeId && isUnsent(upload));
-  return (unsentCountByHomeId.get(homeId) ?? 0) + unsentUploads.length;
-}
 
 /**
  * Resolves when the home's edits and pages have reached the server, or when `signal` aborts. An
@@ -26,7 +20,7 @@ export async function waitForEmptyQueues(
 ): Promise<void> {
   while (!signal.aborted) {
     const state = store.getState();
-    const unsentCount = countUnsent(state, homeId);
+    const unsentCount = countUnsentEdits(state, homeId) + countUnsentUploads(state, homeId);
     if (unsentCount === 0) return;
     if (state.connectionStatus !== 'online') {
       const reason = state.connectionStatus === 'offline' ? 'unreachable' : 'timeout';

@@ -4,7 +4,6 @@ import { type AccountStore, createAccountStore } from '../../stores/accountStore
 import type { ApiClient } from '../api/ApiClient';
 import type { CoreServices } from '../appServices';
 import { AccountFiles } from '../files/AccountFiles';
-import type { TemporaryFiles } from '../files/TemporaryFiles';
 import { readValue, removeKeysWithPrefix, writeValue } from '../storage/keyValueStorage';
 import { getAccountPrefix, getCachePrefix, getOpenHomeKey } from '../storage/storageKeys';
 import { HomeEditor } from '../sync/HomeEditor';
@@ -17,7 +16,6 @@ export class Account {
   readonly store: AccountStore;
   readonly editor: HomeEditor;
   readonly syncLoop: SyncLoop;
-  readonly temporaryFiles: TemporaryFiles;
   readonly files: AccountFiles;
   private readonly replica: Replica;
   private readonly userId: string;
@@ -38,7 +36,6 @@ export class Account {
       services.reportError,
     );
     this.files = new AccountFiles(services, api, this.replica, this.syncLoop);
-    this.temporaryFiles = this.files.temporaryFiles;
     this.editor = new HomeEditor(this.replica, services.createId, () =>
       this.syncLoop.requestSync(),
     );

@@ -3,14 +3,8 @@ import { MAX_BATCH_BYTES, MAX_LONG_POLL_SECONDS } from '@gable/domain';
 import type { QueueEntry } from './MutationQueue';
 import type { Replica } from './Replica';
 import { type ApiClient, hasErrorCode } from '../api/ApiClient';
-import { NetworkError } from '../api/apiTransport';
-import {
-  computeUploadTimeoutMs,
-  fetchChanges,
-  fetchHomes,
-  postHome,
-  postMutations,
-} from '../api/homesApi';
+import { computeUploadTimeoutMs, NetworkError } from '../api/apiTransport';
+import { fetchChanges, fetchHomes, postHome, postMutations } from '../api/homesApi';
 
 const HOME_REJECTION_CODES = ['invalid_input', 'duplicate_id'] as const;
 

@@ -1,7 +1,7 @@
-import { waitForAbort } from '../../utils/async';
+import { countUnsentEdits, countUnsentUploads } from '../../stores/accountStore';
+import { waitForState } from '../../stores/waitForState';
 import { NetworkError, REQUEST_TIMEOUT_MS } from '../api/apiTransport';
 import type { Account } from '../session/Account';
-import { isUnsent } from '../uploads/uploads';
 
 interface SyncWaitOptions {
   /** Also waits for the home's queued pages and PDFs. */
@@ -18,23 +18,16 @@ export async function waitUntilHomeSynced(
   { includesUploads = false }: SyncWaitOptions = {},
 ): Promise<void> {
   function isSynced(): boolean {
-    const { unsentCountByHomeId, uploads } = store.getState();
-    if (unsentCountByHomeId.has(homeId)) return false;
-    return (
-      !includesUploads || !uploads.some((upload) => upload.homeId === homeId && isUnsent(upload))
-    );
+    const state = store.getState();
+    if (countUnsentEdits(state, homeId) > 0) return false;
+    return !includesUploads || countUnsentUploads(state, homeId) === 0;
   }
   const isOffline = (): boolean => store.getState().connectionStatus === 'offline';
   if (isSynced()) return;
 
   syncLoop.requestSync();
   if (!isOffline()) {
-    const controller = new AbortController();
-    const unsubscribe = store.subscribe(() => {
-      if (isSynced() || isOffline()) controller.abort();
-    });
-    await waitForAbort(controller.signal, REQUEST_TIMEOUT_MS);
-    unsubscribe();
+    await waitForState(store, () => isSynced() || isOffline(), { timeoutMs: REQUEST_TIMEOUT_MS });
   }
   if (isSynced()) return;
   throw new NetworkError(

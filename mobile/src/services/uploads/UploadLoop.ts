@@ -86,6 +86,6 @@ export class UploadLoop {
         state.connectionStatus === 'online' && previousState.connectionStatus !== 'online';
       return isReconnected || this.findNextUpload() !== undefined;
     };
-    await waitForState(this.store, hasWork, signal, timeoutMs);
+    await waitForState(this.store, hasWork, { signal, timeoutMs });
   }
 }
