@@ -4,7 +4,7 @@ import type { CatalogEntry } from './catalogEntry';
 import { CHORE_ENTRIES } from './choreEntries';
 import { SYSTEM_ENTRIES } from './systemEntries';
 import type { HomeKind } from '../models/home';
-import { foldText } from '../rules/text';
+import { foldText } from '../values/text';
 
 export const CATALOG: Record<HomeKind, CatalogEntry[]> = {
   property: [...SYSTEM_ENTRIES, ...APPLIANCE_ENTRIES, ...CHORE_ENTRIES],

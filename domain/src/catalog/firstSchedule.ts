@@ -1,15 +1,15 @@
 import type { CatalogTask } from './catalogEntry';
 import { MAX_ODOMETER } from '../limits';
 import type { Home } from '../models/home';
+import { getOdometerUnit } from '../rules/homes';
+import { RECURRENCE_PERIODS } from '../rules/recurrence';
 import {
   addDays,
   addMonths,
   type CalendarDate,
   getDayOfMonth,
   getMonth,
-} from '../rules/calendarDate';
-import { getOdometerUnit } from '../rules/homes';
-import { RECURRENCE_PERIODS } from '../rules/recurrence';
+} from '../values/calendarDate';
 
 interface FirstSchedule {
   due: CalendarDate;

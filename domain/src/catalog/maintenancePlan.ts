@@ -4,7 +4,7 @@ import type { MaintenanceSuggestion } from './suggestions';
 import type { Home } from '../models/home';
 import { TASK_DEFAULTS, type TaskFields } from '../models/task';
 import { buildCreateEdit, type Edit } from '../mutations/mutation';
-import type { CalendarDate } from '../rules/calendarDate';
+import type { CalendarDate } from '../values/calendarDate';
 
 export interface PlannedTask extends TaskFields {
   due: CalendarDate;

@@ -3,9 +3,9 @@ import type { CatalogEntry, CatalogTask } from './catalogEntry';
 import type { HomeKind } from '../models/home';
 import type { Item } from '../models/item';
 import type { Task } from '../models/task';
-import { groupByKey } from '../rules/collections';
 import { findLiveRecord, listLiveRecords } from '../rules/deletion';
-import { foldText } from '../rules/text';
+import { groupByKey } from '../utils/collections';
+import { foldText } from '../values/text';
 
 /** What a catalog entry would add to a home. */
 export interface MaintenanceSuggestion {

@@ -8,7 +8,7 @@ import {
 } from '../limits';
 import { unescapeCell } from './cellText';
 import { findDelimiter, findTableStartIndex, isHeaderRow, SAMPLE_ROW_COUNT } from './tableLayout';
-import { formatInteger } from '../rules/text';
+import { formatInteger } from '../values/text';
 
 export interface CsvRow {
   /** The line of the file on which the row starts, counted from 1. */

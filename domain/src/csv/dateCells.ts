@@ -1,6 +1,6 @@
-import { type CalendarDate, addDays, isCalendarDate } from '../rules/calendarDate';
-import { foldText } from '../rules/text';
-import { expandYear, parseMonthName } from '../rules/writtenDates';
+import { type CalendarDate, addDays, isCalendarDate } from '../values/calendarDate';
+import { foldText } from '../values/text';
+import { expandYear, parseMonthName } from '../values/writtenDates';
 
 const DATE_ORDERS = ['monthFirst', 'dayFirst', 'yearFirst'] as const;
 

@@ -5,7 +5,7 @@ import { ItemResolver } from './itemResolver';
 import { deriveRecordId, normalizeName } from './recordIdentity';
 import { RowError } from './rowError';
 import type { MatchedRow } from './rowMatching';
-import type { HomeState } from '../mutations/homeState';
+import type { HomeState } from '../models/homeState';
 import { buildCreateEdit, type Edit } from '../mutations/mutation';
 import { listLiveRecords } from '../rules/deletion';
 import { listAncestors } from '../rules/parts';

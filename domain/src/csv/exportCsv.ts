@@ -3,16 +3,16 @@ import Papa from 'papaparse';
 import { ESCAPED_TEXT_PATTERN, formatSpecsCell } from './cellText';
 import { DOCUMENT_TYPE_LABELS } from '../models/document';
 import { type Expense, EXPENSE_CATEGORY_LABELS } from '../models/expense';
+import type { HomeState } from '../models/homeState';
 import { ITEM_CATEGORY_LABELS } from '../models/item';
 import { PROJECT_STATUS_LABELS } from '../models/project';
-import type { HomeState } from '../mutations/homeState';
 import { findLiveRecord, listLiveRecords } from '../rules/deletion';
 import { getOdometerUnit } from '../rules/homes';
-import { formatPlainAmount, getCurrency } from '../rules/money';
 import { describeRecurrence } from '../rules/recurrence';
 import { listServiceHistory } from '../rules/serviceHistory';
-import { joinParts, sortByText } from '../rules/text';
 import { sortTasksByDueDate } from '../rules/urgency';
+import { formatPlainAmount, getCurrency } from '../values/money';
+import { joinParts, sortByText } from '../values/text';
 
 type Cell = string | number | null | undefined;
 

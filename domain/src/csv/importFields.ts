@@ -1,4 +1,4 @@
-import { foldText } from '../rules/text';
+import { foldText } from '../values/text';
 
 export const IMPORT_KINDS = ['items', 'expenses', 'serviceEvents'] as const;
 

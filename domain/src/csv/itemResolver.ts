@@ -4,11 +4,11 @@ import type { InvalidRow } from './importRows';
 import { deriveRecordId, findBySourceId, normalizeName } from './recordIdentity';
 import { quoteExcerpt, RowError } from './rowError';
 import type { MatchedRow } from './rowMatching';
+import type { HomeState } from '../models/homeState';
 import type { Item } from '../models/item';
-import type { HomeState } from '../mutations/homeState';
-import { groupByKey } from '../rules/collections';
 import { listLiveRecords } from '../rules/deletion';
-import { formatInteger } from '../rules/text';
+import { groupByKey } from '../utils/collections';
+import { formatInteger } from '../values/text';
 
 type ItemRow = MatchedRow | InvalidRow;
 type NamedItem = Pick<Item, 'id' | 'name'>;

@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 
 import { CsvFileError } from './csvTable';
 import { listDateReadings } from './dateCells';
-import { isCalendarDate } from '../rules/calendarDate';
+import { isCalendarDate } from '../values/calendarDate';
 
 const PARAMETERS = { seed: 20250302, numRuns: 300 };
 

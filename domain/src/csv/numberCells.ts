@@ -1,6 +1,6 @@
 import type { OdometerUnit } from '../models/home';
-import { parseAmountCents } from '../rules/money';
-import { foldText } from '../rules/text';
+import { parseAmountCents } from '../values/money';
+import { foldText } from '../values/text';
 
 const KILOMETRES_PER_MILE = 1.609344;
 const KILOMETRE_WORD = /(?<![a-z])(?:kms?|kilomet[a-z]+)\b/;

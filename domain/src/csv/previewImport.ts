@@ -6,11 +6,11 @@ import { catchRowError, createRowParser, type InvalidRow, type SourceRow } from 
 import { markHiddenEventsDeleted } from './recordIdentity';
 import { formatExcerpt } from './rowError';
 import { type MatchedRow, RowMatcher } from './rowMatching';
+import type { HomeState } from '../models/homeState';
 import type { RecordByTable } from '../models/tables';
-import type { HomeState } from '../mutations/homeState';
 import type { Edit } from '../mutations/mutation';
-import type { CalendarDate } from '../rules/calendarDate';
 import { listLiveRecords } from '../rules/deletion';
+import type { CalendarDate } from '../values/calendarDate';
 
 export interface PreviewRow {
   lineNumber: number;

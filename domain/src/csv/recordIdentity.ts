@@ -2,11 +2,11 @@ import { v5 as createUuidV5, validate as isUuid } from 'uuid';
 
 import type { ImportKind } from './importFields';
 import type { RowContent } from './rowContent';
+import { type HomeState, mergeChanges, type RecordMaps } from '../models/homeState';
 import type { RecordByTable, TableName } from '../models/tables';
-import { type HomeState, mergeChanges, type RecordMaps } from '../mutations/homeState';
 import { findLiveRecord, listLiveRecords } from '../rules/deletion';
 import { listSpecs } from '../rules/inventory';
-import { foldText } from '../rules/text';
+import { foldText } from '../values/text';
 
 /**
  * The id that every phone derives for `key` in this home: that of a live record, or an unused one.

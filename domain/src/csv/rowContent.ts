@@ -10,10 +10,10 @@ import { nameSchema, optionalShortTextSchema, shortTextSchema } from '../models/
 import type { Home } from '../models/home';
 import { type ItemFields, itemFieldsSchema } from '../models/item';
 import { type ServiceEventFields, serviceEventFieldsSchema } from '../models/serviceEvent';
-import type { CalendarDate } from '../rules/calendarDate';
 import { getOdometerUnit } from '../rules/homes';
-import { getCurrency } from '../rules/money';
-import { formatInteger, joinParts } from '../rules/text';
+import type { CalendarDate } from '../values/calendarDate';
+import { getCurrency } from '../values/money';
+import { formatInteger, joinParts } from '../values/text';
 
 type ItemValues = Omit<ItemFields, 'unitId' | 'parentItemId'>;
 type ExpenseValues = Pick<ExpenseFields, 'date' | 'amountCents' | 'category' | 'vendor' | 'note'>;

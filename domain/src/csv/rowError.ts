@@ -1,4 +1,4 @@
-import { truncateText } from '../rules/text';
+import { truncateText } from '../values/text';
 
 const MAX_EXCERPT_LENGTH = 40;
 

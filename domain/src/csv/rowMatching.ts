@@ -9,11 +9,11 @@ import {
   findBySourceId,
   normalizeName,
 } from './recordIdentity';
+import type { HomeState } from '../models/homeState';
 import { ITEM_DEFAULTS } from '../models/item';
 import type { RecordByTable } from '../models/tables';
-import type { HomeState } from '../mutations/homeState';
-import { groupByKey } from '../rules/collections';
 import { listLiveRecords } from '../rules/deletion';
+import { groupByKey } from '../utils/collections';
 
 export interface MatchedRow extends ValidRow {
   recordId: string;

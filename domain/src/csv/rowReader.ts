@@ -23,10 +23,10 @@ import {
 import { formatExcerpt, quoteExcerpt, RowError } from './rowError';
 import { amountCentsSchema, odometerSchema } from '../models/fields';
 import type { OdometerUnit } from '../models/home';
-import type { CalendarDate } from '../rules/calendarDate';
-import { groupByKey } from '../rules/collections';
-import type { Currency } from '../rules/money';
-import { sortByText } from '../rules/text';
+import { groupByKey } from '../utils/collections';
+import type { CalendarDate } from '../values/calendarDate';
+import type { Currency } from '../values/money';
+import { sortByText } from '../values/text';
 
 interface Column {
   index: number;

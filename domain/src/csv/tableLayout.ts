@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 
 import { listDateReadings } from './dateCells';
 import { isKnownHeading } from './importFields';
-import { parseAmountCents } from '../rules/money';
+import { parseAmountCents } from '../values/money';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_TEXT_LENGTH = 64 * 1024;

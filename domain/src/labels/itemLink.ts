@@ -1,5 +1,5 @@
 import { idSchema } from '../models/fields';
-import type { HomeState } from '../mutations/homeState';
+import type { HomeState } from '../models/homeState';
 
 /** The path on the server, and in the app's URL scheme, that precedes an item's id. */
 export const ITEM_LINK_PATH = '/label';

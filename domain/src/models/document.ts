@@ -9,7 +9,7 @@ import {
   recordMetadataSchema,
   titleSchema,
 } from './fields';
-import { truncateText } from '../rules/text';
+import { truncateText } from '../values/text';
 
 export const DOCUMENT_TYPES = [
   'receipt',

@@ -8,9 +8,9 @@ import {
   MAX_NOTES_LENGTH,
   MAX_ODOMETER,
 } from '../limits';
-import { isCalendarDate } from '../rules/calendarDate';
-import { formatRoundedAmount } from '../rules/money';
-import { formatInteger } from '../rules/text';
+import { isCalendarDate } from '../values/calendarDate';
+import { formatRoundedAmount } from '../values/money';
+import { formatInteger } from '../values/text';
 
 /** PostgreSQL stores neither NUL nor a lone surrogate. */
 const UNSTORABLE_CHARACTER = /[\0\ud800-\udfff]/u;

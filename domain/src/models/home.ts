@@ -12,7 +12,7 @@ import {
   timestampSchema,
 } from './fields';
 import { ROLES } from './membership';
-import { COUNTRY_NAMES, getPostalCodeError } from '../rules/addresses';
+import { COUNTRY_NAMES, getPostalCodeError } from '../values/addresses';
 
 export const HOME_KINDS = ['property', 'car'] as const;
 export const PROPERTY_TYPES = [

@@ -1,9 +1,9 @@
 import { addDueOdometerChanges, hasOdometerReading } from './dueOdometers';
 import { advanceOdometer, buildUpdatedHome } from './homeEdits';
-import type { HomeChanges, HomeState } from './homeState';
 import type { Edit, MutationContext } from './mutation';
 import { buildEditedRecord, getExistingRecord, type RecordEdit } from './recordEdits';
 import { applyTaskCompletion, applyTaskSkip, isSkippedTask } from './taskEdits';
+import type { HomeChanges, HomeState } from '../models/homeState';
 import { findNestingError } from '../rules/parts';
 
 const NO_CHANGES: HomeChanges = { records: {} };

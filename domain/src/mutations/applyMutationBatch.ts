@@ -1,8 +1,8 @@
 import { DomainError, type ErrorCode, parseInput } from '../errors';
 import { applyMutation } from './applyMutation';
-import { type HomeState, HomeStateDraft } from './homeState';
 import { type MutationContext, type MutationResult, mutationSchema } from './mutation';
 import { getCreatedRecord } from './references';
+import { type HomeState, HomeStateDraft } from '../models/homeState';
 
 /** By mutation id: the code of its rejection, or null when it was applied. */
 export type ResultMap = Map<string, ErrorCode | null>;

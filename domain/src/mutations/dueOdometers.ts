@@ -1,9 +1,9 @@
-import type { HomeChanges, HomeState } from './homeState';
 import type { Edit, MutationContext } from './mutation';
+import type { HomeChanges, HomeState } from '../models/homeState';
 import type { Task } from '../models/task';
-import { countDaysBetween, toCalendarDate } from '../rules/calendarDate';
 import { listLiveRecords } from '../rules/deletion';
 import { computeNextDueOdometer } from '../rules/recurrence';
+import { countDaysBetween, toCalendarDate } from '../values/calendarDate';
 
 /** Counting from an older service would make the tasks overdue as soon as a newer one is logged. */
 const MAX_READING_AGE_DAYS = 30;

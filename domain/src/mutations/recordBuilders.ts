@@ -24,8 +24,8 @@ import {
   taskUpdateSchema,
 } from '../models/task';
 import { unitCreateSchema, unitUpdateSchema } from '../models/unit';
-import { getDayOfMonth } from '../rules/calendarDate';
 import { resolveProjectStatus } from '../rules/projectStatus';
+import { getDayOfMonth } from '../values/calendarDate';
 
 interface BuildContext {
   userId: string;

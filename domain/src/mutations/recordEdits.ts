@@ -1,9 +1,9 @@
 import { DomainError } from '../errors';
 import { RESTORE_WINDOW_DAYS } from '../limits';
-import type { HomeState } from './homeState';
 import type { EditOfType, MutationContext } from './mutation';
 import { RECORD_BUILDERS } from './recordBuilders';
 import { listLinks } from './references';
+import type { HomeState } from '../models/homeState';
 import type { RecordByTable, TableName } from '../models/tables';
 import { isPastRestoreWindow } from '../rules/deletion';
 

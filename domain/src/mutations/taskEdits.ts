@@ -1,8 +1,8 @@
 import { v5 as createUuidV5 } from 'uuid';
 
 import { advanceOdometer } from './homeEdits';
-import type { HomeChanges, HomeState } from './homeState';
 import type { EditOfType, MutationContext } from './mutation';
+import type { HomeChanges, HomeState } from '../models/homeState';
 import type { Task } from '../models/task';
 import { isPastRestoreWindow } from '../rules/deletion';
 import { computeNextSchedule, computeScheduleAfterSkip, isRecurring } from '../rules/recurrence';

@@ -1,6 +1,6 @@
 import { type NameplateField, type NameplateToken, tokenizeNameplateLine } from './nameplateTokens';
-import { buildOcrRows, type OcrLine } from '../receipts/ocrRows';
-import { listCandidates } from '../receipts/suggestion';
+import { buildOcrRows, type OcrLine } from '../ocr/ocrRows';
+import { listCandidates } from '../ocr/suggestion';
 
 export interface NameplateFields {
   model: string | null;

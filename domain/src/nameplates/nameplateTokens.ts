@@ -1,4 +1,4 @@
-import type { OcrLine } from '../receipts/ocrRows';
+import type { OcrLine } from '../ocr/ocrRows';
 
 export type NameplateField = 'model' | 'serial';
 

@@ -1,8 +1,8 @@
-import { buildOcrRows, type OcrLine } from './ocrRows';
 import { suggestAmount } from './suggestAmount';
 import { suggestDate } from './suggestDate';
 import { suggestVendor } from './suggestVendor';
-import { type CalendarDate, toCalendarDate } from '../rules/calendarDate';
+import { buildOcrRows, type OcrLine } from '../ocr/ocrRows';
+import { type CalendarDate, toCalendarDate } from '../values/calendarDate';
 
 interface ReceiptOptions {
   /** The home's country, which decides how `03/02/2025` is read. */

@@ -1,8 +1,8 @@
 import { MAX_AMOUNT_CENTS } from '../limits';
 import { type AmountKind, classifyAmountLabel, repairTotalLabel } from './amountLabels';
 import { repairDigits } from './ocrPatterns';
-import { parseAmountCents } from '../rules/money';
-import { foldText } from '../rules/text';
+import { parseAmountCents } from '../values/money';
+import { foldText } from '../values/text';
 
 export interface ReceiptAmount {
   cents: number;

@@ -1,5 +1,5 @@
 import { repairDigits } from './ocrPatterns';
-import { type CalendarDate, isCalendarDate } from '../rules/calendarDate';
+import { type CalendarDate, isCalendarDate } from '../values/calendarDate';
 
 export type DateOrder = 'mdy' | 'dmy' | 'ymd';
 

@@ -2,14 +2,14 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { extractReceiptFields } from './extractReceiptFields';
-import { buildOcrText } from './ocrRows';
+import { parseTaskQrCode } from '../labels/taskQrCode';
 import { documentFieldsSchema } from '../models/document';
 import { itemFieldsSchema } from '../models/item';
 import { taskUpdateSchema } from '../models/task';
 import { extractNameplateFields } from '../nameplates/extractNameplateFields';
-import { isCalendarDate } from '../rules/calendarDate';
-import { parseAmountCents } from '../rules/money';
-import { parseTaskQrCode } from '../rules/qrTask';
+import { buildOcrText } from '../ocr/ocrRows';
+import { isCalendarDate } from '../values/calendarDate';
+import { parseAmountCents } from '../values/money';
 
 const RUN_OPTIONS = { seed: 20250302, numRuns: 300 };
 

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import { buildOcrRows } from './ocrRows';
 import { suggestAmount } from './suggestAmount';
+import { buildOcrRows } from '../ocr/ocrRows';
 
 function suggestFromText(text) {
   return suggestAmount(buildOcrRows([{ text }]));

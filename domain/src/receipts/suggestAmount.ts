@@ -1,9 +1,9 @@
 import { MAX_AMOUNT_CENTS } from '../limits';
 import type { AmountKind } from './amountLabels';
 import { findAmounts, type ReceiptAmount } from './findAmounts';
-import { getRowText, type OcrRow } from './ocrRows';
-import { listCandidates, MAX_CANDIDATE_COUNT, type Suggestion } from './suggestion';
-import { sumValues } from '../rules/collections';
+import { getRowText, type OcrRow } from '../ocr/ocrRows';
+import { listCandidates, MAX_CANDIDATE_COUNT, type Suggestion } from '../ocr/suggestion';
+import { sumValues } from '../utils/collections';
 
 /** The largest distinct values above zero, in descending order. */
 function listLargest(amounts: readonly ReceiptAmount[]): number[] {

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import { buildOcrRows } from './ocrRows';
 import { suggestDate } from './suggestDate';
+import { buildOcrRows } from '../ocr/ocrRows';
 
 function suggestFromText(text, countryCode = 'US', today = '2026-06-15') {
   return suggestDate(buildOcrRows([{ text }]), countryCode, today);

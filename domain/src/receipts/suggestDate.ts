@@ -1,9 +1,9 @@
 import { type DateOrder, findDates, type PrintedDate } from './findDates';
 import { createWordPattern } from './ocrPatterns';
-import { getRowText, type OcrRow } from './ocrRows';
-import { listCandidates, type Suggestion } from './suggestion';
-import { type CalendarDate, countDaysBetween } from '../rules/calendarDate';
-import { foldText } from '../rules/text';
+import { getRowText, type OcrRow } from '../ocr/ocrRows';
+import { listCandidates, type Suggestion } from '../ocr/suggestion';
+import { type CalendarDate, countDaysBetween } from '../values/calendarDate';
+import { foldText } from '../values/text';
 
 interface ReceiptDate {
   readings: PrintedDate['readings'];

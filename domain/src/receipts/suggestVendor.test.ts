@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import { buildOcrRows } from './ocrRows';
 import { suggestVendor } from './suggestVendor';
+import { buildOcrRows } from '../ocr/ocrRows';
 
 function suggestFromText(text) {
   return suggestVendor(buildOcrRows([{ text }]));

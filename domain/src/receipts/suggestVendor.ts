@@ -1,6 +1,4 @@
 import { MAX_NAME_LENGTH } from '../limits';
-import { getRowText, type OcrRow } from './ocrRows';
-import { listCandidates, type Suggestion } from './suggestion';
 import {
   isContactDetail,
   isSlogan,
@@ -8,7 +6,9 @@ import {
   parseVendorName,
   parseWebsiteName,
 } from './vendorNames';
-import { foldText, joinParts, truncateText } from '../rules/text';
+import { getRowText, type OcrRow } from '../ocr/ocrRows';
+import { listCandidates, type Suggestion } from '../ocr/suggestion';
+import { foldText, joinParts, truncateText } from '../values/text';
 
 const MAX_HEADER_ROW_COUNT = 15;
 const MIN_PREFIX_LENGTH = 4;

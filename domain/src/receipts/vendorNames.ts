@@ -1,6 +1,6 @@
 import { findDates } from './findDates';
 import { createWordPattern } from './ocrPatterns';
-import { foldText } from '../rules/text';
+import { foldText } from '../values/text';
 
 const MAX_NAME_WORD_COUNT = 8;
 

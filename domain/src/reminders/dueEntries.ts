@@ -1,9 +1,9 @@
 import type { DocumentType } from '../models/document';
-import type { HomeState } from '../mutations/homeState';
-import { addDays, type CalendarDate } from '../rules/calendarDate';
+import type { HomeState } from '../models/homeState';
 import { listLiveRecords } from '../rules/deletion';
 import { isItemWarranty } from '../rules/documents';
-import { compareStrings } from '../rules/text';
+import { addDays, type CalendarDate } from '../values/calendarDate';
+import { compareStrings } from '../values/text';
 
 export const EXPIRY_REMINDER_DAYS = 30;
 

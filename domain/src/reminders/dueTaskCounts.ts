@@ -1,7 +1,7 @@
-import type { HomeState } from '../mutations/homeState';
-import type { CalendarDate } from '../rules/calendarDate';
+import type { HomeState } from '../models/homeState';
 import { listLiveRecords } from '../rules/deletion';
 import { groupOpenTasks } from '../rules/urgency';
+import type { CalendarDate } from '../values/calendarDate';
 
 /** The number of tasks in each of the two bands on a home's Dashboard. */
 export function countDueTasks(

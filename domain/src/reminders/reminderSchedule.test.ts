@@ -13,7 +13,7 @@ import { afterEach, expect, it, vi } from 'vitest';
 
 import { listDueEntries } from './dueEntries';
 import { buildReminderSchedule } from './reminderSchedule';
-import { addDays } from '../rules/calendarDate';
+import { addDays } from '../values/calendarDate';
 
 const TODAY = '2025-03-01';
 

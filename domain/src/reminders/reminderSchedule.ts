@@ -3,9 +3,9 @@ import { z } from 'zod';
 
 import { DUE_KIND_LABELS, type DueEntry, sortDueEntries } from './dueEntries';
 import { calendarDateSchema, idSchema } from '../models/fields';
-import { type CalendarDate, toLocalNoon } from '../rules/calendarDate';
-import { groupByKey } from '../rules/collections';
-import { compareStrings, formatCount, formatInteger, joinParts } from '../rules/text';
+import { groupByKey } from '../utils/collections';
+import { type CalendarDate, toLocalNoon } from '../values/calendarDate';
+import { compareStrings, formatCount, formatInteger, joinParts } from '../values/text';
 
 /** iOS keeps at most 64 pending notifications per app. */
 export const MAX_REMINDER_COUNT = 60;

@@ -1,11 +1,11 @@
-import type { CalendarDate } from './calendarDate';
 import { listLiveRecords } from './deletion';
 import { listServiceHistory } from './serviceHistory';
-import { compareStrings } from './text';
+import type { RecordMaps } from '../models/homeState';
 import type { Project } from '../models/project';
 import type { ServiceEvent } from '../models/serviceEvent';
 import type { Task } from '../models/task';
-import type { RecordMaps } from '../mutations/homeState';
+import type { CalendarDate } from '../values/calendarDate';
+import { compareStrings } from '../values/text';
 
 export type ContractorJob = { id: string; date: CalendarDate | null } & (
   | { type: 'serviceEvent'; event: ServiceEvent }

@@ -1,6 +1,6 @@
 import { RESTORE_WINDOW_DAYS } from '../limits';
-import { MILLISECONDS_PER_DAY } from './calendarDate';
 import type { RecordMetadata } from '../models/fields';
+import { MILLISECONDS_PER_DAY } from '../values/calendarDate';
 
 /** Resolves a link. A link to a deleted record reads as empty. */
 export function findLiveRecord<Value extends RecordMetadata>(

@@ -1,7 +1,7 @@
 import { findLiveRecord } from './deletion';
-import { compareStrings } from './text';
 import type { DocumentType, HomeDocument } from '../models/document';
 import type { Item } from '../models/item';
+import { compareStrings } from '../values/text';
 
 /** Two empty rows, which neither recognized text nor a paragraph break produces. */
 const PAGE_SEPARATOR = '\n\n\n';

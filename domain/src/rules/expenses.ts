@@ -1,8 +1,8 @@
-import { type CalendarDate, getMonth, getYear, sortNewestFirst } from './calendarDate';
-import { groupByKey, sumValues } from './collections';
-import { foldText } from './text';
 import type { Expense, ExpenseCategory } from '../models/expense';
 import type { Home } from '../models/home';
+import { groupByKey, sumValues } from '../utils/collections';
+import { type CalendarDate, getMonth, getYear, sortNewestFirst } from '../values/calendarDate';
+import { foldText } from '../values/text';
 
 /** A null criterion matches every expense. */
 export interface ExpenseFilter {

@@ -1,5 +1,5 @@
-import { formatInteger, joinParts } from './text';
 import type { Home, OdometerUnit } from '../models/home';
+import { formatInteger, joinParts } from '../values/text';
 
 const COUNTRIES_USING_MILES = ['US', 'GB'];
 

@@ -1,9 +1,9 @@
-import { groupByKey, sumValues } from './collections';
 import { findLiveRecord } from './deletion';
 import { listAncestors } from './parts';
-import { foldText, joinParts, sortByText } from './text';
 import type { Item } from '../models/item';
 import type { Unit } from '../models/unit';
+import { groupByKey, sumValues } from '../utils/collections';
+import { foldText, joinParts, sortByText } from '../values/text';
 
 interface InventoryRecords {
   items: ReadonlyMap<string, Item>;

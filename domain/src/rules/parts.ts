@@ -1,8 +1,8 @@
 import { DomainError } from '../errors';
 import { MAX_PART_DEPTH } from '../limits';
-import { groupByKey } from './collections';
 import { findLiveRecord, listLiveRecords } from './deletion';
 import type { Item } from '../models/item';
+import { groupByKey } from '../utils/collections';
 
 type ItemMap = ReadonlyMap<string, Item>;
 

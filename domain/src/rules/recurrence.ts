@@ -1,15 +1,15 @@
 import { MAX_ODOMETER } from '../limits';
+import { formatDistance } from './homes';
+import type { Home } from '../models/home';
+import { type Recurrence, RECURRENCE_LABELS, type Task } from '../models/task';
 import {
   addDays,
   addMonths,
   type CalendarDate,
   getDayOfMonth,
   isCalendarDate,
-} from './calendarDate';
-import { formatDistance } from './homes';
-import { formatCount } from './text';
-import type { Home } from '../models/home';
-import { type Recurrence, RECURRENCE_LABELS, type Task } from '../models/task';
+} from '../values/calendarDate';
+import { formatCount } from '../values/text';
 
 type RecurrenceRule = Pick<Task, 'recurrence' | 'interval' | 'odometerInterval'>;
 type MileageRule = Pick<Task, 'dueOdometer' | 'odometerInterval'>;

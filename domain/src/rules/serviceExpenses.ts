@@ -1,8 +1,8 @@
 import { findLiveRecord } from './deletion';
 import { listAncestors } from './parts';
 import type { Expense, ExpenseFields } from '../models/expense';
+import type { RecordMaps } from '../models/homeState';
 import type { ServiceEvent, ServiceEventFields } from '../models/serviceEvent';
-import type { RecordMaps } from '../mutations/homeState';
 
 /** The fields of a service event that its expense repeats. */
 export type ServiceBill = Pick<ServiceEventFields, 'costCents' | 'date' | 'contractorId'>;

@@ -1,8 +1,8 @@
-import { type CalendarDate, sortNewestFirst } from './calendarDate';
 import { findLiveRecord, listLiveRecords } from './deletion';
 import type { Item } from '../models/item';
 import type { ServiceEvent, ServiceEventFields } from '../models/serviceEvent';
 import type { Task } from '../models/task';
+import { type CalendarDate, sortNewestFirst } from '../values/calendarDate';
 
 /** The service events of a home, newest first. A deleted item's events are hidden with it. */
 export function listServiceHistory(

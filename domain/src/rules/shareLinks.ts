@@ -1,6 +1,6 @@
-import { MILLISECONDS_PER_DAY } from './calendarDate';
 import type { Project } from '../models/project';
 import type { ShareLink } from '../models/share';
+import { MILLISECONDS_PER_DAY } from '../values/calendarDate';
 
 export const SHARE_LINK_DAYS = 30;
 

@@ -1,6 +1,6 @@
-import { type CalendarDate, countDaysBetween } from './calendarDate';
-import { compareStrings } from './text';
 import type { Task } from '../models/task';
+import { type CalendarDate, countDaysBetween } from '../values/calendarDate';
+import { compareStrings } from '../values/text';
 
 export const UPCOMING_TASK_DAYS = 7;
 export const EXPIRY_NOTICE_DAYS = 60;

@@ -1,4 +1,4 @@
-import { foldText } from '../rules/text';
+import { foldText } from '../values/text';
 
 export interface TextSegment {
   text: string;

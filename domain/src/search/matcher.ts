@@ -1,4 +1,4 @@
-import { foldText } from '../rules/text';
+import { foldText } from '../values/text';
 
 /** The words of `query`, folded. A record matches when it contains every one. */
 export function parseSearchTerms(query: string): string[] {

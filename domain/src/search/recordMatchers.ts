@@ -7,7 +7,7 @@ import { type Project, PROJECT_STATUS_LABELS } from '../models/project';
 import type { ServiceEvent } from '../models/serviceEvent';
 import type { Task } from '../models/task';
 import { formatSpecLabel } from '../rules/inventory';
-import { formatAmount, formatPlainAmount } from '../rules/money';
+import { formatAmount, formatPlainAmount } from '../values/money';
 
 /** An amount as it is shown and as it is typed: "$1,418.75" and "1418.75". */
 function listAmountTexts(cents: number | null): string[] {

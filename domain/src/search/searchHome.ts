@@ -10,10 +10,10 @@ import {
 } from './recordMatchers';
 import { MAX_NAME_LENGTH } from '../limits';
 import { EXPENSE_CATEGORY_LABELS } from '../models/expense';
+import type { RecordMaps } from '../models/homeState';
 import type { RecordByTable } from '../models/tables';
-import type { RecordMaps } from '../mutations/homeState';
 import { findLiveRecord } from '../rules/deletion';
-import { compareStrings, foldText, truncateText } from '../rules/text';
+import { compareStrings, foldText, truncateText } from '../values/text';
 
 /** In the order of the result groups. */
 const SEARCH_TABLES = [

@@ -14,9 +14,9 @@ import { lockAccountHomes } from '../accounts/accountHomes';
 import { type ProfileRow, toProfile, updateProfileRow } from '../accounts/profileRows';
 import { type Queryable, runTransaction } from '../db/database';
 import { profiles, sessions } from '../db/schema/accounts';
-import { clearShareLinks } from '../members/clearShareLinks';
 import { attachInvites } from '../members/inviteAttachment';
 import type { ServerContext } from '../serverContext';
+import { clearShareLinks } from '../shares/clearShareLinks';
 
 /** The valid bearer token that came with the request, and its account. */
 interface Bearer {

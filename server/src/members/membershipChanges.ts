@@ -1,13 +1,13 @@
 import { assertOwner, DomainError, type Membership } from '@gable/domain';
 import { and, eq } from 'drizzle-orm';
 
-import { clearShareLinks } from './clearShareLinks';
 import { getMembership } from './memberQueries';
 import type { LockedHome } from '../accounts/accountHomes';
 import { homes, memberships } from '../db/schema/homes';
 import { tasks } from '../db/schema/records';
 import { type HomeWrite, runHomeTransaction } from '../homes/homeTransaction';
 import type { ServerContext } from '../serverContext';
+import { clearShareLinks } from '../shares/clearShareLinks';
 
 /** Runs `writeChanges` in the membership's home, with the membership as it is under the home's lock. */
 async function runMembershipTransaction<Result>(

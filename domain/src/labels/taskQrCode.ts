@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '../limits';
-import { truncateText } from './text';
 import { type TaskFields, taskFieldsSchema } from '../models/task';
-import { sanitizeLine } from '../receipts/ocrRows';
+import { sanitizeLine } from '../ocr/ocrRows';
+import { truncateText } from '../values/text';
 
 /** Holds only the fields that the code fills, so it can be spread over a form's values. */
 export type TaskQrFields = Partial<

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { buildTaskQrContent, parseTaskQrCode } from './qrTask';
+import { buildTaskQrContent, parseTaskQrCode } from './taskQrCode';
 
 describe('parseTaskQrCode', () => {
   it('fills the fields of task JSON', () => {

@@ -1,5 +1,5 @@
 import { sanitizeOcrText } from '../models/document';
-import { truncateText } from '../rules/text';
+import { truncateText } from '../values/text';
 
 export interface OcrFrame {
   left: number;

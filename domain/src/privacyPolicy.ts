@@ -1,4 +1,4 @@
-import { RESTORE_WINDOW_DAYS } from '../limits';
+import { RESTORE_WINDOW_DAYS } from './limits';
 
 interface PrivacySection {
   title: string;

@@ -1,12 +1,12 @@
-import type { Home } from '../models/home';
-import type { Member } from '../models/membership';
+import type { Home } from './home';
+import type { Member } from './membership';
 import {
   type HomeRecord,
   type RecordByTable,
   type RecordLists,
   TABLE_NAMES,
   type TableName,
-} from '../models/tables';
+} from './tables';
 
 export type RecordMaps = { [Table in TableName]: ReadonlyMap<string, RecordByTable[Table]> };
 

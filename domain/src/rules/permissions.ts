@@ -1,7 +1,7 @@
 import { DomainError } from '../errors';
-import { foldText } from './text';
 import type { Home } from '../models/home';
 import type { Member } from '../models/membership';
+import { foldText } from '../values/text';
 
 export function assertOwner(home: Home, userId: string): void {
   if (home.ownerId !== userId) {
