@@ -1,7 +1,7 @@
 import { DomainError, HTTP_STATUS_BY_ERROR_CODE } from '@gable/domain';
 import {
   type ApiRequest,
-  type ApiResponse,
+  type TransportResponse,
   type ApiTransport,
   NetworkError,
 } from '@gable/mobile/src/services/api/apiTransport';
@@ -36,7 +36,7 @@ export class FakeApi implements ApiTransport {
   readonly baseUrl = 'https://gable.test';
   readonly state = new FakeState();
 
-  async sendRequest(request: ApiRequest): Promise<ApiResponse> {
+  async sendRequest(request: ApiRequest): Promise<TransportResponse> {
     assertNotAborted(request);
     try {
       const response = await this.routeRequest(request);
@@ -50,7 +50,7 @@ export class FakeApi implements ApiTransport {
     }
   }
 
-  private routeRequest(request: ApiRequest): ApiResponse | Promise<ApiResponse> {
+  private routeRequest(request: ApiRequest): TransportResponse | Promise<TransportResponse> {
     for (const { method, path, handleRequest } of ROUTES) {
       const match = new RegExp(`^${path.replace(':id', '([^/]+)')}$`).exec(request.path);
       if (match && method === request.method)

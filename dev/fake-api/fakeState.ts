@@ -1,9 +1,8 @@
 import { DomainError, type HomeState, type Profile, type ResultMap } from '@gable/domain';
-import type { ApiRequest, ApiResponse } from '@gable/mobile/src/services/api/apiTransport';
+import type { ApiRequest, TransportResponse } from '@gable/mobile/src/services/api/apiTransport';
 
 import { FakeAccounts } from './fakeAccounts';
 import { FakeFileStorage } from './FakeFileStorage';
-
 
 export interface FakeUser {
   profile: Profile;
@@ -18,7 +17,7 @@ export interface FakeRoute {
     state: FakeState,
     request: ApiRequest,
     id: string,
-  ) => ApiResponse | Promise<ApiResponse>;
+  ) => TransportResponse | Promise<TransportResponse>;
 }
 
 /** What the real server keeps in PostgreSQL. */

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import {
   type ApiRequest,
-  type ApiResponse,
+  type TransportResponse,
   type ApiTransport,
   NetworkError,
 } from '@gable/mobile/src/services/api/apiTransport';
@@ -70,7 +70,7 @@ export class TestDevice {
     return Promise.resolve();
   }
 
-  private async sendRequest(request: ApiRequest): Promise<ApiResponse> {
+  private async sendRequest(request: ApiRequest): Promise<TransportResponse> {
     if (!this.isOnline) throw new NetworkError(request, 'unreachable');
     this.sentRequests.push(request);
     const response = await this.serverTransport.sendRequest(request);

@@ -4,7 +4,7 @@ import type { Credentials, HomeCreateFields, Profile } from '@gable/domain';
 import { ApiClient } from '@gable/mobile/src/services/api/ApiClient';
 import type {
   ApiRequest,
-  ApiResponse,
+  TransportResponse,
   ApiTransport,
 } from '@gable/mobile/src/services/api/apiTransport';
 import { postSignUp } from '@gable/mobile/src/services/api/authApi';
@@ -51,7 +51,11 @@ export class TestUser {
   }
 
   /** Resolves for any status. */
-  sendRequest(method: ApiRequest['method'], path: string, body?: unknown): Promise<ApiResponse> {
+  sendRequest(
+    method: ApiRequest['method'],
+    path: string,
+    body?: unknown,
+  ): Promise<TransportResponse> {
     return this.transport.sendRequest({ method, path, body, token: this.token });
   }
 

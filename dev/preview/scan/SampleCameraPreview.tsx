@@ -14,7 +14,7 @@ export function SampleCameraPreview({
 }: CameraPreviewProps): ReactElement {
   const [svg, setSvg] = useState(SAMPLE_IMAGES.Receipt);
   const uri = `data:image/svg+xml,${encodeURIComponent(svg)}`;
-  useImperativeHandle(ref, () => ({ takePhoto: () => Promise.resolve(uri) }));
+  useImperativeHandle(ref, () => ({ captureImage: () => Promise.resolve(uri) }));
 
   async function scanFrame(): Promise<void> {
     onReady();

@@ -8,7 +8,7 @@ import { SAMPLE_JPEG } from '../sampleFiles';
 import { pressButton } from './interactions';
 
 function CameraPreviewStandIn({ ref, onReady, ...props }) {
-  useImperativeHandle(ref, () => ({ takePhoto: async () => 'file:///camera/photo.jpg' }));
+  useImperativeHandle(ref, () => ({ captureImage: async () => 'file:///camera/photo.jpg' }));
   useEffect(onReady, [onReady]);
   return createElement(View, { 'aria-label': 'Camera preview', ...props });
 }

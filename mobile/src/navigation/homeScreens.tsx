@@ -25,7 +25,7 @@ import { ScanScreen } from '../screens/scan/ScanScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { ServiceEventDetailScreen } from '../screens/service-events/ServiceEventDetailScreen';
 import { ServiceEventFormScreen } from '../screens/service-events/ServiceEventFormScreen';
-import { ServiceHistoryScreen } from '../screens/service-history/ServiceHistoryScreen';
+import { ServiceHistoryScreen } from '../screens/service-events/ServiceHistoryScreen';
 import { HomeSettingsScreen } from '../screens/settings/HomeSettingsScreen';
 import { RecentlyDeletedScreen } from '../screens/settings/RecentlyDeletedScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';

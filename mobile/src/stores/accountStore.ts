@@ -25,7 +25,7 @@ export interface AccountState {
   /** The homes that left the phone, until the user has been told. */
   lostHomeNames: string[];
   /** The homes that the user is leaving or deleting, which are not reported as lost. */
-  departedHomeIds: string[];
+  removalRequestedHomeIds: string[];
   /** Counts the responses to `GET /homes`, so that data outside the cache can reload with them. */
   refreshCount: number;
   /** When this session last redeemed an emailed link or code since launch. */
@@ -48,7 +48,7 @@ export function createAccountStore(profile: Profile): AccountStore {
     rejectedChanges: [],
     uploads: [],
     lostHomeNames: [],
-    departedHomeIds: [],
+    removalRequestedHomeIds: [],
     refreshCount: 0,
     lastRedemptionMs: null,
     pendingPrompt: null,

@@ -2,7 +2,7 @@ import type { HomeDocument } from '@gable/domain';
 import type { ReactElement } from 'react';
 
 import { useRecord, useRecords } from '../../hooks/core/useOpenHome';
-import { useServiceHistory } from '../../hooks/service-history/useServiceHistory';
+import { useServiceHistory } from '../../hooks/service-events/useServiceHistory';
 import { RowCard } from '../data/Card';
 import { Section } from '../data/Section';
 import { ExpenseRow } from '../expenses/ExpenseRow';

@@ -2,14 +2,14 @@ import type { HomeDocument } from '@gable/domain';
 import type { ReactElement } from 'react';
 
 import { useServices } from '../../hooks/core/contexts';
+import { useFileDownload } from '../../hooks/core/useFileDownload';
 import { usePendingAction } from '../../hooks/core/usePendingAction';
 import { useDocumentFileActions } from '../../hooks/document-files/useDocumentFileActions';
 import type { DocumentPage } from '../../hooks/document-files/useDocumentPages';
-import { useIsPdf } from '../../hooks/documents/useIsPdf';
-import { useFileDownload } from '../../hooks/reports/useFileDownload';
+import { useIsPdf } from '../../hooks/document-files/useIsPdf';
 import { Button } from '../buttons/Button';
+import { DownloadDialog } from '../dialogs/DownloadDialog';
 import { Columns } from '../layout/Columns';
-import { DownloadDialog } from '../reports/DownloadDialog';
 import { ActionErrorNotice } from '../ui/Notice';
 
 interface DocumentShareButtonsProps {

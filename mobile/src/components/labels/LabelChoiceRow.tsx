@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { LabelChoice } from '../../hooks/labels/useLabelChoices';
 import { ListRow } from '../data/ListRow';
-import { CheckboxIcon } from '../maintenance/CheckboxIcon';
+import { CheckboxIcon } from '../ui/CheckboxIcon';
 import { IconTile } from '../ui/IconTile';
 import { Touchable } from '../ui/Touchable';
 

@@ -7,8 +7,8 @@ import { SPACING } from '../../styles/theme';
 import type { Option } from '../../utils/options';
 import { Button } from '../buttons/Button';
 import { TextButton } from '../buttons/TextButton';
+import { DownloadDialog } from '../dialogs/DownloadDialog';
 import { OptionSheet } from '../dialogs/OptionSheet';
-import { DownloadDialog } from '../reports/DownloadDialog';
 import { Text } from '../ui/Text';
 
 const START_OPTIONS = Array.from({ length: LABELS_PER_PAGE }, (_, labelIndex): Option<number> => {

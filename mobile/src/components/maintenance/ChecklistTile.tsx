@@ -2,10 +2,10 @@ import { type MaintenanceSuggestion, needsNewItem } from '@gable/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { CheckboxIcon } from './CheckboxIcon';
 import { getCatalogEntryAppearance } from '../../styles/appearance';
 import { RADIUS, SPACING } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/themedStyles';
+import { CheckboxIcon } from '../ui/CheckboxIcon';
 import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';

@@ -8,7 +8,6 @@ import {
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CheckboxIcon } from './CheckboxIcon';
 import { useHome } from '../../hooks/core/useOpenHome';
 import { useToday } from '../../hooks/core/useToday';
 import { getCatalogEntryAppearance } from '../../styles/appearance';
@@ -16,6 +15,7 @@ import { SPACING } from '../../styles/theme';
 import { RowCard } from '../data/Card';
 import { ListRow } from '../data/ListRow';
 import { Badge } from '../ui/Badge';
+import { CheckboxIcon } from '../ui/CheckboxIcon';
 import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';

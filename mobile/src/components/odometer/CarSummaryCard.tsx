@@ -5,7 +5,7 @@ import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useHome } from '../../hooks/core/useOpenHome';
 import { useToday } from '../../hooks/core/useToday';
 import { useUpdateOdometer } from '../../hooks/odometer/useUpdateOdometer';
-import { useServiceHistory } from '../../hooks/service-history/useServiceHistory';
+import { useServiceHistory } from '../../hooks/service-events/useServiceHistory';
 import { SERVICE_EVENT_APPEARANCE } from '../../styles/appearance';
 import { TextButton } from '../buttons/TextButton';
 import { RowCard } from '../data/Card';

@@ -11,7 +11,7 @@ interface CameraControlsProps {
   isBusy: boolean;
   isTorchOn: boolean;
   /** Without it there is no shutter. */
-  onTakePhoto?: () => void;
+  onCapture?: () => void;
   onOpenLibrary: () => void;
   onToggleTorch: () => void;
 }
@@ -20,7 +20,7 @@ export function CameraControls({
   isReady,
   isBusy,
   isTorchOn,
-  onTakePhoto,
+  onCapture,
   onOpenLibrary,
   onToggleTorch,
 }: CameraControlsProps): ReactElement {
@@ -31,12 +31,12 @@ export function CameraControls({
       <Touchable aria-label="Choose from library" onPress={onOpenLibrary} style={styles.sideButton}>
         <Icon name="image-outline" size={26} color={colors.text} />
       </Touchable>
-      {onTakePhoto && (
+      {onCapture && (
         <Touchable
           aria-label="Take photo"
           aria-busy={isBusy}
           disabled={!isReady || isBusy}
-          onPress={onTakePhoto}
+          onPress={onCapture}
           style={[styles.shutterRing, !isReady && styles.disabled]}
         >
           <View style={styles.shutter}>

@@ -45,8 +45,8 @@ export function CameraStep({
   const lastQrContentRef = useRef<string | null>(null);
   const [cameraStatus, setCameraStatus] = useState<'starting' | 'ready' | 'failed'>('starting');
 
-  function takePhoto(): void {
-    if (cameraRef.current) session.capturePhoto(cameraRef.current.takePhoto);
+  function captureImage(): void {
+    if (cameraRef.current) session.capturePhoto(cameraRef.current.captureImage);
   }
 
   function reportNewQrCode(content: string): void {
@@ -77,7 +77,7 @@ export function CameraStep({
           isReady={cameraStatus === 'ready'}
           isBusy={session.isBusy}
           isTorchOn={isTorchOn}
-          onTakePhoto={request.onPages && takePhoto}
+          onCapture={request.onPages && captureImage}
           onOpenLibrary={session.pickFromLibrary}
           onToggleTorch={onToggleTorch}
         />

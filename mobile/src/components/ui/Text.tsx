@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Text as NativeText, type TextProps } from 'react-native';
 
 import { TEXT_STYLES, type TextVariant, type Tone } from '../../styles/theme';
 import { useAppTheme } from '../../styles/themedStyles';
 
-interface TextProps extends NativeTextProps {
+interface StyledTextProps extends TextProps {
   variant?: TextVariant;
   tone?: Tone;
   /** A theme colour, for text on a filled background. */
@@ -19,7 +19,7 @@ export function Text({
   isCentered,
   style,
   ...props
-}: TextProps): ReactElement {
+}: StyledTextProps): ReactElement {
   const { colors, tones } = useAppTheme();
   const textColor = color ?? (tone ? tones[tone].text : colors.text);
   return (

@@ -17,7 +17,6 @@ import { z } from 'zod';
 
 import { type DocumentExpense, useDocumentExpense } from './useDocumentExpense';
 import { type DraftPages, useDraftPages } from './useDraftPages';
-import { useIsPdf } from './useIsPdf';
 import { type ScanSuggestions, useScanSuggestions } from './useScanSuggestions';
 import type { RouteParams } from '../../navigation/routes';
 import { buildAttachEdit } from '../../utils/documentOwners';
@@ -25,6 +24,7 @@ import { createAmountInputSchema, formatAmountInput } from '../../utils/formValu
 import { useHomeState } from '../core/useOpenHome';
 import { useSaveEdits } from '../core/useRecordActions';
 import { useDocumentFileActions } from '../document-files/useDocumentFileActions';
+import { useIsPdf } from '../document-files/useIsPdf';
 import { useRecordDraft } from '../form/useRecordDraft';
 import { type FormController, useSchemaForm } from '../form/useSchemaForm';
 

@@ -2,8 +2,8 @@ import { findLiveRecord, LABELS_PER_PAGE, type LabelSheet, MAX_LABEL_COUNT } fro
 import { useState } from 'react';
 
 import { useFeedback } from '../core/contexts';
+import { type FileDownload, useFileDownload } from '../core/useFileDownload';
 import { useHome, useRecordMap } from '../core/useOpenHome';
-import { type FileDownload, useFileDownload } from '../reports/useFileDownload';
 
 export interface LabelSheetDraft extends LabelSheet {
   labelCount: number;

@@ -11,7 +11,7 @@ import {
 } from '@gable/domain';
 import { useMemo } from 'react';
 
-import { type FileDownload, useFileDownload } from './useFileDownload';
+import { type FileDownload, useFileDownload } from '../core/useFileDownload';
 import { useCurrency, useHome, useRecords } from '../core/useOpenHome';
 import { useToday } from '../core/useToday';
 

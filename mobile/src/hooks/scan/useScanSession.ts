@@ -27,7 +27,7 @@ export interface ScanSession {
   canAddPage: boolean;
   isBusy: boolean;
   errorMessage: string | null;
-  capturePhoto: (takePhoto: () => Promise<string>) => void;
+  capturePhoto: (captureImage: () => Promise<string>) => void;
   pickFromLibrary: () => void;
   discardPhoto: () => void;
   /** Turns `photo` into a page and, if `isLast`, ends the scan. */
@@ -114,9 +114,9 @@ export function useScanSession({ maxPageCount = 1, onPages, onQrCode }: ScanRequ
     canAddPage: pages.length + photos.length < maxPageCount,
     isBusy,
     errorMessage,
-    capturePhoto: (takePhoto) =>
+    capturePhoto: (captureImage) =>
       startStep(
-        async () => setPhotos([await normalizePhoto(imageProcessor, await takePhoto())]),
+        async () => setPhotos([await normalizePhoto(imageProcessor, await captureImage())]),
         'Couldn’t take the photo. Try again.',
       ),
     pickFromLibrary: () => startStep(onPages ? pickPhotos : pickQrCode, UNREADABLE_PHOTO_MESSAGE),

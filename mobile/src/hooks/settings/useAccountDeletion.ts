@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { deleteHome } from '../../services/api/homesApi';
 import { transferOwnership } from '../../services/api/membersApi';
-import { departHome } from '../../services/session/departHome';
+import { requestHomeRemoval } from '../../services/session/requestHomeRemoval';
 import { waitUntilHomeSynced } from '../../services/sync/waitUntilHomeSynced';
 import { useProfile } from '../auth/useProfile';
 import { useAccount, useAccountState, useFeedback, useSessionManager } from '../core/contexts';
@@ -56,7 +56,7 @@ export function useAccountDeletion(): AccountDeletion {
       if (outcome?.type === 'transfer') {
         await transferOwnership(account.api, outcome.newOwner.membershipId);
       } else if (isShared && outcome?.type === 'delete') {
-        await departHome(account, home.id, () => deleteHome(account.api, home));
+        await requestHomeRemoval(account, home.id, () => deleteHome(account.api, home));
       }
     }
   }

@@ -2,7 +2,7 @@ import { DomainError } from '@gable/domain';
 
 import { deleteHome } from '../../services/api/homesApi';
 import { deleteMembership } from '../../services/api/membersApi';
-import { departHome } from '../../services/session/departHome';
+import { requestHomeRemoval } from '../../services/session/requestHomeRemoval';
 import { waitUntilHomeSynced } from '../../services/sync/waitUntilHomeSynced';
 import { useProfile } from '../auth/useProfile';
 import { useAccount, useFeedback } from '../core/contexts';
@@ -21,7 +21,7 @@ export function useHomeRemoval(): HomeRemoval {
   const { showSnackbar } = useFeedback();
 
   async function removeHome(sendRequest: () => Promise<void>, message: string): Promise<void> {
-    await departHome(account, home.id, sendRequest);
+    await requestHomeRemoval(account, home.id, sendRequest);
     await account.syncLoop.refreshAll();
     showSnackbar(message);
   }

@@ -2,7 +2,7 @@ import { MAGIC_CODE_LENGTH, MAGIC_LINK_LIFETIME_MINUTES } from '@gable/domain';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 
-import { AuthLayout } from '../../components/auth/AuthLayout';
+import { AuthCardScreen } from '../../components/auth/AuthCardScreen';
 import { Button } from '../../components/buttons/Button';
 import { TextField } from '../../components/form/TextField';
 import { ActionErrorNotice } from '../../components/ui/Notice';
@@ -18,7 +18,7 @@ export function EmailCodeScreen({ navigation, route }: RouteProps<'EmailCode'>):
   const { form, submission, resending } = useEmailCodeForm(route.params);
 
   return (
-    <AuthLayout
+    <AuthCardScreen
       title="Check your email"
       subtitle={`We sent a link and a code to ${route.params.email}. Open the link on this phone, or enter the code.`}
       prompt="Not now?"
@@ -52,6 +52,6 @@ export function EmailCodeScreen({ navigation, route }: RouteProps<'EmailCode'>):
           onPress={resending.startAction}
         />
       </FormProvider>
-    </AuthLayout>
+    </AuthCardScreen>
   );
 }

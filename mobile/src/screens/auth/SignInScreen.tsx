@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 
-import { AuthLayout } from '../../components/auth/AuthLayout';
+import { AuthCardScreen } from '../../components/auth/AuthCardScreen';
 import { ForgotPasswordButton } from '../../components/auth/ForgotPasswordButton';
 import { Button } from '../../components/buttons/Button';
 import { EmailField } from '../../components/form/EmailField';
@@ -16,7 +16,7 @@ export function SignInScreen({ navigation }: RouteProps<'SignIn'>): ReactElement
   const pendingMethod = submission.isPending ? method : null;
 
   return (
-    <AuthLayout
+    <AuthCardScreen
       title="Gable"
       subtitle="Every record of your home and car"
       prompt="New here?"
@@ -60,6 +60,6 @@ export function SignInScreen({ navigation }: RouteProps<'SignIn'>): ReactElement
           onPress={() => startSignIn('magicLink')}
         />
       </FormProvider>
-    </AuthLayout>
+    </AuthCardScreen>
   );
 }

@@ -2,7 +2,7 @@ import { MIN_PASSWORD_LENGTH } from '@gable/domain';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 
-import { AuthLayout } from '../../components/auth/AuthLayout';
+import { AuthCardScreen } from '../../components/auth/AuthCardScreen';
 import { Button } from '../../components/buttons/Button';
 import { EmailField } from '../../components/form/EmailField';
 import { PasswordField } from '../../components/form/PasswordField';
@@ -16,7 +16,7 @@ export function SignUpScreen({ navigation, route }: RouteProps<'SignUp'>): React
   const { control } = form;
 
   return (
-    <AuthLayout
+    <AuthCardScreen
       title="Join Gable"
       subtitle="One account for all your homes and cars"
       prompt="Already have an account?"
@@ -50,6 +50,6 @@ export function SignUpScreen({ navigation, route }: RouteProps<'SignUp'>): React
           onPress={submission.startAction}
         />
       </FormProvider>
-    </AuthLayout>
+    </AuthCardScreen>
   );
 }

@@ -19,7 +19,7 @@ import { IconTile } from '../../components/ui/IconTile';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useRecord } from '../../hooks/core/useOpenHome';
 import { useDeleteRecord } from '../../hooks/core/useRecordActions';
-import { useServiceHistory } from '../../hooks/service-history/useServiceHistory';
+import { useServiceHistory } from '../../hooks/service-events/useServiceHistory';
 import type { RouteProps } from '../../navigation/routes';
 import { EXPENSE_APPEARANCES } from '../../styles/appearance';
 import { SPACING } from '../../styles/theme';

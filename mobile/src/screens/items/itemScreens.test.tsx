@@ -6,6 +6,7 @@ import {
   pressRadio,
 } from '@gable/dev/testing/jest/interactions';
 import { createPhoneWithHome, renderApp, setOnline } from '@gable/dev/testing/jest/renderApp';
+import { waitForServerRecords } from '@gable/dev/testing/jest/waitForServerRecords';
 import { expect, it, jest } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
@@ -19,12 +20,6 @@ async function openItemList(...itemFields) {
   return { ...phone, itemIds };
 }
 
-function waitForServerItems(phone, expectedItems) {
-  return waitFor(async () =>
-    expect(await phone.home.fetchRecords('items')).toMatchObject(expectedItems),
-  );
-}
-
 it('acceptance 10: an offline rename shows the banner and syncs after reconnecting', async () => {
   const phone = await openItemList({ name: 'Furnace' });
   await pressButton(/Furnace/);
@@ -36,7 +31,7 @@ it('acceptance 10: an offline rename shows the banner and syncs after reconnecti
 
   await setOnline(phone, true);
 
-  await waitForServerItems(phone, [{ name: 'Gas furnace' }]);
+  await waitForServerRecords(phone.home, 'items', [{ name: 'Gas furnace' }]);
   await waitFor(() => expect(screen.queryByText('Offline')).not.toBeOnTheScreen());
 });
 
@@ -49,7 +44,7 @@ it('keeps a serial number that another phone added while the form was open', asy
   await fillField('Name', 'Gas furnace');
   await pressButton('Save item');
 
-  await waitForServerItems(phone, [{ name: 'Gas furnace', serial: '000731' }]);
+  await waitForServerRecords(phone.home, 'items', [{ name: 'Gas furnace', serial: '000731' }]);
 });
 
 it('saves specs from label and value rows', async () => {
@@ -62,7 +57,7 @@ it('saves specs from label and value rows', async () => {
 
   await pressButton('Save item');
 
-  await waitForServerItems(phone, [{ specs: { 'Filter size': '16x25x1' } }]);
+  await waitForServerRecords(phone.home, 'items', [{ specs: { 'Filter size': '16x25x1' } }]);
 });
 
 it('creates one item when Save is tapped twice', async () => {
@@ -76,7 +71,7 @@ it('creates one item when Save is tapped twice', async () => {
     fireEvent.press(saveButton);
   });
 
-  await waitForServerItems(phone, [{ name: 'Piano' }]);
+  await waitForServerRecords(phone.home, 'items', [{ name: 'Piano' }]);
 });
 
 it('finds an item by a spec', async () => {

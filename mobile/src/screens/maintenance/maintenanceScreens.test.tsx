@@ -5,18 +5,13 @@ import {
   selectOption,
 } from '@gable/dev/testing/jest/interactions';
 import { createPhoneWithHome, renderApp, setOnline } from '@gable/dev/testing/jest/renderApp';
+import { waitForServerRecords } from '@gable/dev/testing/jest/waitForServerRecords';
 import { CAR_FIELDS } from '@gable/dev/testing/TestUser';
 import { expect, it, jest } from '@jest/globals';
-import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
 async function pressCheckbox(name) {
   await fireEventAsync.press(await screen.findByRole('checkbox', { name }));
-}
-
-function waitForServerRecords(phone, table, expectedRecords) {
-  return waitFor(async () =>
-    expect(await phone.home.fetchRecords(table)).toMatchObject(expectedRecords),
-  );
 }
 
 async function openReview(entryName, homeFields) {
@@ -42,8 +37,8 @@ it('adds the checked item without the task that was unchecked in the review', as
   await pressCheckbox(/Tune up furnace/);
   await pressButton('Add 1 item and 1 task');
 
-  await waitForServerRecords(phone, 'items', [{ name: 'Furnace', category: 'system' }]);
-  await waitForServerRecords(phone, 'tasks', [{ title: 'Replace furnace filter' }]);
+  await waitForServerRecords(phone.home, 'items', [{ name: 'Furnace', category: 'system' }]);
+  await waitForServerRecords(phone.home, 'tasks', [{ title: 'Replace furnace filter' }]);
 });
 
 it('finishes offline and returns to a Dashboard without the checklist card', async () => {
@@ -66,7 +61,7 @@ it('adds the plan once when Add is tapped twice', async () => {
     fireEvent.press(addButton);
   });
 
-  await waitForServerRecords(phone, 'items', [{ name: 'Dryer' }]);
+  await waitForServerRecords(phone.home, 'items', [{ name: 'Dryer' }]);
 });
 
 it('keeps the review open when the phone’s storage is full', async () => {
@@ -110,7 +105,7 @@ it('fills in the name and category from a starter chip', async () => {
 
   await pressButton('Save item');
 
-  await waitForServerRecords(phone, 'items', [{ name: 'Water heater', category: 'system' }]);
+  await waitForServerRecords(phone.home, 'items', [{ name: 'Water heater', category: 'system' }]);
 });
 
 it('returns to the default category when the name leaves the catalog', async () => {
@@ -119,7 +114,7 @@ it('returns to the default category when the name leaves the catalog', async () 
 
   await pressButton('Save item');
 
-  await waitForServerRecords(phone, 'items', [{ category: 'appliance' }]);
+  await waitForServerRecords(phone.home, 'items', [{ category: 'appliance' }]);
 });
 
 it('keeps the category that the user picked when the name changes', async () => {
@@ -129,7 +124,7 @@ it('keeps the category that the user picked when the name changes', async () => 
 
   await pressButton('Save item');
 
-  await waitForServerRecords(phone, 'items', [{ category: 'other' }]);
+  await waitForServerRecords(phone.home, 'items', [{ category: 'other' }]);
 });
 
 it('adds a suggested spec label with one tap', async () => {
@@ -139,7 +134,7 @@ it('adds a suggested spec label with one tap', async () => {
   await fillField('Spec 1 value', '16x25x1');
   await pressButton('Save item');
 
-  await waitForServerRecords(phone, 'items', [{ specs: { 'Filter size': '16x25x1' } }]);
+  await waitForServerRecords(phone.home, 'items', [{ specs: { 'Filter size': '16x25x1' } }]);
 });
 
 it('offers the tasks of an item that was just added', async () => {
@@ -150,7 +145,9 @@ it('offers the tasks of an item that was just added', async () => {
   await pressButton('Add 1 task');
 
   const [item] = await phone.home.fetchRecords('items');
-  await waitForServerRecords(phone, 'tasks', [{ title: 'Flush water heater', itemId: item.id }]);
+  await waitForServerRecords(phone.home, 'tasks', [
+    { title: 'Flush water heater', itemId: item.id },
+  ]);
 });
 
 it('offers only the missing tasks on an item’s detail', async () => {

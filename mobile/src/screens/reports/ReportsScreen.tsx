@@ -3,9 +3,9 @@ import { type ReactElement, useState } from 'react';
 
 import { RowCard } from '../../components/data/Card';
 import { Section } from '../../components/data/Section';
+import { DownloadDialog } from '../../components/dialogs/DownloadDialog';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { StackScreen } from '../../components/layout/StackScreen';
-import { DownloadDialog } from '../../components/reports/DownloadDialog';
 import { ReportRow } from '../../components/reports/ReportRow';
 import { TaxYearSheet } from '../../components/reports/TaxYearSheet';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';

@@ -7,9 +7,10 @@ import {
   pressRadio,
 } from '@gable/dev/testing/jest/interactions';
 import { createPhoneWithHome, renderApp, setOnline } from '@gable/dev/testing/jest/renderApp';
+import { waitForServerRecords } from '@gable/dev/testing/jest/waitForServerRecords';
 import { addDays, buildItemLink, toCalendarDate } from '@gable/domain';
 import { expect, it, jest } from '@jest/globals';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 const RECEIPT_ROWS = ['Northside Hardware', 'Total $84.50 03/02/2025', 'Cash 100.00'];
@@ -29,12 +30,6 @@ async function openDeniedCamera() {
   await pressButton('Scan');
   await screen.findByText('Camera access is off');
   return phone;
-}
-
-function waitForRecords(phone, table, expectedRecords) {
-  return waitFor(async () =>
-    expect(await phone.home.fetchRecords(table)).toMatchObject(expectedRecords),
-  );
 }
 
 it('acceptance 3: a scanned receipt prefills the review and is listed under receipts', async () => {
@@ -89,8 +84,8 @@ it('sends an offline scan with its expense and page after reconnecting', async (
 
   await setOnline(phone, true);
 
-  await waitForRecords(phone, 'documents', [{ pageKeys: [expect.any(String)] }]);
-  await waitForRecords(phone, 'expenses', [
+  await waitForServerRecords(phone.home, 'documents', [{ pageKeys: [expect.any(String)] }]);
+  await waitForServerRecords(phone.home, 'expenses', [
     { amountCents: 8450, date: '2025-03-02', documentId: expect.any(String) },
   ]);
 });
@@ -156,7 +151,7 @@ it('saves with empty text after an OCR error', async () => {
 
   await pressButton('Confirm and save');
 
-  await waitForRecords(phone, 'documents', [{ title: 'Receipt', ocrText: '' }]);
+  await waitForServerRecords(phone.home, 'documents', [{ title: 'Receipt', ocrText: '' }]);
 });
 
 it('saves one document and one expense when the first save cannot copy the page', async () => {
@@ -168,8 +163,8 @@ it('saves one document and one expense when the first save cannot copy the page'
 
   await pressButton('Confirm and save');
 
-  await waitForRecords(phone, 'documents', [{ pageKeys: [expect.any(String)] }]);
-  await waitForRecords(phone, 'expenses', [{ amountCents: 8450 }]);
+  await waitForServerRecords(phone.home, 'documents', [{ pageKeys: [expect.any(String)] }]);
+  await waitForServerRecords(phone.home, 'expenses', [{ amountCents: 8450 }]);
 });
 
 it('accepts 20 pages and no more', async () => {

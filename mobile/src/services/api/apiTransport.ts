@@ -17,7 +17,7 @@ export interface ApiRequest {
   signal?: AbortSignal;
 }
 
-export interface ApiResponse {
+export interface TransportResponse {
   status: number;
   /** Undefined unless the response is JSON. */
   body: unknown;
@@ -27,7 +27,7 @@ export interface ApiResponse {
 export interface ApiTransport {
   baseUrl: string;
   /** Resolves for any HTTP status. Rejects with a NetworkError when no response arrives. */
-  sendRequest: (request: ApiRequest) => Promise<ApiResponse>;
+  sendRequest: (request: ApiRequest) => Promise<TransportResponse>;
 }
 
 /** No response arrived. The server may or may not have processed the request. */

@@ -1,6 +1,6 @@
 import {
   type ApiRequest,
-  type ApiResponse,
+  type TransportResponse,
   type ApiTransport,
   NetworkError,
   REQUEST_TIMEOUT_MS,
@@ -47,7 +47,7 @@ async function readChunks(
 }
 
 export function createHttpTransport(baseUrl: string): ApiTransport {
-  async function sendRequest(request: ApiRequest): Promise<ApiResponse> {
+  async function sendRequest(request: ApiRequest): Promise<TransportResponse> {
     if (request.signal?.aborted) throw new NetworkError(request, 'aborted');
 
     // Neither iOS nor Android times a request out by itself.

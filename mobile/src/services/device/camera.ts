@@ -2,13 +2,13 @@ import type { ComponentType, Ref } from 'react';
 
 export interface CameraHandle {
   /** Resolves to the photo's URI. Its pixels may be rotated, as its EXIF orientation says. */
-  takePhoto: () => Promise<string>;
+  captureImage: () => Promise<string>;
 }
 
 export interface CameraPreviewProps {
   ref: Ref<CameraHandle>;
   isTorchOn: boolean;
-  /** `takePhoto` fails before this call. */
+  /** `captureImage` fails before this call. */
   onReady: () => void;
   onStartError: () => void;
   /** Called repeatedly for as long as a code is in view. */

@@ -26,7 +26,7 @@ function CameraPreview({
   const viewRef = useRef<CameraView>(null);
 
   useImperativeHandle(ref, () => ({
-    takePhoto: async () => {
+    captureImage: async () => {
       const picture = await viewRef.current?.takePictureAsync();
       if (!picture) throw new Error('takePictureAsync returned no picture');
       return picture.uri;

@@ -63,7 +63,7 @@ describe('camera', () => {
       takePictureAsync: async () => ({ ...IMAGE, format: 'jpg' }),
     };
 
-    expect(await ref.current.takePhoto()).toBe(IMAGE.uri);
+    expect(await ref.current.captureImage()).toBe(IMAGE.uri);
   });
 
   it('prefers the raw QR content to Android’s display value', () => {

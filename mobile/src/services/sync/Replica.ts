@@ -177,9 +177,11 @@ export class Replica {
       await this.caches.get(homeId)?.removeFromStorage();
       this.caches.delete(homeId);
       this.publishHome(homeId);
-      const { departedHomeIds, lostHomeNames } = this.store.getState();
-      if (departedHomeIds.includes(homeId)) {
-        this.store.setState({ departedHomeIds: departedHomeIds.filter((id) => id !== homeId) });
+      const { removalRequestedHomeIds, lostHomeNames } = this.store.getState();
+      if (removalRequestedHomeIds.includes(homeId)) {
+        this.store.setState({
+          removalRequestedHomeIds: removalRequestedHomeIds.filter((id) => id !== homeId),
+        });
       } else if (state) {
         this.store.setState({ lostHomeNames: [...lostHomeNames, state.home.name] });
       }

@@ -1,17 +1,13 @@
 import { formatCount } from '@gable/domain';
 import { useState } from 'react';
 
+import { useAccount, useServices } from './contexts';
+import { type CancelableTask, type TaskContext, useCancelableTask } from './useCancelableTask';
+import { useHomeId } from './useOpenHome';
 import type { SharedMimeType } from '../../services/device/sharing';
 import type { DownloadProgress } from '../../services/files/TemporaryFiles';
-import { waitForEmptyQueues } from '../../services/files/waitForEmptyQueues';
+import { waitForEmptyQueues } from '../../services/sync/waitForEmptyQueues';
 import { formatByteCount } from '../../utils/formatByteCount';
-import { useAccount, useServices } from '../core/contexts';
-import {
-  type CancelableTask,
-  type TaskContext,
-  useCancelableTask,
-} from '../core/useCancelableTask';
-import { useHomeId } from '../core/useOpenHome';
 
 interface DownloadRequest {
   /** The dialog's title, such as "Making your report". */

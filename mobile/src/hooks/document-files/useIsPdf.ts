@@ -1,6 +1,6 @@
 import type { HomeDocument } from '@gable/domain';
 
-import { useUploadProgress } from '../document-files/useUploadProgress';
+import { useUploadProgress } from './useUploadProgress';
 
 /** Whether `document` has a PDF, on the server or still waiting on this phone. */
 export function useIsPdf(document: HomeDocument | undefined): boolean {

@@ -8,7 +8,7 @@ import { RecordListScreen } from '../../components/layout/RecordListScreen';
 import { ServiceEventRow } from '../../components/service-events/ServiceEventRow';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useHome } from '../../hooks/core/useOpenHome';
-import { useServiceHistoryList } from '../../hooks/service-history/useServiceHistory';
+import { useServiceHistoryList } from '../../hooks/service-events/useServiceHistory';
 
 export function ServiceHistoryScreen(): ReactElement {
   const navigation = useAppNavigation();

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import type { FileDownload } from '../../hooks/reports/useFileDownload';
+import { IconDialog } from './IconDialog';
+import { ProgressDialog } from './ProgressDialog';
+import type { FileDownload } from '../../hooks/core/useFileDownload';
 import { Button } from '../buttons/Button';
-import { IconDialog } from '../dialogs/IconDialog';
-import { ProgressDialog } from '../dialogs/ProgressDialog';
 import { Columns } from '../layout/Columns';
 
 interface DownloadDialogProps {

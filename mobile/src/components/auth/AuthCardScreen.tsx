@@ -9,7 +9,7 @@ import { Screen } from '../layout/Screen';
 import { Logo } from '../ui/Logo';
 import { Text } from '../ui/Text';
 
-interface AuthLayoutProps {
+interface AuthCardScreenProps {
   title: string;
   subtitle: string;
   /** The line under the card, such as "New here?" and its link. */
@@ -19,13 +19,13 @@ interface AuthLayoutProps {
 }
 
 /** The logo over a centred card. */
-export function AuthLayout({
+export function AuthCardScreen({
   title,
   subtitle,
   prompt,
   promptAction,
   children,
-}: AuthLayoutProps): ReactElement {
+}: AuthCardScreenProps): ReactElement {
   const styles = useStyles();
   return (
     <Screen>

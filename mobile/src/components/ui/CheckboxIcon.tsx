@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { Icon } from './Icon';
 import { useAppTheme } from '../../styles/themedStyles';
-import { Icon } from '../ui/Icon';
 
 interface CheckboxIconProps {
   isChecked: boolean;
