@@ -1,8 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { Portal } from 'react-native-paper';
 
 import { ConfirmationHost } from '../components/dialogs/ConfirmationHost';
+import { ModalHost } from '../components/dialogs/ModalPortal';
 import { OdometerPromptHost } from '../components/odometer/OdometerPromptHost';
 import { buildNavigationTheme } from '../styles/theme';
 import { useAppTheme } from '../styles/themedStyles';
@@ -13,10 +13,10 @@ export function NavigationRoot({ children }: { children: ReactNode }): ReactElem
   const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-      <Portal.Host>
+      <ModalHost>
         <OdometerPromptHost>{children}</OdometerPromptHost>
         <ConfirmationHost />
-      </Portal.Host>
+      </ModalHost>
     </NavigationContainer>
   );
 }

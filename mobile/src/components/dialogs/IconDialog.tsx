@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Dialog, Portal } from 'react-native-paper';
+import { Dialog } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ModalPortal } from './ModalPortal';
 import type { Appearance } from '../../styles/appearance';
 import { RADIUS, SPACING } from '../../styles/theme';
 import { IconTile } from '../ui/IconTile';
@@ -26,10 +28,14 @@ export function IconDialog({
   children,
 }: IconDialogProps): ReactElement {
   const keyboardHeight = useKeyboardState((state) => state.height);
+  const insets = useSafeAreaInsets();
+  // Not a percentage, which on iOS would be relative to the dialog's own shadow layer.
+  const maxHeight =
+    useWindowDimensions().height - insets.top - insets.bottom - keyboardHeight - 2 * SPACING.sm;
   return (
-    <Portal>
+    <ModalPortal>
       <View style={[StyleSheet.absoluteFill, { bottom: keyboardHeight }]}>
-        <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
+        <Dialog visible onDismiss={onDismiss} style={[styles.dialog, { maxHeight }]}>
           <ScrollView
             role="dialog"
             aria-label={title}
@@ -49,12 +55,12 @@ export function IconDialog({
           </ScrollView>
         </Dialog>
       </View>
-    </Portal>
+    </ModalPortal>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: { borderRadius: RADIUS.panel, maxHeight: '90%' },
+  dialog: { borderRadius: RADIUS.panel, marginVertical: 0 },
   content: { gap: SPACING.lg, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.xl },
   heading: { alignItems: 'center', gap: SPACING.sm },
   text: { alignSelf: 'stretch' },

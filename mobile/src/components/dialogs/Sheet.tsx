@@ -1,9 +1,10 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Modal, Portal } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ModalPortal } from './ModalPortal';
 import { GUTTER, RADIUS, SPACING } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/themedStyles';
 import { IconButton } from '../buttons/IconButton';
@@ -34,7 +35,7 @@ export function Sheet({ title, onDismiss, isTall = false, children }: SheetProps
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <Portal>
+    <ModalPortal>
       <Modal visible onDismiss={onDismiss} overlayAccessibilityLabel="Dismiss" style={styles.modal}>
         <View
           role="dialog"
@@ -50,7 +51,7 @@ export function Sheet({ title, onDismiss, isTall = false, children }: SheetProps
           {children}
         </View>
       </Modal>
-    </Portal>
+    </ModalPortal>
   );
 }
 
