@@ -7,7 +7,11 @@ import type { RouteParams } from './routes';
 
 export const Stack = createNativeStackNavigator<RouteParams>();
 
-export const STACK_OPTIONS: NativeStackNavigationOptions = { headerShown: false };
+export const STACK_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  // iOS 26 goes back on a right swipe anywhere, which is also the gesture that completes a task.
+  fullScreenGestureEnabled: false,
+};
 
 /** Not a native modal, which on iOS would cover Paper's dialogs and sheets. */
 export const FORM_OPTIONS: NativeStackNavigationOptions = {

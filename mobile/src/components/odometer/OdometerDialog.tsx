@@ -1,5 +1,5 @@
 import { formatDistance, getOdometerUnit, type Home, odometerSchema } from '@gable/domain';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -31,14 +31,8 @@ function describeReading(text: string, car: Home): string | undefined {
     : `${distance} less than the last reading`;
 }
 
-export function OdometerDialog({
-  car,
-  title,
-  message,
-  saveLabel,
-  onSave,
-  onClose,
-}: OdometerDialogProps): ReactElement {
+/** A component of its own, so that its effect runs after the dialog's portal has mounted the field. */
+function OdometerForm({ car, saveLabel, onSave, onClose }: OdometerDialogProps): ReactElement {
   const form = useSchemaForm(odometerFormSchema, { odometer: formatIntegerInput(car.odometer) });
   const text = useWatch({ control: form.control, name: 'odometer' });
   const submission = usePendingAction(
@@ -48,21 +42,17 @@ export function OdometerDialog({
     }),
   );
 
+  // With `autoFocus` iOS ignores `selectTextOnFocus`, so typing would append to the last reading.
+  useEffect(() => form.setFocus('odometer'), [form]);
+
   return (
-    <IconDialog
-      icon="speedometer"
-      tone="accent"
-      title={title}
-      message={message}
-      onDismiss={onClose}
-    >
+    <>
       <FormProvider {...form}>
         <TextField
           control={form.control}
           name="odometer"
           label="Odometer"
           inputMode="numeric"
-          autoFocus
           selectTextOnFocus
           suffix={getOdometerUnit(car)}
           hint={describeReading(text, car)}
@@ -78,6 +68,21 @@ export function OdometerDialog({
           onPress={submission.startAction}
         />
       </Columns>
+    </>
+  );
+}
+
+export function OdometerDialog(props: OdometerDialogProps): ReactElement {
+  const { title, message, onClose } = props;
+  return (
+    <IconDialog
+      icon="speedometer"
+      tone="accent"
+      title={title}
+      message={message}
+      onDismiss={onClose}
+    >
+      <OdometerForm {...props} />
     </IconDialog>
   );
 }
