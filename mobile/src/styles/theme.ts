@@ -7,6 +7,8 @@ export const GUTTER = SPACING.lg;
 export const RADIUS = { card: 12, panel: 16, round: 999 } as const;
 export const TOUCH_TARGET = 48;
 export const FAB_SIZE = 56;
+/** iOS scales up to 3.6, at which a header and a pinned footer leave no room between them. */
+export const MAX_FONT_SCALE = 2;
 
 export const FONT_FAMILIES = {
   regular: 'Inter_400Regular',

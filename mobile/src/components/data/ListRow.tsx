@@ -43,16 +43,20 @@ export function ListRow({
   children,
 }: ListRowProps): ReactElement {
   const isCompact = useIsCompact(isValueWide ? MIN_SCREEN_WIDTH_FOR_WIDE_VALUE : undefined);
+  const isTextLarge = useIsCompact();
+  const maxLineCount = isTextLarge ? 4 : 2;
+  const canWrapControl = isTextLarge && Boolean(trailingControl);
   const bodyStyle = [
     styles.body,
     Boolean(leadingControl) && styles.afterControl,
     Boolean(trailingControl) && styles.beforeControl,
+    canWrapControl && styles.wideBody,
   ];
   const content = (
     <>
       {leading}
       <View style={styles.texts}>
-        <Text variant="bodyStrong" numberOfLines={2}>
+        <Text variant="bodyStrong" numberOfLines={maxLineCount}>
           {title}
         </Text>
         {subtitle ? (
@@ -62,7 +66,12 @@ export function ListRow({
                 <Icon name={subtitleIcon} size={14} />
               </View>
             )}
-            <Text variant="detail" tone="muted" numberOfLines={2} style={styles.subtitle}>
+            <Text
+              variant="detail"
+              tone="muted"
+              numberOfLines={maxLineCount}
+              style={styles.subtitle}
+            >
               {subtitle}
             </Text>
           </View>
@@ -76,7 +85,7 @@ export function ListRow({
   );
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, canWrapControl && styles.wrappingRow]}>
       {leadingControl}
       {onPress ? (
         <Touchable onPress={onPress} style={bodyStyle}>
@@ -101,6 +110,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: 10,
   },
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  // An icon or a switch fits beside it, and a text button moves to a line of its own.
+  wideBody: { minWidth: '70%' },
   afterControl: { paddingLeft: 0 },
   beforeControl: { paddingRight: SPACING.md },
   texts: { flex: 1 },

@@ -23,6 +23,7 @@ export function RecordTitle({ title, leading, badges = [] }: RecordTitleProps): 
         <Text
           role="heading"
           variant={title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
+          maxFontSizeMultiplier={1.4}
           selectable
         >
           {title}

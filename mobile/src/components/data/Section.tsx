@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsCompact } from '../../hooks/core/useIsCompact';
 import { SPACING, TOUCH_TARGET } from '../../styles/theme';
 import { TextButton, type TextButtonProps } from '../buttons/TextButton';
 import { Text } from '../ui/Text';
@@ -13,8 +14,9 @@ interface SectionHeadingProps {
 }
 
 export function SectionHeading({ title, value, action }: SectionHeadingProps): ReactElement {
+  const isCompact = useIsCompact();
   return (
-    <View style={styles.heading}>
+    <View style={[styles.heading, isCompact && styles.wrappingHeading]}>
       <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
         {title}
       </Text>
@@ -42,6 +44,7 @@ export function Section({
 
 const styles = StyleSheet.create({
   heading: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  title: { flex: 1, paddingVertical: SPACING.sm },
+  wrappingHeading: { flexWrap: 'wrap', alignContent: 'center', rowGap: 0 },
+  title: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.sm },
   body: { gap: SPACING.md },
 });

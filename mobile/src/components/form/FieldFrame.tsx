@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/core/useAnnouncement';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/themedStyles';
 import { Icon } from '../ui/Icon';
@@ -8,6 +9,7 @@ import { Text } from '../ui/Text';
 
 function FieldError({ message }: { message: string | undefined }): ReactElement | null {
   const styles = useStyles();
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <View role="alert" accessible style={styles.error}>

@@ -3,6 +3,7 @@ import { type FieldValues, FormProvider } from 'react-hook-form';
 
 import { FormScrollView } from './FormScrollView';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
+import { useIsCompact } from '../../hooks/core/useIsCompact';
 import { type FormSubmissionOptions, useFormSubmission } from '../../hooks/form/useFormSubmission';
 import { Button, type ButtonProps } from '../buttons/Button';
 import { Columns } from '../layout/Columns';
@@ -31,6 +32,8 @@ export function FormScreen<Input extends FieldValues, Output>({
 }: FormScreenProps<Input, Output>): ReactElement {
   const navigation = useAppNavigation();
   const submission = useFormSubmission(submissionOptions);
+  // With large text, two stacked buttons above the keyboard would leave no room for a field.
+  const hasSecondaryButton = !useIsCompact();
 
   return (
     <Screen
@@ -39,12 +42,14 @@ export function FormScreen<Input extends FieldValues, Output>({
         <>
           <ActionErrorNotice action={submission} />
           <Columns weights={[1, 2]}>
-            <Button
-              variant="secondary"
-              label="Cancel"
-              onPress={() => navigation.goBack()}
-              {...secondaryAction}
-            />
+            {hasSecondaryButton && (
+              <Button
+                variant="secondary"
+                label="Cancel"
+                onPress={() => navigation.goBack()}
+                {...secondaryAction}
+              />
+            )}
             <Button
               label={saveLabel}
               isPending={submission.isPending}

@@ -26,7 +26,8 @@ export function SwitchRow({
       leading={<IconTile {...appearance} />}
       title={label}
       subtitle={detail}
-      trailingControl={<Switch aria-label={label} value={isOn} onValueChange={onChange} />}
+      // The native switch ignores `aria-label`.
+      trailingControl={<Switch accessibilityLabel={label} value={isOn} onValueChange={onChange} />}
     />
   );
 }

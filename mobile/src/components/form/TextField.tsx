@@ -6,7 +6,7 @@ import { FieldBox, FieldFrame } from './FieldFrame';
 import type { FieldProps } from './fieldProps';
 import { ScrollToFieldContext } from './FormScrollView';
 import type { IconName } from '../../styles/appearance';
-import { FONT_FAMILIES, SPACING, TOUCH_TARGET } from '../../styles/theme';
+import { FONT_FAMILIES, MAX_FONT_SCALE, SPACING, TOUCH_TARGET } from '../../styles/theme';
 import { createThemedStyles, useAppTheme } from '../../styles/themedStyles';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -81,6 +81,7 @@ export function TextField<Values extends FieldValues, Output>({
           }}
           onBlur={() => setIsFocused(false)}
           placeholderTextColor={tones.muted.text}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           cursorColor={colors.primary}
           returnKeyType={inputProps.multiline ? 'default' : 'done'}
           {...nextKeyProps}

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, {
   Easing,
   FadeInDown,
@@ -9,6 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { useFeedback, useFeedbackState } from '../../hooks/core/contexts';
+import { useAnnouncement } from '../../hooks/core/useAnnouncement';
 import { useIsCompact } from '../../hooks/core/useIsCompact';
 import type { SnackbarMessage } from '../../stores/feedbackStore';
 import { RADIUS, SPACING } from '../../styles/theme';
@@ -35,10 +36,10 @@ function SnackbarContent({ text, actions, expiresAtMs }: SnackbarMessage): React
   useEffect(() => {
     const remainingMs = Math.max(expiresAtMs - Date.now(), 0);
     remainingFraction.set(withTiming(0, { duration: remainingMs, easing: Easing.linear }));
-    AccessibilityInfo.announceForAccessibility(text);
     const timer = setTimeout(hideSnackbar, remainingMs);
     return () => clearTimeout(timer);
-  }, [expiresAtMs, hideSnackbar, remainingFraction, text]);
+  }, [expiresAtMs, hideSnackbar, remainingFraction]);
+  useAnnouncement(text);
 
   return (
     <Animated.View

@@ -84,11 +84,12 @@ const ICON_SIZE = 32;
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: '45%' },
   checkbox: { width: ICON_SIZE, alignItems: 'center' },
 });

@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useIsCompact } from '../../hooks/core/useIsCompact';
 import type { IconName } from '../../styles/appearance';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../styles/theme';
 import { createThemedStyles, useAppTheme } from '../../styles/themedStyles';
@@ -25,6 +26,7 @@ export function Chip({
 }: ChipProps): ReactElement {
   const styles = useStyles();
   const { colors } = useAppTheme();
+  const maxLineCount = useIsCompact() ? 2 : 1;
   const color = isSelected ? colors.onPrimary : colors.text;
   return (
     <Pressable
@@ -34,7 +36,7 @@ export function Chip({
       style={({ pressed }) => [styles.target, pressed && styles.pressed]}
     >
       <View style={[styles.pill, isSelected && styles.selectedPill]}>
-        <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
+        <Text variant="label" color={color} numberOfLines={maxLineCount} style={styles.label}>
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}

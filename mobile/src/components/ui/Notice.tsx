@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from '../../hooks/core/useAnnouncement';
+import { useIsCompact } from '../../hooks/core/useIsCompact';
 import type { PendingAction } from '../../hooks/core/usePendingAction';
 import type { Appearance } from '../../styles/appearance';
 import { RADIUS, SPACING } from '../../styles/theme';
@@ -18,6 +20,8 @@ interface NoticeProps extends Appearance {
 /** A tinted strip with one sentence and at most one action. */
 export function Notice({ icon, tone, title, message, action }: NoticeProps): ReactElement {
   const backgroundColor = useAppTheme().tones[tone].tint;
+  const isCompact = useIsCompact();
+  const actionButton = action && <TextButton {...action} tone={tone} />;
   return (
     <View aria-live="polite" style={[styles.notice, { backgroundColor }]}>
       <Icon name={icon} tone={tone} size={18} />
@@ -30,8 +34,9 @@ export function Notice({ icon, tone, title, message, action }: NoticeProps): Rea
         <Text variant="detail" tone={tone} style={styles.message}>
           {message}
         </Text>
+        {isCompact && actionButton}
       </View>
-      {action && <TextButton {...action} tone={tone} />}
+      {!isCompact && actionButton}
     </View>
   );
 }
@@ -42,6 +47,7 @@ interface ErrorNoticeProps extends Pick<NoticeProps, 'action'> {
 }
 
 export function ErrorNotice({ message, action }: ErrorNoticeProps): ReactElement | null {
+  useAnnouncement(message);
   if (message === null) return null;
   return <Notice icon="alert-circle" tone="danger" message={message} action={action} />;
 }

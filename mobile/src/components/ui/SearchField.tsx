@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { Icon } from './Icon';
-import { FONT_FAMILIES, RADIUS, SPACING, TOUCH_TARGET } from '../../styles/theme';
+import { FONT_FAMILIES, MAX_FONT_SCALE, RADIUS, SPACING, TOUCH_TARGET } from '../../styles/theme';
 import { createThemedStyles, useAppTheme } from '../../styles/themedStyles';
 import { IconButton } from '../buttons/IconButton';
 
@@ -31,6 +31,7 @@ export function SearchField({
         aria-label={label}
         placeholder={placeholder}
         placeholderTextColor={tones.muted.text}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         cursorColor={colors.primary}
         value={query}
         onChangeText={onChange}

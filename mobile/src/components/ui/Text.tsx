@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
-import { TEXT_STYLES, type TextVariant, type Tone } from '../../styles/theme';
+import { MAX_FONT_SCALE, TEXT_STYLES, type TextVariant, type Tone } from '../../styles/theme';
 import { useAppTheme } from '../../styles/themedStyles';
 
 interface StyledTextProps extends TextProps {
@@ -24,6 +24,7 @@ export function Text({
   const textColor = color ?? (tone ? tones[tone].text : colors.text);
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[
         TEXT_STYLES[variant],
