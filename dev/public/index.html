@@ -27,6 +27,11 @@
         max-width: 430px;
         margin: auto;
       }
+      /* A covered screen keeps its layout, as on a phone. Without one, its list mounts every row. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        content-visibility: hidden;
+      }
       /* Text fields draw their own focus outline. */
       input,
       textarea {

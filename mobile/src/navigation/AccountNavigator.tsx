@@ -4,8 +4,8 @@ import { AccountPromptHandler } from './AccountPromptHandler';
 import { ACCOUNT_SCREENS } from './accountScreens';
 import { DestinationHandler } from './DestinationHandler';
 import { HOME_BROWSE_SCREENS, HOME_FORM_SCREENS } from './homeScreens';
-import { ImportFreeze } from './ImportFreeze';
 import { NavigationRoot } from './NavigationRoot';
+import { renderScreenLayout } from './ScreenStoreProvider';
 import { FORM_OPTIONS, Stack, STACK_OPTIONS } from './Stack';
 import { TabNavigator } from './TabNavigator';
 import { LostHomeDialog } from '../components/dialogs/LostHomeDialog';
@@ -30,14 +30,10 @@ export function AccountNavigator(): ReactElement {
 
   return (
     <NavigationRoot key={homeId}>
-      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={renderScreenLayout}>
         {homeId !== undefined && (
           <>
-            <Stack.Screen
-              name="Tabs"
-              component={TabNavigator}
-              layout={({ children }) => <ImportFreeze>{children}</ImportFreeze>}
-            />
+            <Stack.Screen name="Tabs" component={TabNavigator} />
             {HOME_BROWSE_SCREENS}
             {HOME_FORM_SCREENS}
           </>

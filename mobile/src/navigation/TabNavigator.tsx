@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HOME_BROWSE_SCREENS } from './homeScreens';
 import type { RouteParams, TabParams } from './routes';
+import { renderScreenLayout } from './ScreenStoreProvider';
 import { Stack, STACK_OPTIONS } from './Stack';
 import { Icon } from '../components/ui/Icon';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
@@ -24,7 +25,7 @@ const TAB_BAR_HEIGHT = 60;
 function createTabStack(rootName: keyof RouteParams, RootScreen: ComponentType): ComponentType {
   return function TabStack() {
     return (
-      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={renderScreenLayout}>
         <Stack.Screen name={rootName} component={RootScreen} />
         {HOME_BROWSE_SCREENS}
       </Stack.Navigator>

@@ -61,7 +61,7 @@ export type RouteParams = {
   Reminders: undefined;
 
   Reports: undefined;
-  CsvImport: { hasStartedSaving: boolean } | undefined;
+  CsvImport: undefined;
 
   ItemList: undefined;
   ItemDetail: { itemId: string };

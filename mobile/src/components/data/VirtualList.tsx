@@ -16,6 +16,9 @@ interface VirtualListProps<Entry> extends Pick<
   scrollResetKey?: string;
 }
 
+/** How far beyond the viewport rows are mounted, in dp: about four rows. */
+const DRAW_DISTANCE = 250;
+
 /** A screen's list, with the gutter, pull to refresh and padding that clears the FAB. */
 export function VirtualList<Entry>({
   header,
@@ -33,6 +36,7 @@ export function VirtualList<Entry>({
     <FlashList
       ref={listRef}
       {...listProps}
+      drawDistance={DRAW_DISTANCE}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={emptyState}
       contentContainerStyle={styles.content}

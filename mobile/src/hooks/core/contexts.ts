@@ -5,7 +5,7 @@ import type { AppServices } from '../../services/appServices';
 import type { ReminderScheduler } from '../../services/reminders/ReminderScheduler';
 import type { Account } from '../../services/session/Account';
 import type { SessionManager } from '../../services/session/SessionManager';
-import type { AccountState } from '../../stores/accountStore';
+import type { AccountState, AccountStore } from '../../stores/accountStore';
 import type { DestinationStore } from '../../stores/destinationStore';
 import type { FeedbackActions, FeedbackState } from '../../stores/feedbackStore';
 
@@ -20,6 +20,8 @@ export interface AppRuntime {
 
 export const RuntimeContext = createContext<AppRuntime | null>(null);
 export const AccountContext = createContext<Account | null>(null);
+/** Null outside a screen. See `ScreenStoreProvider`. */
+export const ScreenStoreContext = createContext<AccountStore | null>(null);
 
 export function useRequiredContext<Value>(
   context: Context<Value | null>,
@@ -64,5 +66,6 @@ export function useAccount(): Account {
 
 /** `selector` must return a value from the store, not build a new object. */
 export function useAccountState<Value>(selector: (state: AccountState) => Value): Value {
-  return useStore(useAccount().store, selector);
+  const account = useAccount();
+  return useStore(useContext(ScreenStoreContext) ?? account.store, selector);
 }

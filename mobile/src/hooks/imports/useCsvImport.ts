@@ -90,8 +90,6 @@ export function useCsvImport(): CsvImport {
     { signal, setProgress }: TaskContext,
   ): Promise<void> {
     const countText = formatImportCount(preview.newRows.length, source.mapping.kind);
-    // Read by ImportFreeze.
-    navigation.setParams({ hasStartedSaving: true });
     try {
       isImportedRef.current = await saveEditsInChunks(preview.edits, saveEdits, {
         signal,

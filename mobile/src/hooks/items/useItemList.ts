@@ -59,6 +59,7 @@ export function useItemList(): ItemList {
     const terms = parseSearchTerms(deferredQuery);
     return sortedItems.filter((item) => {
       if (category !== null && item.category !== category) return false;
+      if (terms.length === 0) return true;
       const location = foldText(describeItemLocation(item, { items: itemMap, units: unitMap }));
       return itemMatcher.isMatch(
         item,

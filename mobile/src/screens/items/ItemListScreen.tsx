@@ -1,5 +1,4 @@
 import {
-  formatAmount,
   formatCount,
   formatRoundedAmount,
   type Item,
@@ -13,14 +12,12 @@ import { EmptyState } from '../../components/data/EmptyState';
 import { GroupedList } from '../../components/data/GroupedList';
 import { SummaryStrip } from '../../components/data/SummaryStrip';
 import { OptionSheet } from '../../components/dialogs/OptionSheet';
-import { buildCategoryBadge, ItemRow } from '../../components/items/ItemRow';
+import { ItemListRow } from '../../components/items/ItemListRow';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { TabScreen } from '../../components/layout/TabScreen';
 import { StarterItemChips } from '../../components/maintenance/StarterItemChips';
-import { Badge } from '../../components/ui/Badge';
 import { ChoiceChips } from '../../components/ui/ChipRow';
 import { SearchField } from '../../components/ui/SearchField';
-import { Text } from '../../components/ui/Text';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useCurrency } from '../../hooks/core/useOpenHome';
 import { type ItemSortOrder, useItemList } from '../../hooks/items/useItemList';
@@ -59,19 +56,11 @@ export function ItemListScreen(): ReactElement {
   }
 
   function renderItem(item: Item): ReactElement {
-    const partCount = list.countParts(item);
-    const priceCents = list.sortOrder === 'value' ? item.purchasePriceCents : null;
     return (
-      <ItemRow
+      <ItemListRow
         item={item}
-        detail={partCount > 0 ? formatCount(partCount, 'part') : undefined}
-        value={
-          priceCents === null ? (
-            <Badge {...buildCategoryBadge(item)} />
-          ) : (
-            <Text variant="amount">{formatAmount(priceCents, currency)}</Text>
-          )
-        }
+        partCount={list.countParts(item)}
+        showsPrice={list.sortOrder === 'value'}
       />
     );
   }
