@@ -104,12 +104,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
   segment: {
     borderWidth: 1,
     borderTopWidth: 0,
+    // Equal heights with and without the top border: FlashList ignores a change of one pixel.
+    paddingTop: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
     overflow: 'hidden',
   },
   cardTop: {
     borderTopWidth: 1,
+    paddingTop: 0,
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,
   },
