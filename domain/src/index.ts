@@ -44,6 +44,7 @@ export * from './rules/contractors';
 export * from './rules/deletion';
 export * from './rules/documentPages';
 export * from './rules/documents';
+export * from './rules/expenseReceipts';
 export * from './rules/expenses';
 export * from './rules/homes';
 export * from './rules/inventory';

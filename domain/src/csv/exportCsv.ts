@@ -7,6 +7,7 @@ import type { HomeState } from '../models/homeState';
 import { ITEM_CATEGORY_LABELS } from '../models/item';
 import { PROJECT_STATUS_LABELS } from '../models/project';
 import { findLiveRecord, listLiveRecords } from '../rules/deletion';
+import { findExpenseReceipt } from '../rules/expenseReceipts';
 import { getOdometerUnit } from '../rules/homes';
 import { describeRecurrence } from '../rules/recurrence';
 import { listServiceHistory } from '../rules/serviceHistory';
@@ -146,7 +147,7 @@ export function buildExpensesCsv(
     Unit: (expense) => findLiveRecord(records.units, expense.unitId)?.label,
     Contractor: (expense) => findLiveRecord(records.contractors, expense.contractorId)?.name,
     Note: (expense) => expense.note,
-    Receipt: (expense) => findLiveRecord(records.documents, expense.documentId)?.title,
+    Receipt: (expense) => findExpenseReceipt(expense, records)?.title,
     'Linked service': (expense) =>
       findLiveRecord(records.serviceEvents, expense.serviceEventId)?.description,
     ID: (expense) => expense.id,

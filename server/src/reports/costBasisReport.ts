@@ -56,6 +56,6 @@ async function drawCostBasis(context: ReportContext): Promise<void> {
 export const COST_BASIS_REPORT: Report = {
   title: REPORT_TITLES['cost-basis'],
   fileName: 'cost-basis.pdf',
-  tableNames: ['units', 'contractors', 'documents', 'expenses'],
+  tableNames: ['units', 'contractors', 'documents', 'serviceEvents', 'expenses'],
   drawContent: drawCostBasis,
 };

@@ -1,6 +1,7 @@
 import {
   type Expense,
   EXPENSE_CATEGORY_LABELS,
+  findExpenseReceipt,
   findLiveRecord,
   formatAmount,
   formatDate,
@@ -24,15 +25,17 @@ interface Receipt {
 }
 
 /** By document id. */
-type ReceiptMap = ReadonlyMap<string | null, Receipt>;
+type ReceiptMap = ReadonlyMap<string | undefined, Receipt>;
 
 const IMAGE_GAP = 12;
 
 /** Numbers the receipts in the order of `expenses`. One that several share is attached once. */
 export function indexReceipts({ records }: ReportContext, expenses: Expense[]): ReceiptMap {
   const receipts = new Map<string, Receipt>();
-  for (const [documentId, group] of groupByKey(expenses, (expense) => expense.documentId)) {
-    const document = findLiveRecord(records.documents, documentId);
+  const expensesByDocument = groupByKey(expenses, (expense) =>
+    findExpenseReceipt(expense, records),
+  );
+  for (const [document, group] of expensesByDocument) {
     if (!document) continue;
     receipts.set(document.id, { reference: `R${receipts.size + 1}`, document, expenses: group });
   }
@@ -45,7 +48,7 @@ export function drawExpenseTable(
   receipts: ReceiptMap,
 ): Promise<void> {
   const getReference = (expense: Expense): string | undefined =>
-    receipts.get(expense.documentId)?.reference;
+    receipts.get(findExpenseReceipt(expense, records)?.id)?.reference;
 
   return drawTable<Expense>(writer, {
     ...table,

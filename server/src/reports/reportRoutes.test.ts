@@ -106,6 +106,18 @@ it('adds the improvements of every year to the purchase price in cost-basis', as
   expect(await fetchText(home, 'cost-basis')).toContain('Cost basis (USD) $305,000.00');
 });
 
+it.each(['tax-year', 'cost-basis'])("attaches a service's work order in %s", async (name) => {
+  const home = await user.createHome();
+  const serviceEventId = await home.createRecord('serviceEvents', {
+    date: '2025-03-02',
+    description: 'New igniter',
+    documentIds: [await createDocumentWithPage(home, { type: 'work_order' })],
+  });
+  await createExpense(home, { serviceEventId, category: 'capital_improvement' });
+
+  expect(await fetchText(home, name)).toContain('Receipt R1 · Invoice');
+});
+
 describe('inventory', () => {
   it("lists a part with its serial number and price in its parent's location", async () => {
     const home = await user.createHome();

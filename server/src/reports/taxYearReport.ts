@@ -112,7 +112,7 @@ export function createTaxYearReport(year: number): Report {
   return {
     title: `${REPORT_TITLES['tax-year']} ${year}`,
     fileName: `tax-year-${year}.pdf`,
-    tableNames: ['units', 'contractors', 'documents', 'expenses'],
+    tableNames: ['units', 'contractors', 'documents', 'serviceEvents', 'expenses'],
     drawContent: (context) => drawTaxYear(context, year),
   };
 }

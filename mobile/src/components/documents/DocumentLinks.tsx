@@ -1,7 +1,7 @@
-import type { HomeDocument } from '@gable/domain';
+import { findExpenseReceipt, type HomeDocument } from '@gable/domain';
 import type { ReactElement } from 'react';
 
-import { useRecord, useRecords } from '../../hooks/core/useOpenHome';
+import { useHomeState, useRecord, useRecords } from '../../hooks/core/useOpenHome';
 import { useServiceHistory } from '../../hooks/service-events/useServiceHistory';
 import { RowCard } from '../data/Card';
 import { Section } from '../data/Section';
@@ -13,7 +13,10 @@ import { ServiceEventRow } from '../service-events/ServiceEventRow';
 export function DocumentLinks({ document }: { document: HomeDocument }): ReactElement | null {
   const item = useRecord('items', document.itemId);
   const events = useServiceHistory().filter((event) => event.documentIds.includes(document.id));
-  const expenses = useRecords('expenses').filter((expense) => expense.documentId === document.id);
+  const records = useHomeState((state) => state.records);
+  const expenses = useRecords('expenses').filter(
+    (expense) => findExpenseReceipt(expense, records)?.id === document.id,
+  );
   if (!item && events.length + expenses.length === 0) return null;
   return (
     <Section title="Linked to">

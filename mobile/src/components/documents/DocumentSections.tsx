@@ -1,9 +1,10 @@
-import { type Expense, findLiveRecord, type ServiceEvent } from '@gable/domain';
+import { type Expense, findExpenseReceipt, findLiveRecord, type ServiceEvent } from '@gable/domain';
 import type { ReactElement } from 'react';
 
 import { AttachedDocuments } from './AttachedDocuments';
-import { useRecord, useRecordMap } from '../../hooks/core/useOpenHome';
+import { useHomeState, useRecordMap } from '../../hooks/core/useOpenHome';
 import { useItemDocuments } from '../../hooks/documents/useItemDocuments';
+import type { DocumentOwner } from '../../utils/documentOwners';
 
 export function ItemDocumentSection({ itemId }: { itemId: string }): ReactElement {
   return (
@@ -30,12 +31,17 @@ export function ServiceEventDocumentSection({ event }: { event: ServiceEvent }):
 }
 
 export function ExpenseDocumentSection({ expense }: { expense: Expense }): ReactElement {
-  const document = useRecord('documents', expense.documentId);
+  const document = useHomeState((state) => findExpenseReceipt(expense, state.records));
+  // A receipt that comes from the expense's service is unlinked from that service.
+  const owner: DocumentOwner =
+    document && document.id !== expense.documentId && expense.serviceEventId
+      ? { table: 'serviceEvents', id: expense.serviceEventId }
+      : { table: 'expenses', id: expense.id };
   return (
     <AttachedDocuments
       title="Receipt"
       emptyMessage="Keep the receipt for tax time."
-      owner={{ table: 'expenses', id: expense.id }}
+      owner={owner}
       type="receipt"
       documents={document ? [document] : []}
       canAttach={!document}

@@ -1,6 +1,7 @@
 import {
   type Expense,
   EXPENSE_CATEGORY_LABELS,
+  findExpenseReceipt,
   formatAmount,
   formatShortDate,
   joinParts,
@@ -8,7 +9,7 @@ import {
 import type { ReactElement } from 'react';
 
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
-import { useCurrency, useRecord } from '../../hooks/core/useOpenHome';
+import { useCurrency, useHomeState, useRecord } from '../../hooks/core/useOpenHome';
 import { useToday } from '../../hooks/core/useToday';
 import { EXPENSE_APPEARANCES } from '../../styles/appearance';
 import { SHORT_CATEGORY_LABELS } from '../../utils/expenseLabels';
@@ -27,7 +28,7 @@ export function ExpenseRow({ expense, isTitledByNote = false }: ExpenseRowProps)
   const today = useToday();
   const currency = useCurrency();
   const contractor = useRecord('contractors', expense.contractorId);
-  const receipt = useRecord('documents', expense.documentId);
+  const receipt = useHomeState((state) => findExpenseReceipt(expense, state.records));
   const unit = useRecord('units', expense.unitId);
   const { category, note } = expense;
   const payee = expense.vendor || contractor?.name;

@@ -265,3 +265,22 @@ it('refuses a PDF over the size limit', async () => {
 
   expect(await screen.findByText('That PDF is too large. The limit is 25 MB.')).toBeOnTheScreen();
 });
+
+it('shows the work order of a service as the receipt of its expense', async () => {
+  const { home } = (await launchWithManual('More')).phone;
+  const documentId = await home.createRecord('documents', { title: 'Invoice', type: 'work_order' });
+  const date = '2025-03-02';
+  const serviceEventId = await home.createRecord('serviceEvents', {
+    description: 'New igniter',
+    date,
+    documentIds: [documentId],
+  });
+  await home.createRecord('expenses', { date, amountCents: 14900, vendor: 'Dane', serviceEventId });
+  await pressButton(/Service history/);
+  await pressButton(/^New igniter/);
+
+  await pressButton(/^Dane/);
+
+  await screen.findByText('Receipt');
+  expect(screen.getByText('Invoice')).toBeOnTheScreen();
+});
