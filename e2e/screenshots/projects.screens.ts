@@ -1,5 +1,6 @@
 import { seedDemoHousehold } from '@gable/dev/seed/seedDemoHousehold';
 import { createOwnerWithHome } from '@gable/dev/testing/TestUser';
+import { toCalendarDate } from '@gable/domain';
 import { postShareLink } from '@gable/mobile/src/services/api/sharesApi';
 
 import { captureScreen } from '../support/captureScreen';
@@ -41,6 +42,24 @@ test('projects with data', async ({ phone, transport }) => {
   await phone.pressButton('Revoke');
   await phone.pressDialogButton('Revoke link');
   await captureScreen(phone, 'project-detail-offline');
+});
+
+test('a project from the Dashboard to its service record', async ({ phone, transport }) => {
+  const { user, home } = await createOwnerWithHome(transport);
+  await home.createRecord('projects', {
+    title: 'Replace furnace blower',
+    estimateCents: 86_000,
+    scheduledDate: toCalendarDate(new Date()),
+    itemIds: [await home.createRecord('items', { name: 'Furnace' })],
+  });
+  await phone.signIn(user, home.name);
+  await captureScreen(phone, 'dashboard-upcoming-project');
+  await phone.pressRow('Replace furnace blower');
+  await phone.pressButton('Mark done');
+  await captureScreen(phone, 'project-detail-done');
+  await phone.pressButton('Log service');
+  await phone.pressButton('Save service');
+  await captureScreen(phone, 'project-detail-logged');
 });
 
 test('projects when empty, cancelled and expired', async ({ phone, transport, runQuery }) => {

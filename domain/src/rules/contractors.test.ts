@@ -9,6 +9,7 @@ import { expect, it } from 'vitest';
 import { listContractorJobs } from './contractors';
 
 const contractorId = 'dane-heating';
+const doneFields = { contractorId, title: 'Tune-up', status: 'done' };
 
 it('lists service events, done tasks and done projects, newest first', () => {
   const { records } = buildHomeState({
@@ -37,4 +38,14 @@ it.each([
   ],
 ])('omits %s', (_name, recordLists) => {
   expect(listContractorJobs(buildHomeState(recordLists).records, contractorId)).toEqual([]);
+});
+
+it.each([
+  ['task', { tasks: [buildTask({ ...doneFields, completedOn: '2025-03-01' })] }],
+  ['project', { projects: [buildProject({ ...doneFields, scheduledDate: '2025-03-01' })] }],
+])('lists only the service event of a logged %s', (_name, recordLists) => {
+  const event = buildServiceEvent({ contractorId, description: 'Tune-up', date: '2025-03-01' });
+  const { records } = buildHomeState({ ...recordLists, serviceEvents: [event] });
+
+  expect(listContractorJobs(records, contractorId)).toMatchObject([{ event }]);
 });

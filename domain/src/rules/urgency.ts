@@ -1,3 +1,5 @@
+import { isProjectClosed } from './projectStatus';
+import type { Project } from '../models/project';
 import type { Task } from '../models/task';
 import { type CalendarDate, countDaysBetween } from '../values/calendarDate';
 import { compareStrings } from '../values/text';
@@ -72,6 +74,23 @@ export function listDoneTasks(tasks: readonly Task[]): Task[] {
         compareStrings(right.completedOn ?? '', left.completedOn ?? '') ||
         compareStrings(right.completedAt ?? '', left.completedAt ?? ''),
     );
+}
+
+export function compareScheduledDates(left: Project, right: Project): number {
+  return compareStrings(left.scheduledDate ?? '', right.scheduledDate ?? '');
+}
+
+/** The open projects dated from `today` through the last day of upcoming tasks, earliest first. */
+export function listUpcomingProjects(projects: readonly Project[], today: CalendarDate): Project[] {
+  return projects
+    .filter(
+      ({ status, scheduledDate }) =>
+        !isProjectClosed(status) &&
+        scheduledDate !== null &&
+        scheduledDate >= today &&
+        countDaysBetween(today, scheduledDate) <= UPCOMING_TASK_DAYS,
+    )
+    .sort(compareScheduledDates);
 }
 
 export function isExpiringSoon(endDate: CalendarDate, today: CalendarDate): boolean {

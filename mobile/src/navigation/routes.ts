@@ -3,6 +3,7 @@ import type {
   CalendarDate,
   ExpenseFields,
   MagicLinkRequest,
+  ProjectFields,
   ServiceEventFields,
   TaskFields,
 } from '@gable/domain';
@@ -94,7 +95,7 @@ export type RouteParams = {
 
   ProjectList: undefined;
   ProjectDetail: { projectId: string };
-  ProjectForm: { projectId?: string };
+  ProjectForm: { projectId?: string; initialFields?: Partial<ProjectFields> };
 
   TaskList: undefined;
   TaskDetail: { taskId: string };

@@ -1,4 +1,4 @@
-import { getVendorKey } from '@gable/domain';
+import { findVendorContractor } from '@gable/domain';
 import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
@@ -15,8 +15,8 @@ export function useContractorSuggestion({
   setValue,
 }: ExpenseFormController['form']): void {
   const contractors = useRecords('contractors');
-  const vendorKey = getVendorKey(useWatch({ control, name: 'vendor' }));
-  const suggestedId = contractors.find(({ name }) => getVendorKey(name) === vendorKey)?.id ?? null;
+  const vendor = useWatch({ control, name: 'vendor' });
+  const suggestedId = findVendorContractor(contractors, vendor)?.id ?? null;
   const lastSuggestedIdRef = useRef(suggestedId);
   const [hasInitialContractor] = useState(() => getValues('contractorId') !== null);
 

@@ -15,16 +15,21 @@ const projectFormSchema = z.object({
   estimateCents: createAmountInputSchema(shape.estimateCents),
 });
 
-export type ProjectFormController = FormController<typeof projectFormSchema>;
+export interface ProjectFormController extends FormController<typeof projectFormSchema> {
+  projectId: string;
+}
 
-export function useProjectForm({ projectId }: RouteParams['ProjectForm']): ProjectFormController {
+export function useProjectForm({
+  projectId,
+  initialFields,
+}: RouteParams['ProjectForm']): ProjectFormController {
   const saveEdits = useSaveEdits();
-  const { initialRecord, buildEdits } = useRecordDraft('projects', projectId);
-  const fields = initialRecord ?? { ...PROJECT_DEFAULTS, title: '' };
+  const { recordId, initialRecord, buildEdits } = useRecordDraft('projects', projectId);
+  const fields = initialRecord ?? { ...PROJECT_DEFAULTS, title: '', ...initialFields };
   const form = useSchemaForm(projectFormSchema, {
     ...fields,
     estimateCents: formatAmountInput(fields.estimateCents),
   });
 
-  return { form, saveValues: (values) => saveEdits(buildEdits(values)) };
+  return { form, projectId: recordId, saveValues: (values) => saveEdits(buildEdits(values)) };
 }

@@ -1,12 +1,8 @@
-import { compareStrings, isProjectClosed, type Project, sortByText } from '@gable/domain';
+import { compareScheduledDates, isProjectClosed, type Project, sortByText } from '@gable/domain';
 import { useMemo } from 'react';
 
 import type { ListGroup } from '../../components/data/GroupedList';
 import { useRecords } from '../core/useOpenHome';
-
-function compareScheduledDates(left: Project, right: Project): number {
-  return compareStrings(left.scheduledDate ?? '', right.scheduledDate ?? '');
-}
 
 function groupProjects(projects: Project[]): ListGroup<Project>[] {
   const projectsByTitle = sortByText(projects, (project) => project.title);

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { DueTaskCards } from '../../components/dashboard/DueTaskCards';
 import { ExpirationCard } from '../../components/dashboard/ExpirationCard';
 import { QuickActions } from '../../components/dashboard/QuickActions';
+import { UpcomingProjectCard } from '../../components/dashboard/UpcomingProjectCard';
 import { YearToDatePanel } from '../../components/expenses/YearToDatePanel';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { TabScreen } from '../../components/layout/TabScreen';
@@ -31,6 +32,7 @@ export function DashboardScreen(): ReactElement {
         {home.kind === 'car' && <CarSummaryCard />}
         <ChecklistCard />
         <DueTaskCards />
+        <UpcomingProjectCard />
         <ExpirationCard />
       </ScrollContent>
     </TabScreen>

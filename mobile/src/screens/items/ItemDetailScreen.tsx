@@ -19,6 +19,7 @@ import { DeletedRecordScreen } from '../../components/layout/DeletedRecordScreen
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { SuggestedTasksCard } from '../../components/maintenance/SuggestedTasksCard';
+import { ItemProjectSection } from '../../components/projects/ItemProjectSection';
 import { ServiceEventRow } from '../../components/service-events/ServiceEventRow';
 import { TaskRow } from '../../components/tasks/TaskRow';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
@@ -41,6 +42,7 @@ function ItemDetail({ item }: { item: Item }): ReactElement {
   const deleteRecord = useDeleteRecord();
   const { location, parentItem, parts, openTasks, serviceEvents } = useItemRelations(item);
   const itemId = item.id;
+  const editItem = (): void => navigation.navigate('ItemForm', { itemId });
 
   return (
     <StackScreen
@@ -53,7 +55,7 @@ function ItemDetail({ item }: { item: Item }): ReactElement {
         {
           icon: 'pencil-outline',
           label: 'Edit item',
-          onPress: () => navigation.navigate('ItemForm', { itemId }),
+          onPress: editItem,
         },
       ]}
     >
@@ -92,6 +94,14 @@ function ItemDetail({ item }: { item: Item }): ReactElement {
             { label: 'Warranty ends', value: item.warrantyEnd && formatDate(item.warrantyEnd) },
           ]}
         />
+        {!parentItem && !item.model && !item.serial && item.purchasePriceCents === null && (
+          <Button
+            variant="secondary"
+            icon="pencil-outline"
+            label="Add model, serial or price"
+            onPress={editItem}
+          />
+        )}
         <ReorderLinkCard item={item} />
         <NotesSection notes={item.notes} />
         {parentItem && (
@@ -138,6 +148,7 @@ function ItemDetail({ item }: { item: Item }): ReactElement {
           )}
           <SuggestedTasksCard item={item} />
         </Section>
+        <ItemProjectSection itemId={itemId} />
         <TextButton
           tone="danger"
           label="Delete item"

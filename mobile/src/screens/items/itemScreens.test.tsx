@@ -180,3 +180,15 @@ it('returns from the recovery screen to the saved records after a render error',
 
   expect(await screen.findByText('Piano')).toBeOnTheScreen();
 });
+
+it('prompts for the details of an item until it has one', async () => {
+  await openItemList({ name: 'Furnace' });
+  await pressButton(/Furnace/);
+
+  await pressButton('Add model, serial or price');
+  await fillField('Model', '59SC5');
+  await pressButton('Save item');
+
+  await screen.findByText('59SC5');
+  expect(screen.queryByText('Add model, serial or price')).not.toBeOnTheScreen();
+});

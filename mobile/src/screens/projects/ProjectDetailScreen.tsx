@@ -1,4 +1,4 @@
-import { formatAmount, formatShortDate, type Project } from '@gable/domain';
+import { formatAmount, formatShortDate, isProjectClosed, type Project } from '@gable/domain';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '../../components/buttons/Button';
@@ -10,12 +10,13 @@ import { Columns } from '../../components/layout/Columns';
 import { DeletedRecordScreen } from '../../components/layout/DeletedRecordScreen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { StackScreen } from '../../components/layout/StackScreen';
+import { DoneProjectService } from '../../components/projects/DoneProjectService';
 import { LinkedItemsCard } from '../../components/projects/LinkedItemsCard';
 import { PlanTile } from '../../components/projects/PlanTile';
 import { ShareDialog } from '../../components/projects/ShareDialog';
 import { SharedLinkSection } from '../../components/projects/SharedLinkSection';
 import { StatusProgress } from '../../components/projects/StatusProgress';
-import { ActionErrorNotice } from '../../components/ui/Notice';
+import { ActionErrorNotice, Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useIsCompact } from '../../hooks/core/useIsCompact';
@@ -64,6 +65,7 @@ function ProjectDetail({ project }: { project: Project }): ReactElement {
               />
             )}
             <Button
+              variant={isProjectClosed(status) ? 'secondary' : 'primary'}
               icon="export-variant"
               label="Share with pro"
               isPending={share.creation.isPending}
@@ -90,6 +92,14 @@ function ProjectDetail({ project }: { project: Project }): ReactElement {
             onPress={editProject}
           />
         </Columns>
+        {status === 'done' && <DoneProjectService project={project} />}
+        {!isScheduled && !isProjectClosed(status) && (
+          <Notice
+            icon="information-outline"
+            tone="accent"
+            message="You can mark it done once it has an estimate and a date."
+          />
+        )}
         {scope !== '' && (
           <Card>
             <Text selectable>{scope}</Text>

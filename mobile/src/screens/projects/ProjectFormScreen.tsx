@@ -11,8 +11,11 @@ import { useCurrency } from '../../hooks/core/useOpenHome';
 import { useProjectForm } from '../../hooks/projects/useProjectForm';
 import type { RouteProps } from '../../navigation/routes';
 
-export function ProjectFormScreen({ route: { params } }: RouteProps<'ProjectForm'>): ReactElement {
-  const { form, saveValues } = useProjectForm(params);
+export function ProjectFormScreen({
+  navigation,
+  route: { params },
+}: RouteProps<'ProjectForm'>): ReactElement {
+  const { form, projectId, saveValues } = useProjectForm(params);
   const { control } = form;
   const currency = useCurrency();
   const isNew = params.projectId === undefined;
@@ -23,6 +26,7 @@ export function ProjectFormScreen({ route: { params } }: RouteProps<'ProjectForm
       saveLabel="Save project"
       form={form}
       onSave={saveValues}
+      onSaved={isNew ? () => navigation.replace('ProjectDetail', { projectId }) : undefined}
     >
       <TextField control={control} name="title" label="Title" nextName="scope" autoFocus={isNew} />
       <TextField

@@ -7,7 +7,7 @@ import {
 } from '@gable/dev/testing/jest/interactions';
 import { createPhoneWithHome, renderApp, setOnline } from '@gable/dev/testing/jest/renderApp';
 import { waitForServerRecords } from '@gable/dev/testing/jest/waitForServerRecords';
-import { mergeChanges } from '@gable/domain';
+import { addDays, mergeChanges, toCalendarDate } from '@gable/domain';
 import { describe, expect, it } from '@jest/globals';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
@@ -41,7 +41,102 @@ it('links an item', async () => {
   expect(await screen.findByText('0 service records')).toBeOnTheScreen();
 });
 
+describe('a project added from an item', () => {
+  async function addFurnaceProject() {
+    const phone = await createPhoneWithHome();
+    await phone.home.createRecord('items', { name: 'Furnace' });
+    await renderApp(phone);
+    await openTab('Items');
+    await pressButton(/Furnace/);
+    await pressButton('Add project');
+    await fillField('Title', 'Replace blower');
+    await pressButton('Save project');
+  }
+
+  it('opens after saving, ready to share', async () => {
+    await addFurnaceProject();
+
+    expect(await screen.findByRole('button', { name: 'Share with pro' })).toBeOnTheScreen();
+  });
+
+  it('is listed on that item', async () => {
+    await addFurnaceProject();
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: /Replace blower/ })).toBeOnTheScreen();
+  });
+});
+
+it('shows only the projects of the next 7 days on the Dashboard', async () => {
+  const phone = await createPhoneWithHome();
+  for (const dayOffset of [-1, 0, 7, 8]) {
+    await phone.home.createRecord('projects', {
+      title: `Visit ${dayOffset}`,
+      scheduledDate: addDays(toCalendarDate(new Date()), dayOffset),
+    });
+  }
+
+  await renderApp(phone);
+
+  const titles = await screen.findAllByText(/^Visit/);
+  expect(titles.map((title) => title.props.children)).toEqual(['Visit 0', 'Visit 7']);
+});
+
+describe('logging the service of a done project', () => {
+  async function logProjectService() {
+    const phone = await createPhoneWithHome();
+    const { home } = phone;
+    const itemId = await home.createRecord('items', { name: 'Furnace' });
+    const contractorId = await home.createRecord('contractors', { name: 'Dane Heating' });
+    await home.createRecord('projects', {
+      ...PLAN,
+      title: 'Replace blower',
+      itemIds: [itemId],
+      contractorId,
+    });
+    await renderApp(phone);
+    await openTab('More');
+    await pressButton(/Projects/);
+    await pressButton(/Replace blower/);
+    await pressButton('Mark done');
+    await pressButton('Log service');
+    await pressButton('Save service');
+  }
+
+  it('copies the title, date, estimate, item and contractor', async () => {
+    await logProjectService();
+
+    await pressButton(/Replace blower/);
+
+    for (const text of [/^Oct(ober)? 28, 2025$/, /^\$860\.00$/, 'Furnace', 'Dane Heating'])
+      expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
+  });
+
+  it('is offered once', async () => {
+    await logProjectService();
+
+    await screen.findByText('1 service record');
+    expect(screen.queryByRole('button', { name: 'Log service' })).not.toBeOnTheScreen();
+  });
+
+  it('leaves one job on the contractor', async () => {
+    await logProjectService();
+
+    await pressButton(/^Dane Heating/);
+
+    await screen.findByText('Jobs done');
+    expect(screen.queryByText('Done')).not.toBeOnTheScreen();
+  });
+});
+
 describe('the status', () => {
+  it('explains what a draft needs to be marked done', async () => {
+    await openProject({ scheduledDate: '2025-10-28' });
+
+    expect(await screen.findByText(/once it has an estimate and a date/)).toBeOnTheScreen();
+  });
+
   it('becomes scheduled with an estimate and a date', async () => {
     await openProject();
     await pressButton(/Add estimate/);
