@@ -22,6 +22,9 @@ test('capture flow', async ({ phone, transport }) => {
   await phone.pressButton('Use photo');
   await phone.getText('Review scan').waitFor();
   await captureScreen(phone, 'scan-review');
+  await home.createRecord('expenses', { date: '2025-03-02', amountCents: 8450 });
+  await phone.getText('Add another expense').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'scan-review-matching-expense');
   await phone.pressButton('Add page');
   await phone.pressButton('Take photo');
   await phone.pressButton('Rotate');

@@ -1,4 +1,4 @@
-import { EXPENSE_CATEGORY_LABELS } from '@gable/domain';
+import { EXPENSE_CATEGORY_LABELS, formatDate } from '@gable/domain';
 import { type ReactElement, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
@@ -41,9 +41,16 @@ export function DocumentLinkFields({
           trailingControl={item && <TextButton label="Unlink" onPress={() => setItemId(null)} />}
           onPress={() => setOpenSheet('item')}
         />
+        {expense?.matchingExpense && !expense.isIncluded && (
+          <ListRow
+            leading={<IconTile icon="paperclip" tone="info" />}
+            title="Already in your expenses"
+            subtitle={`Saves as the receipt for ${formatDate(expense.matchingExpense.date)}`}
+          />
+        )}
         {expense && (
           <SwitchRow
-            label="Add as an expense"
+            label={expense.matchingExpense ? 'Add another expense' : 'Add as an expense'}
             detail={dateNote}
             appearance={{ icon: 'cash', tone: 'success' }}
             isOn={expense.isIncluded}

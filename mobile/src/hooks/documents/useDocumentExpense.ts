@@ -4,8 +4,11 @@ import {
   type DocumentFields,
   type DocumentType,
   type Edit,
+  type Expense,
   type ExpenseCategory,
+  findMatchingExpense,
   findServiceExpense,
+  findVendorContractor,
   getVendorKey,
   indexLatestExpenseByVendor,
   isPaymentType,
@@ -17,21 +20,24 @@ import { useServices } from '../core/contexts';
 import { useHome, useHomeState, useRecord, useRecords } from '../core/useOpenHome';
 import { useToday } from '../core/useToday';
 
-interface DocumentExpenseOptions {
+interface DocumentExpenseOptions extends Pick<
+  DocumentFields,
+  'type' | 'vendor' | 'amountCents' | 'docDate'
+> {
+  documentId: string;
   owner: DocumentOwner | undefined;
-  type: DocumentType;
-  vendor: string | null;
-  hasAmount: boolean;
 }
 
 type ExpenseSource = Pick<DocumentFields, 'amountCents' | 'docDate' | 'vendor' | 'itemId'>;
 
 export interface DocumentExpense {
+  /** An expense of the same payment. Unless `isIncluded`, the document becomes its receipt. */
+  matchingExpense: Expense | undefined;
   isIncluded: boolean;
   setIsIncluded: (isIncluded: boolean) => void;
   category: ExpenseCategory;
   setCategory: (category: ExpenseCategory) => void;
-  buildEdits: (documentId: string, fields: ExpenseSource) => Edit[];
+  buildEdits: (fields: ExpenseSource) => Edit[];
 }
 
 function getDefaultCategory(type: DocumentType, isCar: boolean): ExpenseCategory {
@@ -41,10 +47,12 @@ function getDefaultCategory(type: DocumentType, isCar: boolean): ExpenseCategory
 
 /** The expense that a new document adds. Null without an amount, or when its owner already has one. */
 export function useDocumentExpense({
+  documentId,
   owner,
   type,
   vendor,
-  hasAmount,
+  amountCents,
+  docDate,
 }: DocumentExpenseOptions): DocumentExpense | null {
   const [expenseId] = useState(useServices().createId);
   const [chosenInclusion, setIsIncluded] = useState<boolean | null>(null);
@@ -52,6 +60,7 @@ export function useDocumentExpense({
   const isCar = useHome().kind === 'car';
   const today = useToday();
   const records = useHomeState((state) => state.records);
+  const contractors = useRecords('contractors');
   const expenses = useRecords('expenses');
   const latestExpenseByVendor = useMemo(() => indexLatestExpenseByVendor(expenses), [expenses]);
   const serviceEvent = useRecord(
@@ -62,15 +71,27 @@ export function useDocumentExpense({
   const serviceExpense = serviceEvent && findServiceExpense(expenses, serviceEvent);
   // This form's own expense exists already after a save that failed while copying its files.
   const isServicePaid = serviceExpense && serviceExpense.id !== expenseId;
-  if (!hasAmount || owner?.table === 'expenses' || isServicePaid) return null;
+  if (amountCents === null || owner?.table === 'expenses' || isServicePaid) return null;
 
-  const isIncluded = chosenInclusion ?? isPaymentType(type);
+  // After such a failed save, the matching expense has this document as its receipt already.
+  const linkedExpense = expenses.find(
+    (expense) => expense.documentId === documentId && expense.id !== expenseId,
+  );
+  const payment = { amountCents, date: docDate ?? today, vendor: vendor ?? '' };
+  const matchingExpense = isPaymentType(type)
+    ? (linkedExpense ?? findMatchingExpense(payment, records))
+    : undefined;
+  const isIncluded = chosenInclusion ?? (isPaymentType(type) && !matchingExpense);
+  const contractorId =
+    serviceEvent?.contractorId ?? findVendorContractor(contractors, payment.vendor)?.id ?? null;
   const vendorCategory = vendor
     ? latestExpenseByVendor.get(getVendorKey(vendor))?.category
     : undefined;
   const category = chosenCategory ?? vendorCategory ?? getDefaultCategory(type, isCar);
 
-  function buildEdits(documentId: string, fields: ExpenseSource): Edit[] {
+  function buildEdits(fields: ExpenseSource): Edit[] {
+    if (matchingExpense && !isIncluded)
+      return [buildUpdateEdit('expenses', matchingExpense.id, { documentId })];
     if (!isIncluded || fields.amountCents === null) return [];
     const buildEdit = records.expenses.has(expenseId) ? buildUpdateEdit : buildCreateEdit;
     return [
@@ -82,10 +103,10 @@ export function useDocumentExpense({
         documentId,
         unitId: records.items.get(fields.itemId ?? '')?.unitId ?? null,
         serviceEventId: serviceEvent?.id ?? null,
-        contractorId: serviceEvent?.contractorId ?? null,
+        contractorId,
       }),
     ];
   }
 
-  return { isIncluded, setIsIncluded, category, setCategory, buildEdits };
+  return { matchingExpense, isIncluded, setIsIncluded, category, setCategory, buildEdits };
 }

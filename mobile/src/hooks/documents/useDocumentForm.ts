@@ -8,6 +8,7 @@ import {
   type Edit,
   isPolicyType,
   MAX_NAME_LENGTH,
+  parseAmountCents,
   shortTextSchema,
   truncateText,
 } from '@gable/domain';
@@ -83,15 +84,17 @@ export function useDocumentForm({
         },
   );
 
-  const [currentType, vendor, amountText] = useWatch({
+  const [currentType, vendor, amountText, docDate] = useWatch({
     control: form.control,
-    name: ['type', 'vendor', 'amountCents'],
+    name: ['type', 'vendor', 'amountCents', 'docDate'],
   });
   const ownerExpense = useDocumentExpense({
+    documentId: recordId,
     owner,
     type: currentType,
     vendor,
-    hasAmount: amountText.trim() !== '',
+    amountCents: parseAmountCents(amountText),
+    docDate,
   });
   const expense = isNew ? ownerExpense : null;
 
@@ -120,7 +123,7 @@ export function useDocumentForm({
     return [
       buildEdit('documents', recordId, fields),
       ...(owner && owner.table !== 'items' ? [buildAttachEdit(records, owner, recordId)] : []),
-      ...(expense?.buildEdits(recordId, values) ?? []),
+      ...(expense?.buildEdits(values) ?? []),
     ];
   }
 

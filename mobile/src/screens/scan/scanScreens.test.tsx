@@ -10,7 +10,7 @@ import { createPhoneWithHome, renderApp, setOnline } from '@gable/dev/testing/je
 import { waitForServerRecords } from '@gable/dev/testing/jest/waitForServerRecords';
 import { addDays, buildItemLink, toCalendarDate } from '@gable/domain';
 import { expect, it, jest } from '@jest/globals';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 const RECEIPT_ROWS = ['Northside Hardware', 'Total $84.50 03/02/2025', 'Cash 100.00'];
@@ -87,6 +87,44 @@ it('sends an offline scan with its expense and page after reconnecting', async (
   await waitForServerRecords(phone.home, 'documents', [{ pageKeys: [expect.any(String)] }]);
   await waitForServerRecords(phone.home, 'expenses', [
     { amountCents: 8450, date: '2025-03-02', documentId: expect.any(String) },
+  ]);
+});
+
+it('links the expense of a scan to the contractor with the vendor’s name', async () => {
+  const phone = await openCamera();
+  const contractorId = await phone.home.createRecord('contractors', { name: 'Northside Hardware' });
+  await scanPhoto(phone, RECEIPT_ROWS);
+
+  await pressButton('Confirm and save');
+
+  await waitForServerRecords(phone.home, 'expenses', [{ contractorId }]);
+});
+
+async function scanRecordedPayment() {
+  const phone = await openCamera();
+  await phone.home.createRecord('expenses', { date: '2025-03-02', amountCents: 8450 });
+  await scanPhoto(phone, RECEIPT_ROWS);
+  await screen.findByText('Already in your expenses');
+  return phone;
+}
+
+it('saves a scan as the receipt of its matching expense', async () => {
+  const phone = await scanRecordedPayment();
+
+  await pressButton('Confirm and save');
+
+  await waitForServerRecords(phone.home, 'expenses', [{ documentId: expect.any(String) }]);
+});
+
+it('adds an expense beside the matching one on request', async () => {
+  const phone = await scanRecordedPayment();
+
+  await fireEventAsync(screen.getByLabelText('Add another expense'), 'valueChange', true);
+  await pressButton('Confirm and save');
+
+  await waitForServerRecords(phone.home, 'expenses', [
+    { documentId: null },
+    { documentId: expect.any(String) },
   ]);
 });
 
