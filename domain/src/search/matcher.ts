@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from '../utils/collections';
 import { foldText } from '../values/text';
 
 /** The words of `query`, folded. A record matches when it contains every one. */
@@ -15,21 +16,13 @@ export interface Matcher<Value> {
 export function createMatcher<Value extends object>(
   getTexts: (record: Value) => (string | null)[],
 ): Matcher<Value> {
-  // Records are immutable, so each version of a record is folded once.
-  const foldedTextByRecord = new WeakMap<Value, string>();
-
   function listTexts(record: Value): string[] {
     return getTexts(record).filter((text): text is string => Boolean(text));
   }
 
-  function getFoldedText(record: Value): string {
-    let foldedText = foldedTextByRecord.get(record);
-    if (foldedText === undefined) {
-      foldedText = listTexts(record).map(foldText).join('\n');
-      foldedTextByRecord.set(record, foldedText);
-    }
-    return foldedText;
-  }
+  const getFoldedText = memoizeByIdentity((record: Value) =>
+    listTexts(record).map(foldText).join('\n'),
+  );
 
   return {
     listTexts,

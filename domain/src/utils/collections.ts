@@ -27,3 +27,17 @@ export function sumValues<Value>(
 ): number {
   return values.reduce((total, value) => total + (getNumber(value) ?? 0), 0);
 }
+/** Caches the result of `compute` for as long as its argument lives. The argument must not change. */
+export function memoizeByIdentity<Argument extends object, Result>(
+  compute: (argument: Argument) => Result,
+): (argument: Argument) => Result {
+  const resultByArgument = new WeakMap<Argument, Result>();
+  return (argument) => {
+    let result = resultByArgument.get(argument);
+    if (result === undefined) {
+      result = compute(argument);
+      resultByArgument.set(argument, result);
+    }
+    return result;
+  };
+}

@@ -45,17 +45,26 @@ export function foldText(text: string): string {
     .replace(/œ/g, 'oe');
 }
 
+/** A key for `sortByKey`, because Intl.Collator crosses into native code per comparison on Hermes. */
+export function buildTextSortKey(text: string): string {
+  return foldText(text).replace(/\d+/g, (digits) => digits.padStart(10, '0'));
+}
+
+/** Returns a copy of `values` in code unit order of their keys. `getKey` runs once per value. */
+export function sortByKey<Value>(
+  values: readonly Value[],
+  getKey: (value: Value) => string,
+): Value[] {
+  return values
+    .map((value) => ({ value, key: getKey(value) }))
+    .sort((left, right) => compareStrings(left.key, right.key))
+    .map(({ value }) => value);
+}
+
 /** Returns a copy of `values` in alphabetical order, in which "Unit 2" precedes "Unit 10". */
 export function sortByText<Value>(
   values: readonly Value[],
   getText: (value: Value) => string,
 ): Value[] {
-  // Precomputed keys, because Intl.Collator crosses into native code per comparison on Hermes.
-  return values
-    .map((value) => ({
-      value,
-      sortKey: foldText(getText(value)).replace(/\d+/g, (digits) => digits.padStart(10, '0')),
-    }))
-    .sort((left, right) => compareStrings(left.sortKey, right.sortKey))
-    .map(({ value }) => value);
+  return sortByKey(values, (value) => buildTextSortKey(getText(value)));
 }

@@ -2,6 +2,7 @@ import {
   groupByKey,
   type HomeDocument,
   listLiveRecords,
+  memoizeByIdentity,
   type RecordMaps,
   sortDocumentsNewestFirst,
 } from '@gable/domain';
@@ -10,15 +11,12 @@ import { useShallow } from 'zustand/react/shallow';
 import { useHomeState } from '../core/useOpenHome';
 
 // Every item row asks for its photo, so each version of the table is indexed once for all of them.
-const indexByTable = new WeakMap<RecordMaps['documents'], Map<string | null, HomeDocument[]>>();
+const groupByItemId = memoizeByIdentity((table: RecordMaps['documents']) =>
+  groupByKey(listLiveRecords(table), (document) => document.itemId),
+);
 
 function listItemDocuments(table: RecordMaps['documents'], itemId: string): HomeDocument[] {
-  let documentsByItemId = indexByTable.get(table);
-  if (!documentsByItemId) {
-    documentsByItemId = groupByKey(listLiveRecords(table), (document) => document.itemId);
-    indexByTable.set(table, documentsByItemId);
-  }
-  return sortDocumentsNewestFirst(documentsByItemId.get(itemId) ?? []);
+  return sortDocumentsNewestFirst(groupByItemId(table).get(itemId) ?? []);
 }
 
 /** The documents linked to an item, without its photos, newest first. */

@@ -1,11 +1,24 @@
-import { buildCreateEdit, joinParts, listPartLevels } from '@gable/domain';
+import {
+  buildCreateEdit,
+  type Item,
+  joinParts,
+  listPartLevels,
+  memoizeByIdentity,
+} from '@gable/domain';
 import { useMemo } from 'react';
 
-import type { RecordChoiceSource } from '../../components/dialogs/RecordPickerSheet';
+import type { RecordChoice, RecordChoiceSource } from '../../components/dialogs/RecordPickerSheet';
 import { getItemAppearance } from '../../styles/appearance';
 import { useServices } from '../core/contexts';
 import { useRecordMap, useRecords } from '../core/useOpenHome';
 import { useSaveEdits } from '../core/useRecordActions';
+
+const getItemChoice = memoizeByIdentity((item: Item): RecordChoice => ({
+  id: item.id,
+  name: item.name,
+  detail: joinParts([item.brand, item.location]),
+  appearance: getItemAppearance(item),
+}));
 
 /** The items for a picker, without the item `excludedItemId` and its parts. */
 export function useItemChoices(excludedItemId?: string): RecordChoiceSource {
@@ -20,12 +33,7 @@ export function useItemChoices(excludedItemId?: string): RecordChoiceSource {
     );
     return items
       .filter((item) => item.id !== excludedItemId && !excludedParts.has(item))
-      .map((item) => ({
-        id: item.id,
-        name: item.name,
-        detail: joinParts([item.brand, item.location]),
-        appearance: getItemAppearance(item),
-      }));
+      .map(getItemChoice);
   }, [excludedItemId, itemMap, items]);
 
   async function createRecord(name: string): Promise<string> {

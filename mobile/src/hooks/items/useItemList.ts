@@ -1,4 +1,5 @@
 import {
+  buildTextSortKey,
   compareStrings,
   describeItemLocation,
   foldText,
@@ -7,8 +8,9 @@ import {
   type Item,
   type ItemCategory,
   itemMatcher,
+  memoizeByIdentity,
   parseSearchTerms,
-  sortByText,
+  sortByKey,
   sumItemValues,
 } from '@gable/domain';
 import { useDeferredValue, useMemo, useState } from 'react';
@@ -32,8 +34,10 @@ interface ItemList {
   setSortOrder: (sortOrder: ItemSortOrder) => void;
 }
 
+const getNameSortKey = memoizeByIdentity((item: Item) => buildTextSortKey(item.name));
+
 function sortItems(items: Item[], sortOrder: ItemSortOrder): Item[] {
-  const itemsByName = sortByText(items, (item) => item.name);
+  const itemsByName = sortByKey(items, getNameSortKey);
   if (sortOrder === 'value')
     return itemsByName.sort(
       (left, right) => (right.purchasePriceCents ?? -1) - (left.purchasePriceCents ?? -1),

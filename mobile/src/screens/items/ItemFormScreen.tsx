@@ -6,15 +6,14 @@ import { AmountField } from '../../components/form/AmountField';
 import { DatePickerField } from '../../components/form/DatePickerField';
 import { FieldPair } from '../../components/form/FieldPair';
 import { FormScreen } from '../../components/form/FormScreen';
-import { RecordPickerField } from '../../components/form/RecordPickerField';
 import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
 import { UnitField } from '../../components/homes/UnitField';
 import { LocationField } from '../../components/items/LocationField';
+import { ParentItemField } from '../../components/items/ParentItemField';
 import { SpecFields } from '../../components/items/SpecFields';
 import { NameplateScanner } from '../../components/scan/NameplateScanner';
 import { useCurrency } from '../../hooks/core/useOpenHome';
-import { useItemChoices } from '../../hooks/items/useItemChoices';
 import { useItemForm } from '../../hooks/items/useItemForm';
 import type { RouteProps } from '../../navigation/routes';
 import { buildOptions } from '../../utils/options';
@@ -25,7 +24,6 @@ export function ItemFormScreen({ route: { params } }: RouteProps<'ItemForm'>): R
   const { form, itemId, saveValues } = useItemForm(params);
   const { control } = form;
   const currency = useCurrency();
-  const parentChoices = useItemChoices(itemId);
   const isNew = params.itemId === undefined;
   const noun = params.parentItemId ? 'part' : 'item';
 
@@ -94,12 +92,7 @@ export function ItemFormScreen({ route: { params } }: RouteProps<'ItemForm'>): R
         />
       </Section>
       <Section title="More details">
-        <RecordPickerField
-          control={control}
-          name="parentItemId"
-          label="Part of"
-          source={parentChoices}
-        />
+        <ParentItemField form={form} itemId={itemId} />
         <TextField control={control} name="notes" label="Notes" multiline />
       </Section>
     </FormScreen>
