@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { FAB_SIZE, GUTTER, SPACING } from '../../styles/theme';
 import { SyncRefreshControl } from '../layout/SyncRefreshControl';
@@ -42,6 +42,7 @@ export function VirtualList<Entry>({
       contentContainerStyle={styles.content}
       refreshControl={<SyncRefreshControl />}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
       maintainVisibleContentPosition={{ disabled: true }}
     />
   );

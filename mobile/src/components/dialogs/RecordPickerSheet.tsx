@@ -7,7 +7,7 @@ import {
 } from '@gable/domain';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { OptionRow } from './OptionRow';
 import { Sheet } from './Sheet';
@@ -109,6 +109,7 @@ function ChoiceList({
         data={matches}
         keyExtractor={(choice) => choice.id}
         keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item: choice }) => (
           <OptionRow

@@ -115,6 +115,6 @@ export function LabelsScreen({ navigation, route }: RouteProps<'Labels'>): React
 }
 
 const styles = StyleSheet.create({
-  hintRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
-  hint: { flex: 1 },
+  hintRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.lg },
+  hint: { flex: 1, minWidth: '55%' },
 });
