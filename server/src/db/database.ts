@@ -3,6 +3,8 @@ import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type { FastifyBaseLogger } from 'fastify';
 import pg from 'pg';
 
+import { memoizeByConnection } from './memoizeByConnection';
+
 export type Database = NodePgDatabase & { $client: pg.Pool };
 /** The pool, or one connection inside a transaction. */
 export type Queryable = NodePgDatabase;
@@ -27,6 +29,10 @@ export function removeQueryParameters(error: Error): Error {
   return error instanceof DrizzleQueryError ? (error.cause ?? new Error(error.query)) : error;
 }
 
+const getQueryable = memoizeByConnection((client: pg.PoolClient): Queryable =>
+  drizzle({ client, casing: 'snake_case' }),
+);
+
 const BEGIN_STATEMENTS = {
   write: 'begin',
   snapshot: 'begin isolation level repeatable read read only',
@@ -42,7 +48,7 @@ export async function runTransaction<Result>(
   let isBroken = false;
   try {
     await client.query(BEGIN_STATEMENTS[mode]);
-    const result = await runQueries(drizzle({ client, casing: 'snake_case' }));
+    const result = await runQueries(getQueryable(client));
     await client.query('commit');
     return result;
   } catch (error) {

@@ -1,10 +1,10 @@
 import { type ChangesPage, type RecordLists, TABLE_NAMES, type TableName } from '@gable/domain';
-import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, type SQL, sql } from 'drizzle-orm';
 
-import { type Queryable, runTransaction } from '../db/database';
+import { type Database, type Queryable, runTransaction } from '../db/database';
+import { memoizeByConnection } from '../db/memoizeByConnection';
 import { LONG_TEXT_COLUMNS, RECORD_TABLES } from '../records/recordTables';
-import type { ServerContext } from '../serverContext';
-import { getHomeAccess, type HomeAccess, prepareHomeAccessReader } from './homeAccess';
+import { getHomeAccess, type HomeAccess } from './homeAccess';
 import type { HomeCaller } from './homeTransaction';
 
 /** A page ends with the revision in which it reaches either size. */
@@ -26,27 +26,51 @@ function decodeCursor(cursor: string, { home, syncEpoch }: HomeAccess): number |
 
 type ChangedRow = { tableName: TableName; revision: number; textBytes: number };
 
+/** Takes the placeholders `homeId` and `startRevision`. */
+function isChangedRow(tableName: TableName): SQL | undefined {
+  const table = RECORD_TABLES[tableName];
+  return and(
+    eq(table.homeId, sql.placeholder('homeId')),
+    gt(table.revision, sql.placeholder('startRevision')),
+  );
+}
+
 /** The earliest changed rows of each table, in revision order. */
-async function listChangedRows(
-  snapshot: Queryable,
-  homeId: string,
-  startRevision: number,
-): Promise<ChangedRow[]> {
+const getChangedRowsQuery = memoizeByConnection((snapshot: Queryable) => {
+  // A literal, so that the statement's cached plan takes the limit into account.
+  const rowLimit = sql.raw(String(PAGE_ROW_COUNT));
   const tableQueries = TABLE_NAMES.map(
     (tableName) => sql`(
-      select ${tableName}::text as "tableName", revision,
-        coalesce(octet_length(${LONG_TEXT_COLUMNS[tableName]}), 0) as "textBytes"
+      select ${tableName}::text as table_name, revision,
+        coalesce(octet_length(${LONG_TEXT_COLUMNS[tableName]}), 0) as text_bytes
       from ${RECORD_TABLES[tableName]}
-      where home_id = ${homeId} and revision > ${startRevision}
-      order by revision limit ${PAGE_ROW_COUNT}
+      where ${isChangedRow(tableName)}
+      order by revision limit ${rowLimit}
     )`,
   );
-  const { rows } = await snapshot.execute<ChangedRow>(sql`
+  const changedRows = sql`(
     ${sql.join(tableQueries, sql` union all `)}
-    order by revision fetch first (${PAGE_ROW_COUNT}::int) rows with ties
-  `);
-  return rows;
-}
+    order by revision fetch first ${rowLimit} rows with ties
+  ) as changed_rows`;
+  return snapshot
+    .select({
+      tableName: sql<TableName>`table_name`,
+      revision: sql<number>`revision`,
+      textBytes: sql<number>`text_bytes`,
+    })
+    .from(changedRows)
+    .orderBy(sql`revision`)
+    .prepare('list_changed_rows');
+});
+
+const getPageRecordsQuery = memoizeByConnection((snapshot: Queryable, tableName: TableName) => {
+  const table = RECORD_TABLES[tableName];
+  return snapshot
+    .select()
+    .from(table)
+    .where(and(isChangedRow(tableName), lte(table.revision, sql.placeholder('endRevision'))))
+    .prepare(`list_page_${tableName}`);
+});
 
 /** The revision at which the page is full, or null when all of `changedRows` fit. */
 function findPageEnd(changedRows: ChangedRow[]): number | null {
@@ -67,22 +91,13 @@ async function readPage(
   const { home, members, syncEpoch } = access;
   const cursorRevision = cursor === '' ? 0 : decodeCursor(cursor, access);
   const startRevision = cursorRevision ?? 0;
-  const changedRows = await listChangedRows(snapshot, homeId, startRevision);
+  const changedRows = await getChangedRowsQuery(snapshot).execute({ homeId, startRevision });
   const endRevision = findPageEnd(changedRows) ?? home.revision;
 
   let records: RecordLists = {};
   for (const tableName of new Set(changedRows.map((row) => row.tableName))) {
-    const table = RECORD_TABLES[tableName];
-    const rows = await snapshot
-      .select()
-      .from(table)
-      .where(
-        and(
-          eq(table.homeId, homeId),
-          gt(table.revision, startRevision),
-          lte(table.revision, endRevision),
-        ),
-      );
+    const query = getPageRecordsQuery(snapshot, tableName);
+    const rows = await query.execute({ homeId, startRevision, endRevision });
     records = { ...records, [tableName]: rows };
   }
   return {
@@ -95,18 +110,16 @@ async function readPage(
   };
 }
 
-type ChangesReader = (caller: HomeCaller, cursor: string) => Promise<ChangesPage>;
-
-/** The reader returns the page after `cursor`, which is empty for the first page. */
-export function createChangesReader({ db }: ServerContext): ChangesReader {
-  const readHomeAccess = prepareHomeAccessReader(db);
-
-  return async (caller, cursor) => {
-    // Most requests find no change, which takes one prepared query and no transaction.
-    const { home, members, syncEpoch } = await readHomeAccess(caller.homeId, caller.userId);
-    if (cursor === encodeCursor(syncEpoch, home.revision)) {
-      return { home, members, records: {}, nextCursor: cursor, hasMore: false, isReset: false };
-    }
-    return runTransaction(db, (snapshot) => readPage(snapshot, caller, cursor), 'snapshot');
-  };
+/** Returns the page after `cursor`, which is empty for the first page. */
+export async function readChanges(
+  db: Database,
+  caller: HomeCaller,
+  cursor: string,
+): Promise<ChangesPage> {
+  // Most requests find no change, which takes one prepared query and no transaction.
+  const { home, members, syncEpoch } = await getHomeAccess(db, caller.homeId, caller.userId);
+  if (cursor === encodeCursor(syncEpoch, home.revision)) {
+    return { home, members, records: {}, nextCursor: cursor, hasMore: false, isReset: false };
+  }
+  return runTransaction(db, (snapshot) => readPage(snapshot, caller, cursor), 'snapshot');
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { idParamsSchema } from '../http/schemas';
 import type { Server, ServerContext } from '../serverContext';
-import { createChangesReader, CURSOR_PATTERN } from './changesFeed';
+import { CURSOR_PATTERN, readChanges } from './changesFeed';
 
 const changesQuerySchema = z.object({
   cursor: z
@@ -15,8 +15,7 @@ const changesQuerySchema = z.object({
 });
 
 export function registerChangesRoute(server: Server, context: ServerContext): void {
-  const { changeNotifier, authenticator } = context;
-  const readChanges = createChangesReader(context);
+  const { db, changeNotifier, authenticator } = context;
 
   server.get(
     '/homes/:id/changes',
@@ -38,7 +37,7 @@ export function registerChangesRoute(server: Server, context: ServerContext): vo
         const watch = changeNotifier.watchHome(caller.homeId, deadline - Date.now());
         reply.raw.once('close', watch.cancelWatch);
         try {
-          const page = await readChanges(caller, cursor);
+          const page = await readChanges(db, caller, cursor);
           if (page.nextCursor !== cursor) return page;
           await watch.notification;
           // The app aborts its poll for each edit. Nobody would receive another read.
@@ -50,7 +49,7 @@ export function registerChangesRoute(server: Server, context: ServerContext): vo
         // The token may have been revoked during the wait. The next read checks membership.
         await authenticator.requireSession(request);
       }
-      return readChanges(caller, cursor);
+      return readChanges(db, caller, cursor);
     },
   );
 }

@@ -3,6 +3,7 @@ import { and, eq, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 
 import type { Queryable } from '../db/database';
+import { memoizeByConnection } from '../db/memoizeByConnection';
 import { homes } from '../db/schema/homes';
 
 /** The condition that `userId` is an active member of the home in `homeIdColumn`. */
@@ -35,11 +36,8 @@ const activeMembersJson = sql<Member[]>`(
   where memberships.home_id = homes.id and memberships.status = 'active'
 )`;
 
-type HomeAccessReader = (homeId: string, userId: string) => Promise<HomeAccess>;
-
-/** Builds the query of `getHomeAccess` once, for a route that runs it often. */
-export function prepareHomeAccessReader(db: Queryable): HomeAccessReader {
-  const query = db
+const getHomeAccessQuery = memoizeByConnection((db: Queryable) =>
+  db
     .select({
       home: homes,
       members: activeMembersJson,
@@ -52,18 +50,18 @@ export function prepareHomeAccessReader(db: Queryable): HomeAccessReader {
         isActiveMember(homes.id, sql.placeholder('userId')),
       ),
     )
-    .prepare('get_home_access');
-
-  return async (homeId, userId) => {
-    const [access] = await query.execute({ homeId, userId });
-    if (!access) throw createHomeNotFoundError(homeId);
-    return access;
-  };
-}
+    .prepare('get_home_access'),
+);
 
 /** Reads a home with its members. Throws `not_found` unless `userId` is an active member. */
-export function getHomeAccess(db: Queryable, homeId: string, userId: string): Promise<HomeAccess> {
-  return prepareHomeAccessReader(db)(homeId, userId);
+export async function getHomeAccess(
+  db: Queryable,
+  homeId: string,
+  userId: string,
+): Promise<HomeAccess> {
+  const [access] = await getHomeAccessQuery(db).execute({ homeId, userId });
+  if (!access) throw createHomeNotFoundError(homeId);
+  return access;
 }
 
 export function addCallerRole(home: Home, userId: string): HomeWithRole {

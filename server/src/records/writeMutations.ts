@@ -14,9 +14,11 @@ import {
 } from '@gable/domain';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import { isAnyOf } from '../db/columns';
 import type { Queryable } from '../db/database';
+import { memoizeByConnection } from '../db/memoizeByConnection';
 import { mutationResults, homes } from '../db/schema/homes';
 import { type HomeCaller, runHomeTransaction } from '../homes/homeTransaction';
 import type { ServerContext } from '../serverContext';
@@ -35,24 +37,40 @@ async function findStoredResults(
   return new Map(rows.map((row) => [row.id, row.errorCode]));
 }
 
+/** Takes the records as one JSON parameter, so that one statement serves any number of them. */
+const getUpsertQuery = memoizeByConnection((transaction: Queryable, tableName: TableName) => {
+  const table = RECORD_TABLES[tableName];
+  const columns = Object.entries<PgColumn>(getTableColumns(table));
+  const columnDefinitions = columns.map(
+    ([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`,
+  );
+  const newValues = columns.map(
+    ([key]) => [key, sql`excluded.${sql.identifier(toSnakeCase(key))}`] as const,
+  );
+  const newRows = sql`
+    select * from json_to_recordset(${sql.placeholder('recordsJson')})
+    as records (${sql.join(columnDefinitions, sql`, `)})
+  `;
+  return transaction
+    .insert(table)
+    .select(newRows)
+    .onConflictDoUpdate({
+      target: table.id,
+      set: Object.fromEntries(newValues),
+      setWhere: sql`${table.homeId} = excluded.home_id`,
+    })
+    .prepare(`upsert_${tableName}`);
+});
+
 async function upsertRecords(
   transaction: Queryable,
   tableName: TableName,
   records: HomeRecord[],
 ): Promise<void> {
   if (records.length === 0) return;
-  const table = RECORD_TABLES[tableName];
-  const newValues = Object.keys(getTableColumns(table)).map(
-    (key) => [key, sql`excluded.${sql.identifier(toSnakeCase(key))}`] as const,
-  );
-  const { rowCount } = await transaction
-    .insert(table)
-    .values(records)
-    .onConflictDoUpdate({
-      target: table.id,
-      set: Object.fromEntries(newValues),
-      setWhere: sql`${table.homeId} = excluded.home_id`,
-    });
+  const { rowCount } = await getUpsertQuery(transaction, tableName).execute({
+    recordsJson: JSON.stringify(records),
+  });
   // Another home created one of the ids concurrently. The client's retry gets `duplicate_id`.
   if (rowCount !== records.length) {
     throw new Error(`upsert into ${tableName} wrote ${rowCount} of ${records.length} rows`);
