@@ -1,5 +1,4 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import { MAX_BATCH_BYTES } from '@gable/domain';
 import Fastify from 'fastify';
@@ -26,10 +25,11 @@ import { registerHomeDeletionRoute } from './homes/homeDeletionRoute';
 import { registerHomeRoutes } from './homes/homeRoutes';
 import { registerErrorHandlers, sendErrorResponse } from './http/errorHandlers';
 import { registerHealthRoute } from './http/healthRoute';
-import { buildLoggerOptions, type LogOptions } from './http/logging';
+import { buildLoggerOptions, type LogOptions, RequestLogController } from './http/logging';
 import { registerOpenApi } from './http/openApi';
 import { registerRequestDraining } from './http/requestDraining';
 import { registerSchemaCompilers } from './http/schemas';
+import { registerSecurityHeaders } from './http/securityHeaders';
 import { registerJobRunner } from './jobs/jobRunner';
 import { registerLabelRoutes } from './labels/labelRoutes';
 import type { Mailer } from './mail/mailer';
@@ -58,6 +58,7 @@ export interface ServerOptions {
 export async function buildServer(options: ServerOptions): Promise<Server> {
   const server = Fastify({
     logger: buildLoggerOptions(options.log),
+    logController: new RequestLogController(),
     trustProxy: options.trustProxy,
     bodyLimit: MAX_BATCH_BYTES,
     frameworkErrors: sendErrorResponse,
@@ -83,14 +84,10 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
   registerJobRunner(server, context);
   registerRequestDraining(server);
 
-  await server.register(helmet);
+  registerSecurityHeaders(server);
   await server.register(multipart, { limits: { files: 1, fields: 10, fieldSize: 1024 } });
   await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
-  server.addHook('onRequest', (_request, reply, done) => {
-    // The phones' HTTP stacks cache on disk whatever a response does not forbid.
-    reply.header('cache-control', 'no-store');
-    done();
-  });
+
   registerSchemaCompilers(server);
   registerErrorHandlers(server);
   registerAuthentication(server, context.authenticator);

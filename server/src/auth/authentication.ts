@@ -1,4 +1,5 @@
 import { DomainError } from '@gable/domain';
+import DataLoader from 'dataloader';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
@@ -58,17 +59,31 @@ export function createAuthenticator(db: Database): Authenticator {
     .select({
       id: sessions.id,
       userId: sessions.userId,
+      tokenHash: sessions.tokenHash,
       // Recording use at most hourly keeps reads from writing.
       isLastUseStale: sql<boolean>`${sessions.lastUsedAt} < now() - interval '1 hour'`,
     })
     .from(sessions)
-    .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), IS_SESSION_LIVE))
-    .prepare('find_session');
+    .where(
+      and(sql`${sessions.tokenHash} = any(${sql.placeholder('tokenHashes')})`, IS_SESSION_LIVE),
+    )
+    .prepare('find_sessions');
+
+  // The requests of one event loop turn share a query. It starts after they all arrived, and
+  // nothing is cached, so a revoked token is refused at once.
+  const sessionLoader = new DataLoader(
+    async (tokenHashes: readonly string[]) => {
+      const rows = await sessionQuery.execute({ tokenHashes });
+      const rowByTokenHash = new Map(rows.map((row) => [row.tokenHash, row]));
+      return tokenHashes.map((tokenHash) => rowByTokenHash.get(tokenHash));
+    },
+    { cache: false, batchScheduleFn: setImmediate },
+  );
 
   async function findSession(request: FastifyRequest): Promise<Session | null> {
     const token = readBearerToken(request);
     if (!token) return null;
-    const [session] = await sessionQuery.execute({ tokenHash: hashToken(token) });
+    const session = await sessionLoader.load(hashToken(token));
     if (session?.isLastUseStale) {
       await db.update(sessions).set({ lastUsedAt: NOW }).where(eq(sessions.id, session.id));
     }

@@ -1,4 +1,9 @@
-import type { FastifyServerOptions } from 'fastify';
+import {
+  type FastifyReply,
+  type FastifyRequest,
+  type FastifyServerOptions,
+  LogController,
+} from 'fastify';
 
 import { removeQueryParameters } from '../db/database';
 
@@ -15,16 +20,34 @@ function serializeError(error: Error): { type: string; message: string; stack: s
 }
 
 /** Logs the route's pattern in place of the URL, whose path or query can hold a token. */
+function serializeRequest(request: FastifyRequest): Record<string, string | undefined> {
+  return { method: request.method, route: request.routeOptions.url, remoteAddress: request.ip };
+}
+
 export function buildLoggerOptions(options: LogOptions): FastifyServerOptions['logger'] {
-  return {
-    ...options,
-    serializers: {
-      req: (request) => ({
-        method: request.method,
-        route: request.routeOptions.url,
-        remoteAddress: request.ip,
-      }),
-      err: serializeError,
-    },
-  };
+  return { ...options, serializers: { req: serializeRequest, err: serializeError } };
+}
+
+/** Logs one line for each request, where Fastify's default is one at each end. */
+export class RequestLogController extends LogController {
+  override incomingRequest(request: FastifyRequest, reply: FastifyReply): void {
+    // A closed socket no longer has an address.
+    const serializedRequest = serializeRequest(request);
+    // Unlike `requestCompleted`, this event also follows a request that the client aborted.
+    reply.raw.once('close', () => {
+      const message = reply.raw.writableFinished ? 'request completed' : 'request aborted';
+      request.log.info(
+        { request: serializedRequest, res: reply, responseTime: reply.elapsedTime },
+        message,
+      );
+    });
+  }
+
+  override requestCompleted(
+    error: Error | null | undefined,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): void {
+    if (error) super.requestCompleted(error, request, reply);
+  }
 }

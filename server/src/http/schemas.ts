@@ -1,5 +1,4 @@
 import { createValidationError, idSchema } from '@gable/domain';
-import { serializerCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
 import type { Server } from '../serverContext';
@@ -13,5 +12,9 @@ export function registerSchemaCompilers(server: Server): void {
     const result = schema.safeParse(input);
     return result.success ? { value: result.data } : { error: createValidationError(result.error) };
   });
-  server.setSerializerCompiler(serializerCompiler);
+  server.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    // The type provider's serializer calls `encode`, which a compiled schema does not speed up.
+    const compiledSchema = z.compile(schema);
+    return (body: unknown) => JSON.stringify(compiledSchema.parse(body));
+  });
 }
