@@ -1,5 +1,5 @@
 import { afterAll, afterEach, jest } from '@jest/globals';
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 import 'react-native-gesture-handler/jestSetup';
 
 import { removeFakeApiFiles } from '../../fake-api/FakeFileStorage';
@@ -30,6 +30,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 configure({ asyncUtilTimeout: 15_000 });
 
 afterAll(removeFakeApiFiles);
+
+// This precedes the library's own cleanup, which first yields to the event loop. A timer that fired
+// there, such as the tab bar's, would update the app outside `act`.
+afterEach(cleanupAsync);
 
 afterEach(() => {
   jest.useRealTimers();

@@ -1,6 +1,7 @@
 import { findLiveRecord } from './deletion';
 import { listAncestors } from './parts';
-import type { Expense, ExpenseFields } from '../models/expense';
+import type { Expense, ExpenseCategory, ExpenseFields } from '../models/expense';
+import type { HomeKind } from '../models/home';
 import type { RecordMaps } from '../models/homeState';
 import type { ServiceEvent, ServiceEventFields } from '../models/serviceEvent';
 
@@ -16,6 +17,10 @@ export function findServiceExpense(
     expenses.find((expense) => expense.serviceEventId === id) ??
     expenses.find(({ documentId }) => documentId !== null && documentIds.includes(documentId))
   );
+}
+
+export function getDefaultServiceCategory(homeKind: HomeKind): ExpenseCategory {
+  return homeKind === 'car' ? 'vehicle' : 'maintenance';
 }
 
 /** What a new expense takes from the service event. Null when the event has no cost, or cost 0. */

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { memoizeByIdentity } from './collections';
+import { memoizeByIdentity, splitBySize } from './collections';
 
 describe('memoizeByIdentity', () => {
   const listKeys = memoizeByIdentity(Object.keys);
@@ -15,5 +15,22 @@ describe('memoizeByIdentity', () => {
     const item = { name: 'Furnace' };
 
     expect(listKeys({ ...item })).not.toBe(listKeys(item));
+  });
+});
+
+describe('splitBySize', () => {
+  it('fills a chunk up to maxSize', () => {
+    expect(splitBySize([4, 6, 1], (size) => size, { maxSize: 10 })).toEqual([[4, 6], [1]]);
+  });
+
+  it('fills a chunk up to maxCount', () => {
+    expect(splitBySize([1, 2, 3], (size) => size, { maxSize: 10, maxCount: 2 })).toEqual([
+      [1, 2],
+      [3],
+    ]);
+  });
+
+  it('gives an oversized value its own chunk', () => {
+    expect(splitBySize([1, 11, 2], (size) => size, { maxSize: 10 })).toEqual([[1], [11], [2]]);
   });
 });

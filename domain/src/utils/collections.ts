@@ -41,3 +41,25 @@ export function memoizeByIdentity<Argument extends object, Result>(
     return result;
   };
 }
+
+/** Splits `values` into consecutive chunks within the limits. An oversized value gets its own chunk. */
+export function splitBySize<Value>(
+  values: readonly Value[],
+  getSize: (value: Value) => number,
+  { maxSize, maxCount = Infinity }: { maxSize: number; maxCount?: number },
+): Value[][] {
+  const chunks: Value[][] = [];
+  let chunkSize = 0;
+  for (const value of values) {
+    const size = getSize(value);
+    const lastChunk = chunks.at(-1);
+    if (lastChunk && lastChunk.length < maxCount && chunkSize + size <= maxSize) {
+      lastChunk.push(value);
+      chunkSize += size;
+    } else {
+      chunks.push([value]);
+      chunkSize = size;
+    }
+  }
+  return chunks;
+}

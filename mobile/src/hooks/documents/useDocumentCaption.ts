@@ -20,7 +20,7 @@ interface DocumentCaption {
   tone: Tone;
 }
 
-/** The line under a document's title: its upload status, or else its two most telling facts. */
+/** The line under a document's title: its upload status, or else the first two of its facts. */
 export function useDocumentCaption(document: HomeDocument): DocumentCaption {
   const today = useToday();
   const currency = useCurrency();

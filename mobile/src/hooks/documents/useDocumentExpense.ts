@@ -9,7 +9,9 @@ import {
   findMatchingExpense,
   findServiceExpense,
   findVendorContractor,
+  getDefaultServiceCategory,
   getVendorKey,
+  type HomeKind,
   indexLatestExpenseByVendor,
   isPaymentType,
 } from '@gable/domain';
@@ -40,9 +42,8 @@ export interface DocumentExpense {
   buildEdits: (fields: ExpenseSource) => Edit[];
 }
 
-function getDefaultCategory(type: DocumentType, isCar: boolean): ExpenseCategory {
-  if (type === 'insurance') return 'insurance';
-  return isCar ? 'vehicle' : 'maintenance';
+function getDefaultCategory(type: DocumentType, homeKind: HomeKind): ExpenseCategory {
+  return type === 'insurance' ? 'insurance' : getDefaultServiceCategory(homeKind);
 }
 
 /** The expense that a new document adds. Null without an amount, or when its owner already has one. */
@@ -57,7 +58,7 @@ export function useDocumentExpense({
   const [expenseId] = useState(useServices().createId);
   const [chosenInclusion, setIsIncluded] = useState<boolean | null>(null);
   const [chosenCategory, setCategory] = useState<ExpenseCategory | null>(null);
-  const isCar = useHome().kind === 'car';
+  const homeKind = useHome().kind;
   const today = useToday();
   const records = useHomeState((state) => state.records);
   const contractors = useRecords('contractors');
@@ -87,7 +88,7 @@ export function useDocumentExpense({
   const vendorCategory = vendor
     ? latestExpenseByVendor.get(getVendorKey(vendor))?.category
     : undefined;
-  const category = chosenCategory ?? vendorCategory ?? getDefaultCategory(type, isCar);
+  const category = chosenCategory ?? vendorCategory ?? getDefaultCategory(type, homeKind);
 
   function buildEdits(fields: ExpenseSource): Edit[] {
     if (matchingExpense && !isIncluded)

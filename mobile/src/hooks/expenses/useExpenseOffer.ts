@@ -6,6 +6,7 @@ import {
   type Edit,
   type ExpenseCategory,
   findServiceExpense,
+  getDefaultServiceCategory,
   type ServiceBill,
   type ServiceEvent,
   type ServiceEventFields,
@@ -32,12 +33,12 @@ export function useExpenseOffer(
   initialEvent: ServiceEvent | undefined,
 ): ExpenseOffer {
   const { createId } = useServices();
-  const isCar = useHome().kind === 'car';
+  const homeKind = useHome().kind;
   const records = useHomeState((state) => state.records);
   const expense = findServiceExpense(useRecords('expenses'), draft);
   // A cost that was saved without an expense means that the offer was declined before.
   const [isAccepted, setIsAccepted] = useState(expense !== undefined || !initialEvent?.costCents);
-  const [category, setCategory] = useState<ExpenseCategory>(isCar ? 'vehicle' : 'maintenance');
+  const [category, setCategory] = useState(getDefaultServiceCategory(homeKind));
   const changes =
     expense && initialEvent
       ? buildServiceExpenseChanges(expense, initialEvent, draft, records.contractors)

@@ -32,18 +32,18 @@ async function openContractorList(phone) {
   await pressButton(/Contractors/);
 }
 
-it('calls, texts and emails from the detail', async () => {
+it.each([
+  ['Call', 'tel:6085550142'],
+  ['Text', 'sms:6085550142'],
+  ['Email', 'mailto:service@dane.example'],
+])('%s on the detail opens %s', async (label, expectedUrl) => {
   const phone = await createPhoneWithContractor();
   await openContractorList(phone);
   await pressButton(/Heating and cooling/);
 
-  for (const label of ['Call', 'Text', 'Email']) await pressButton(label);
+  await pressButton(label);
 
-  expect(phone.services.links.openUrl.mock.calls.flat()).toEqual([
-    'tel:6085550142',
-    'sms:6085550142',
-    'mailto:service@dane.example',
-  ]);
+  expect(phone.services.links.openUrl.mock.calls.flat()).toEqual([expectedUrl]);
 });
 
 it('totals the linked expenses and not the cost of jobs', async () => {

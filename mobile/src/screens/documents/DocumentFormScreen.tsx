@@ -65,7 +65,7 @@ export function DocumentFormScreen({
     ]);
   }
 
-  // A receipt goes by its vendor, so its title comes last.
+  // A receipt's title defaults to its vendor, so the field comes last.
   const titleField = (
     <TextField
       control={control}

@@ -6,6 +6,7 @@ import {
   renderApp,
   setOnline,
 } from '@gable/dev/testing/jest/renderApp';
+import { waitForServerRecords } from '@gable/dev/testing/jest/waitForServerRecords';
 import { listSentMail, readMagicLink } from '@gable/dev/testing/mail';
 import { INVITES_APP_URL } from '@gable/domain';
 import { expect, it } from '@jest/globals';
@@ -48,9 +49,7 @@ it('acceptance 6: the owner sees the task of an invitee who accepted', async () 
   await fillField('Title', 'Clean gutters');
   await pressButton('Save task');
 
-  await waitFor(async () =>
-    expect(await home.fetchRecords('tasks')).toMatchObject([{ title: 'Clean gutters' }]),
-  );
+  await waitForServerRecords(home, 'tasks', [{ title: 'Clean gutters' }]);
 });
 
 it('acceptance 6: a revoked member no longer sees the home, and is told why', async () => {

@@ -5,6 +5,7 @@ import {
   pressSegment,
 } from '@gable/dev/testing/jest/interactions';
 import { createPhoneWithHome, renderApp, setOnline } from '@gable/dev/testing/jest/renderApp';
+import { waitForServerRecords } from '@gable/dev/testing/jest/waitForServerRecords';
 import { MAX_CSV_BYTES } from '@gable/domain';
 import { describe, expect, it, jest } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
@@ -53,7 +54,17 @@ describe('reports', () => {
     await expectSharedFile(phone, 'Tax year 2021 - Maple Street.pdf', 'application/pdf');
   });
 
-  it('says that the export needs a connection, and retries', async () => {
+  it('says that the export needs a connection', async () => {
+    const phone = await createPhoneWithHome();
+    await openReports(phone);
+    await setOnline(phone, false);
+
+    await pressButton(/Export everything/);
+
+    expect(await screen.findByText('You’re offline. This needs a connection.')).toBeOnTheScreen();
+  });
+
+  it('shares the export on Retry after reconnecting', async () => {
     const phone = await createPhoneWithHome();
     await openReports(phone);
     await setOnline(phone, false);
@@ -68,22 +79,25 @@ describe('reports', () => {
 });
 
 describe('import', () => {
-  it('saves a corrected column, and only after confirmation', async () => {
+  it('saves nothing before the confirmation', async () => {
+    const { phone } = await pickCsv(Buffer.from('Name\nFurnace'));
+
+    await pressButton('Preview');
+
+    await screen.findByText('Review import');
+    expect(await phone.home.fetchRecords('items')).toEqual([]);
+  });
+
+  it('saves a corrected column', async () => {
     const { phone } = await pickCsv(Buffer.from('Name,Sticker\nFurnace,000731'));
 
     await pressButton(/Sticker/);
     await pressRadio('Serial number');
     await pressButton('Preview');
-    await screen.findByText('Review import');
-    expect(await phone.home.fetchRecords('items')).toEqual([]);
     await pressButton('Import 1 item');
 
     await screen.findByText('Imported 1 item');
-    await waitFor(async () =>
-      expect(await phone.home.fetchRecords('items')).toMatchObject([
-        { name: 'Furnace', serial: '000731' },
-      ]),
-    );
+    await waitForServerRecords(phone.home, 'items', [{ name: 'Furnace', serial: '000731' }]);
   });
 
   it('needs the order of ambiguous dates before the preview', async () => {

@@ -7,10 +7,11 @@ import {
   pressSegment,
 } from '@gable/dev/testing/jest/interactions';
 import { createPhoneWithHome, renderApp } from '@gable/dev/testing/jest/renderApp';
+import { waitForServerRecords } from '@gable/dev/testing/jest/waitForServerRecords';
 import { CAR_FIELDS } from '@gable/dev/testing/TestUser';
 import { addDays, formatDate, toCalendarDate } from '@gable/domain';
 import { expect, it, jest } from '@jest/globals';
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 const DRIVEN_CAR_FIELDS = { ...CAR_FIELDS, odometer: 61_240 };
 const OIL_TASK_FIELDS = { title: 'Change the oil', dueOdometer: 65_000, odometerInterval: 5000 };
@@ -99,11 +100,9 @@ it('makes a new mileage task due one interval after the odometer', async () => {
 
   await pressButton('Save task');
 
-  await waitFor(async () =>
-    expect(await phone.home.fetchRecords('tasks')).toMatchObject([
-      { odometerInterval: 5000, dueOdometer: 66_240 },
-    ]),
-  );
+  await waitForServerRecords(phone.home, 'tasks', [
+    { odometerInterval: 5000, dueOdometer: 66_240 },
+  ]);
 });
 
 it('selects repeating from completion when a task gets a distance', async () => {

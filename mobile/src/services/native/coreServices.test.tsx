@@ -7,11 +7,11 @@ import * as SecureStore from 'expo-secure-store';
 import { Platform } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
-import { LIGHT_THEME } from '../../styles/theme';
 import { getApiUrl } from './apiUrl';
 import { createNativeConnectivity } from './connectivity';
 import { NativeDatePicker } from './NativeDatePicker';
 import { nativeTokenStorage } from './tokenStorage';
+import { LIGHT_THEME } from '../../styles/theme';
 
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
@@ -58,15 +58,18 @@ describe('connectivity', () => {
     );
   });
 
-  it('reports each change once, and treats null as online', () => {
+  it.each([
+    ['reports each change once', [false, false, true], [[false], [true]]],
+    ['treats null as online', [null, false, null], [[false], [true]]],
+  ])('%s', (_title, connectionStates, expectedCalls) => {
     const listener = jest.fn();
     createNativeConnectivity('https://gable.example').subscribeToChanges(listener);
     const [emitState] = NetInfo.addEventListener.mock.lastCall;
 
-    for (const isConnected of [null, false, false, true])
+    for (const isConnected of connectionStates)
       emitState({ isConnected, isInternetReachable: null });
 
-    expect(listener.mock.calls).toEqual([[false], [true]]);
+    expect(listener.mock.calls).toEqual(expectedCalls);
   });
 });
 

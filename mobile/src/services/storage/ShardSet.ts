@@ -1,3 +1,5 @@
+import { splitBySize } from '@gable/domain';
+
 export interface ShardEntry {
   id: string;
   revision: number;
@@ -7,23 +9,6 @@ export interface ShardEntry {
 const MAX_SHARD_LENGTH = 64_000;
 /** A split leaves room for the entries to grow. */
 const SPLIT_SHARD_LENGTH = 48_000;
-
-function packEntries(entries: ShardEntry[]): ShardEntry[][] {
-  const groups: ShardEntry[][] = [];
-  let groupLength = 0;
-  for (const entry of entries) {
-    const entryLength = JSON.stringify(entry).length;
-    const lastGroup = groups.at(-1);
-    if (lastGroup && groupLength + entryLength <= SPLIT_SHARD_LENGTH) {
-      lastGroup.push(entry);
-      groupLength += entryLength;
-    } else {
-      groups.push([entry]);
-      groupLength = entryLength;
-    }
-  }
-  return groups;
-}
 
 /** Assigns the entries of one table to shards of bounded size, and tracks the unsaved shards. */
 export class ShardSet {
@@ -79,7 +64,11 @@ export class ShardSet {
   }
 
   private splitShard(shardIndex: number): void {
-    const overflowGroups = packEntries([...this.getShard(shardIndex).values()]).slice(1);
+    const overflowGroups = splitBySize(
+      [...this.getShard(shardIndex).values()],
+      (entry) => JSON.stringify(entry).length,
+      { maxSize: SPLIT_SHARD_LENGTH },
+    ).slice(1);
     for (const group of overflowGroups) {
       const newIndex = this.shardCount;
       for (const entry of group) this.moveEntry(entry, newIndex);

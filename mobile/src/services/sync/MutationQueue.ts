@@ -1,4 +1,4 @@
-import { idSchema, MAX_BATCH_MUTATION_COUNT, timestampSchema } from '@gable/domain';
+import { idSchema, MAX_BATCH_MUTATION_COUNT, splitBySize, timestampSchema } from '@gable/domain';
 import { z } from 'zod';
 
 import { type Operation, operationSchema } from './operations';
@@ -38,24 +38,10 @@ function countJsonBytes(value: unknown): number {
 
 /** Splits a large save, such as an import, so that each entry fits a storage value and a batch. */
 function splitOperations(operations: Operation[]): Operation[][] {
-  const groups: Operation[][] = [];
-  let groupBytes = 0;
-  for (const operation of operations) {
-    const byteCount = countJsonBytes(operation);
-    const lastGroup = groups.at(-1);
-    if (
-      lastGroup &&
-      lastGroup.length < MAX_BATCH_MUTATION_COUNT &&
-      groupBytes + byteCount <= MAX_ENTRY_BYTES
-    ) {
-      lastGroup.push(operation);
-      groupBytes += byteCount;
-    } else {
-      groups.push([operation]);
-      groupBytes = byteCount;
-    }
-  }
-  return groups;
+  return splitBySize(operations, countJsonBytes, {
+    maxSize: MAX_ENTRY_BYTES,
+    maxCount: MAX_BATCH_MUTATION_COUNT,
+  });
 }
 
 /** An account's pending operations in order, and those that the server rejected. */
