@@ -1,5 +1,5 @@
 import { isCalendarDate } from '@gable/domain';
-import { Button } from '@gable/mobile/src/components/buttons/Button';
+import { FilledButton } from '@gable/mobile/src/components/buttons/FilledButton';
 import { Sheet } from '@gable/mobile/src/components/dialogs/Sheet';
 import type { DatePickerProps } from '@gable/mobile/src/services/device/deviceServices';
 import { FONT_FAMILIES, RADIUS, SPACING } from '@gable/mobile/src/styles/theme';
@@ -21,7 +21,11 @@ export function BrowserDatePicker({
         onChange={(event) => setDate(event.target.value)}
         style={inputStyle}
       />
-      <Button label="Done" isDisabled={!isCalendarDate(date)} onPress={() => onConfirm(date)} />
+      <FilledButton
+        label="Done"
+        isDisabled={!isCalendarDate(date)}
+        onPress={() => onConfirm(date)}
+      />
     </Sheet>
   );
 }

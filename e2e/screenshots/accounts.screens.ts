@@ -113,8 +113,6 @@ test('account', async ({ phone, transport }) => {
   const { user } = await seedDemoHousehold(transport);
   await signInOnTablet(transport, user);
   await phone.signIn(user);
-  await phone.getButton('Accept').waitFor();
-  await captureScreen(phone, 'home-picker-invite');
   await phone.pressButton('Account');
   await captureScreen(phone, 'account');
   await phone.pressRow('Change name');

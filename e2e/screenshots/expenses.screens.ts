@@ -7,7 +7,6 @@ import { test } from '../support/fixtures';
 test('expenses with data', async ({ phone, transport }) => {
   const { user, house } = await seedDemoHousehold(transport);
   await phone.signIn(user, house.name);
-  await captureScreen(phone, 'dashboard-year-to-date');
   await phone.pressButton(/^Spent this year/);
   await captureScreen(phone, 'expense-list');
   await phone.pressButton('All categories');
@@ -27,9 +26,6 @@ test('expenses with data', async ({ phone, transport }) => {
 
   await phone.openTab('Items');
   await phone.pressRow('Furnace');
-  await phone.pressRow('Annual tune-up');
-  await captureScreen(phone, 'service-detail-expense');
-  await phone.pressButton('Back');
   await phone.pressButton('Log service');
   await phone.fillField('Cost', '149');
   await captureScreen(phone, 'service-form-expense');

@@ -10,7 +10,6 @@ test('projects with data', async ({ phone, transport }) => {
   const { user, house } = await seedDemoHousehold(transport);
   await phone.signIn(user, house.name);
   await phone.openTab('More');
-  await captureScreen(phone, 'more-money-and-work');
   await phone.pressRow('Projects');
   await captureScreen(phone, 'project-list');
   await phone.pressRow('Insulate the attic');

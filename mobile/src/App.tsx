@@ -12,7 +12,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ErrorBoundary } from './components/layout/ErrorBoundary';
+import { RecoveryBoundary } from './components/layout/RecoveryBoundary';
 import { type AppRuntime, RuntimeContext } from './hooks/core/contexts';
 import { TodayContext, useLocalDate } from './hooks/core/useToday';
 import { SessionNavigator } from './navigation/SessionNavigator';
@@ -72,9 +72,9 @@ export function App({ services }: AppProps): ReactElement | null {
             <TodayContext value={today}>
               <PaperProvider theme={theme}>
                 <StatusBar style="auto" />
-                <ErrorBoundary onError={handleRenderError}>
+                <RecoveryBoundary onError={handleRenderError}>
                   <SessionNavigator />
-                </ErrorBoundary>
+                </RecoveryBoundary>
               </PaperProvider>
             </TodayContext>
           </RuntimeContext>

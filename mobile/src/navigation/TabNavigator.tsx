@@ -11,10 +11,10 @@ import type { RouteParams, TabParams } from './routes';
 import { renderScreenLayout } from './ScreenStoreProvider';
 import { Stack, STACK_OPTIONS } from './Stack';
 import { Icon } from '../components/ui/Icon';
-import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { DocumentListScreen } from '../screens/documents/DocumentListScreen';
+import { HomeDashboardScreen } from '../screens/homes/HomeDashboardScreen';
 import { ItemListScreen } from '../screens/items/ItemListScreen';
-import { MoreScreen } from '../screens/more/MoreScreen';
+import { MoreMenuScreen } from '../screens/settings/MoreMenuScreen';
 import { TaskListScreen } from '../screens/tasks/TaskListScreen';
 import type { IconName } from '../styles/appearance';
 import { useAppTheme } from '../styles/themedStyles';
@@ -33,11 +33,11 @@ function createTabStack(rootName: keyof RouteParams, RootScreen: ComponentType):
   };
 }
 
-const DashboardStack = createTabStack('Dashboard', DashboardScreen);
+const DashboardStack = createTabStack('Dashboard', HomeDashboardScreen);
 const ItemsStack = createTabStack('ItemList', ItemListScreen);
 const TasksStack = createTabStack('TaskList', TaskListScreen);
 const DocumentsStack = createTabStack('DocumentList', DocumentListScreen);
-const MoreStack = createTabStack('More', MoreScreen);
+const MoreStack = createTabStack('More', MoreMenuScreen);
 
 function buildTabOptions(
   title: string,

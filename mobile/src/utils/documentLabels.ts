@@ -1,11 +1,11 @@
 import type { DocumentType } from '@gable/domain';
 
-import type { Option } from './options';
+import type { LabeledOption } from './options';
 import type { UploadProgress } from '../hooks/document-files/useUploadProgress';
 import type { Appearance } from '../styles/appearance';
 
 /** The types that the Docs tab lists, in its order, with their headings. */
-export const DOCUMENT_GROUPS: Option<DocumentType>[] = [
+export const DOCUMENT_GROUPS: LabeledOption<DocumentType>[] = [
   { value: 'receipt', label: 'Receipts' },
   { value: 'work_order', label: 'Work orders' },
   { value: 'warranty', label: 'Warranties' },

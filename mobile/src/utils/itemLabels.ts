@@ -8,9 +8,12 @@ import {
 } from '@gable/domain';
 
 import type { Fact } from '../components/data/FactList';
-import type { BadgeProps } from '../components/ui/Badge';
+import type { TextBadgeProps } from '../components/ui/TextBadge';
 
-export function buildWarrantyBadge({ warrantyEnd }: Item, today: CalendarDate): BadgeProps | null {
+export function buildWarrantyBadge(
+  { warrantyEnd }: Item,
+  today: CalendarDate,
+): TextBadgeProps | null {
   if (warrantyEnd === null) return null;
   if (warrantyEnd < today) return { label: 'Warranty ended', tone: 'muted' };
   return {

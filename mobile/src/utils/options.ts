@@ -1,7 +1,7 @@
 import { sortByText } from '@gable/domain';
 
 /** One choice of a picker, a row of chips or a segmented control. */
-export interface Option<Value> {
+export interface LabeledOption<Value> {
   value: Value;
   label: string;
 }
@@ -10,11 +10,11 @@ export interface Option<Value> {
 export function buildOptions<Value extends string>(
   values: readonly Value[],
   labels: Record<Value, string>,
-): Option<Value>[] {
+): LabeledOption<Value>[] {
   return values.map((value) => ({ value, label: labels[value] }));
 }
 
-export function buildSortedOptions(labelByValue: Record<string, string>): Option<string>[] {
+export function buildSortedOptions(labelByValue: Record<string, string>): LabeledOption<string>[] {
   return sortByText(
     buildOptions(Object.keys(labelByValue), labelByValue),
     (option) => option.label,

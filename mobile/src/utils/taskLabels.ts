@@ -16,7 +16,7 @@ import {
 } from '@gable/domain';
 
 import type { Fact } from '../components/data/FactList';
-import type { BadgeProps } from '../components/ui/Badge';
+import type { TextBadgeProps } from '../components/ui/TextBadge';
 import type { Tone } from '../styles/theme';
 
 export const URGENCY_BANDS: Record<TaskUrgency, { title: string; tone: Tone }> = {
@@ -26,7 +26,7 @@ export const URGENCY_BANDS: Record<TaskUrgency, { title: string; tone: Tone }> =
   undated: { title: 'No date', tone: 'muted' },
 };
 
-function buildDateBadge(due: CalendarDate, today: CalendarDate): BadgeProps {
+function buildDateBadge(due: CalendarDate, today: CalendarDate): TextBadgeProps {
   const dayCount = countDaysBetween(today, due);
   if (dayCount < 0) return { label: `${formatCount(-dayCount, 'day')} late`, tone: 'danger' };
   if (dayCount === 0) return { label: 'Today', tone: 'warning' };
@@ -34,7 +34,7 @@ function buildDateBadge(due: CalendarDate, today: CalendarDate): BadgeProps {
   return { label: dayCount < 7 ? formatWeekday(due) : formatShortDate(due, today), tone: 'muted' };
 }
 
-function buildOdometerBadge(dueOdometer: number, home: Home, urgency: TaskUrgency): BadgeProps {
+function buildOdometerBadge(dueOdometer: number, home: Home, urgency: TaskUrgency): TextBadgeProps {
   if (home.odometer === null)
     return { label: `At ${formatDistance(dueOdometer, home)}`, tone: 'muted' };
   const distance = formatDistance(Math.abs(dueOdometer - home.odometer), home);
@@ -43,7 +43,7 @@ function buildOdometerBadge(dueOdometer: number, home: Home, urgency: TaskUrgenc
 }
 
 /** When a task is due, by the date or the reading that comes first, or when it was done. */
-export function buildDueBadge(task: Task, home: Home, today: CalendarDate): BadgeProps | null {
+export function buildDueBadge(task: Task, home: Home, today: CalendarDate): TextBadgeProps | null {
   if (task.completedOn !== null)
     return { label: `Done ${formatShortDate(task.completedOn, today)}`, tone: 'success' };
 

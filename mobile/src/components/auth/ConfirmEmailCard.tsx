@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useEmailConfirmation } from '../../hooks/auth/useEmailConfirmation';
 import { useProfile } from '../../hooks/auth/useProfile';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
-import { Button } from '../buttons/Button';
+import { FilledButton } from '../buttons/FilledButton';
 import { PromptCard } from '../data/PromptCard';
 import { Columns } from '../layout/Columns';
 import { ActionErrorNotice } from '../ui/Notice';
@@ -24,13 +24,13 @@ export function ConfirmEmailCard(): ReactElement | null {
     >
       <ActionErrorNotice action={confirmation} />
       <Columns>
-        <Button
+        <FilledButton
           variant="secondary"
           label="Change"
           accessibilityLabel="Change email"
           onPress={() => navigation.navigate('EmailForm')}
         />
-        <Button
+        <FilledButton
           label="Confirm"
           accessibilityLabel="Confirm email"
           isPending={confirmation.isPending}

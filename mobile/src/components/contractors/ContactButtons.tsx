@@ -2,7 +2,7 @@ import { type Contractor, findDialableNumber } from '@gable/domain';
 import type { ReactElement } from 'react';
 
 import { useOpenLink } from '../../hooks/core/useOpenLink';
-import { Button } from '../buttons/Button';
+import { FilledButton } from '../buttons/FilledButton';
 import { Columns } from '../layout/Columns';
 
 interface ContactButtonsProps {
@@ -18,17 +18,22 @@ export function ContactButtons({
   const phoneNumber = findDialableNumber(phone ?? '');
   if (!phoneNumber && !email) {
     return (
-      <Button variant="secondary" icon="plus" label="Add phone or email" onPress={onAddContact} />
+      <FilledButton
+        variant="secondary"
+        icon="plus"
+        label="Add phone or email"
+        onPress={onAddContact}
+      />
     );
   }
 
   return (
     <Columns>
       {phoneNumber && (
-        <Button icon="phone" label="Call" onPress={() => openLink(`tel:${phoneNumber}`)} />
+        <FilledButton icon="phone" label="Call" onPress={() => openLink(`tel:${phoneNumber}`)} />
       )}
       {phoneNumber && (
-        <Button
+        <FilledButton
           variant="secondary"
           icon="message-text-outline"
           label="Text"
@@ -36,7 +41,7 @@ export function ContactButtons({
         />
       )}
       {email && (
-        <Button
+        <FilledButton
           variant="secondary"
           icon="email-outline"
           label="Email"

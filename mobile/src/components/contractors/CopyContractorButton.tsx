@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import { useCopyableContractors } from '../../hooks/contractors/useCopyableContractors';
 import { CONTRACTOR_APPEARANCE } from '../../styles/appearance';
-import { Button } from '../buttons/Button';
+import { FilledButton } from '../buttons/FilledButton';
 import { RecordPickerSheet } from '../dialogs/RecordPickerSheet';
 
 interface CopyContractorButtonProps {
@@ -33,7 +33,7 @@ export function CopyContractorButton({ onSelect }: CopyContractorButtonProps): R
 
   return (
     <>
-      <Button
+      <FilledButton
         variant="secondary"
         icon="content-copy"
         label={LABEL}

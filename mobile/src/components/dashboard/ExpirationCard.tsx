@@ -7,8 +7,8 @@ import { EmptyRow } from '../data/EmptyRow';
 import { ExpandableRows } from '../data/ExpandableRows';
 import { ListRow } from '../data/ListRow';
 import { UrgencyBand } from '../data/UrgencyBand';
-import { Badge } from '../ui/Badge';
 import { IconTile } from '../ui/IconTile';
+import { TextBadge } from '../ui/TextBadge';
 
 export function ExpirationCard(): ReactElement {
   const expirations = useExpirations();
@@ -42,7 +42,7 @@ function ExpirationRow({ name, endDate, appearance, openRecord }: Expiration): R
       title={name}
       subtitle={`Ends ${formatShortDate(endDate, today)}`}
       value={
-        <Badge tone="warning" label={dayCount === 0 ? 'Today' : formatCount(dayCount, 'day')} />
+        <TextBadge tone="warning" label={dayCount === 0 ? 'Today' : formatCount(dayCount, 'day')} />
       }
       onPress={openRecord}
     />

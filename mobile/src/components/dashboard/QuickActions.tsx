@@ -1,22 +1,22 @@
 import type { ReactElement } from 'react';
 
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
-import { Button } from '../buttons/Button';
+import { FilledButton } from '../buttons/FilledButton';
 import { Columns } from '../layout/Columns';
 
 export function QuickActions(): ReactElement {
   const navigation = useAppNavigation();
   return (
     <Columns weights={[3, 3, 4.2]}>
-      <Button icon="line-scan" label="Scan" onPress={() => navigation.navigate('Scan', {})} />
-      <Button
+      <FilledButton icon="line-scan" label="Scan" onPress={() => navigation.navigate('Scan', {})} />
+      <FilledButton
         variant="secondary"
         icon="plus"
         label="Task"
         accessibilityLabel="Add task"
         onPress={() => navigation.navigate('TaskForm', {})}
       />
-      <Button
+      <FilledButton
         variant="secondary"
         icon="plus"
         label="Expense"

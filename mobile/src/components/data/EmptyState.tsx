@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '../../styles/appearance';
 import { SPACING } from '../../styles/theme';
-import { Button, type ButtonProps } from '../buttons/Button';
+import { FilledButton, type FilledButtonProps } from '../buttons/FilledButton';
 import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
 
@@ -11,7 +11,7 @@ export interface EmptyStateProps {
   icon: IconName;
   title: string;
   message: string;
-  action?: ButtonProps;
+  action?: FilledButtonProps;
   children?: ReactNode;
 }
 
@@ -35,7 +35,7 @@ export function EmptyState({
       </View>
       {action && (
         <View style={styles.action}>
-          <Button {...action} />
+          <FilledButton {...action} />
         </View>
       )}
       {children}

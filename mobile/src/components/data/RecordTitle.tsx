@@ -2,13 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../styles/theme';
-import { Badge, type BadgeProps } from '../ui/Badge';
 import { Text } from '../ui/Text';
+import { TextBadge, type TextBadgeProps } from '../ui/TextBadge';
 
 interface RecordTitleProps {
   title: string;
   leading?: ReactNode;
-  badges?: (BadgeProps | null)[];
+  badges?: (TextBadgeProps | null)[];
 }
 
 const LONG_TITLE_LENGTH = 48;
@@ -31,7 +31,7 @@ export function RecordTitle({ title, leading, badges = [] }: RecordTitleProps): 
         {visibleBadges.length > 0 && (
           <View style={styles.badges}>
             {visibleBadges.map((badge) => (
-              <Badge key={badge.label} {...badge} />
+              <TextBadge key={badge.label} {...badge} />
             ))}
           </View>
         )}

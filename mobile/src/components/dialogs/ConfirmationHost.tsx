@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { IconDialog } from './IconDialog';
 import { useFeedbackState } from '../../hooks/core/contexts';
-import { Button } from '../buttons/Button';
+import { FilledButton } from '../buttons/FilledButton';
 import { Columns } from '../layout/Columns';
 
 /** Shows the dialog that `requestConfirmation` asks for. */
@@ -28,8 +28,8 @@ export function ConfirmationHost(): ReactElement | null {
       onDismiss={() => onAnswer(false)}
     >
       <Columns minScreenWidth={350}>
-        <Button variant="secondary" label={cancelLabel} onPress={() => onAnswer(false)} />
-        <Button
+        <FilledButton variant="secondary" label={cancelLabel} onPress={() => onAnswer(false)} />
+        <FilledButton
           variant={isDestructive ? 'danger' : 'primary'}
           label={confirmLabel}
           onPress={() => onAnswer(true)}

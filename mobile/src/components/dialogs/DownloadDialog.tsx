@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { IconDialog } from './IconDialog';
 import { ProgressDialog } from './ProgressDialog';
 import type { FileDownload } from '../../hooks/core/useFileDownload';
-import { Button } from '../buttons/Button';
+import { FilledButton } from '../buttons/FilledButton';
 import { Columns } from '../layout/Columns';
 
 interface DownloadDialogProps {
@@ -24,8 +24,8 @@ export function DownloadDialog({ download }: DownloadDialogProps): ReactElement 
       onDismiss={task.clearError}
     >
       <Columns minScreenWidth={350}>
-        <Button variant="secondary" label="Close" onPress={task.clearError} />
-        <Button label="Retry" onPress={retryDownload} />
+        <FilledButton variant="secondary" label="Close" onPress={task.clearError} />
+        <FilledButton label="Retry" onPress={retryDownload} />
       </Columns>
     </IconDialog>
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { IconDialog } from './IconDialog';
 import { useAccount, useAccountState } from '../../hooks/core/contexts';
-import { Button } from '../buttons/Button';
+import { FilledButton } from '../buttons/FilledButton';
 
 /** Explains why a home has left the phone. */
 export function LostHomeDialog(): ReactElement | null {
@@ -22,7 +22,7 @@ export function LostHomeDialog(): ReactElement | null {
       message="It was deleted, or you are no longer a member. Its records have been removed from this phone."
       onDismiss={dismissDialog}
     >
-      <Button label="OK" onPress={dismissDialog} />
+      <FilledButton label="OK" onPress={dismissDialog} />
     </IconDialog>
   );
 }

@@ -3,11 +3,11 @@ import { ScrollView } from 'react-native';
 
 import { OptionRow } from './OptionRow';
 import { Sheet } from './Sheet';
-import type { Option } from '../../utils/options';
+import type { LabeledOption } from '../../utils/options';
 
 interface OptionSheetProps<Value> {
   title: string;
-  options: Option<Value>[];
+  options: LabeledOption<Value>[];
   value: Value;
   onChange: (value: Value) => void;
   onDismiss: () => void;

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { IconDialog } from './IconDialog';
 import type { CancelableTask } from '../../hooks/core/useCancelableTask';
 import type { IconName } from '../../styles/appearance';
-import { Button } from '../buttons/Button';
+import { FilledButton } from '../buttons/FilledButton';
 import { ProgressBar } from '../ui/ProgressBar';
 
 interface ProgressDialogProps {
@@ -19,7 +19,7 @@ export function ProgressDialog({ icon, task }: ProgressDialogProps): ReactElemen
   return (
     <IconDialog icon={icon} tone="accent" title={title} message={message} onDismiss={() => {}}>
       <ProgressBar label="Progress" fraction={fraction} />
-      <Button variant="secondary" label="Cancel" onPress={task.cancelTask} />
+      <FilledButton variant="secondary" label="Cancel" onPress={task.cancelTask} />
     </IconDialog>
   );
 }

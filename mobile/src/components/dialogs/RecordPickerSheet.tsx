@@ -14,7 +14,7 @@ import { Sheet } from './Sheet';
 import { usePendingAction } from '../../hooks/core/usePendingAction';
 import type { Appearance } from '../../styles/appearance';
 import { SPACING } from '../../styles/theme';
-import { Button } from '../buttons/Button';
+import { FilledButton } from '../buttons/FilledButton';
 import { IconTile } from '../ui/IconTile';
 import { ActionErrorNotice } from '../ui/Notice';
 import { SearchField } from '../ui/SearchField';
@@ -122,7 +122,7 @@ function ChoiceList({
           />
         )}
       />
-      {isMultiple && <Button label="Done" onPress={onDismiss} />}
+      {isMultiple && <FilledButton label="Done" onPress={onDismiss} />}
     </>
   );
 }

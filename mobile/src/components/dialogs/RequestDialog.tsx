@@ -7,7 +7,7 @@ import { IconDialog } from './IconDialog';
 import { type PendingAction, usePendingAction } from '../../hooks/core/usePendingAction';
 import { useSchemaForm } from '../../hooks/form/useSchemaForm';
 import type { ConfirmationRequest } from '../../stores/feedbackStore';
-import { Button } from '../buttons/Button';
+import { FilledButton } from '../buttons/FilledButton';
 import { TextField } from '../form/TextField';
 import { Columns } from '../layout/Columns';
 import { ActionErrorNotice } from '../ui/Notice';
@@ -52,13 +52,13 @@ function DialogForm({
       )}
       <ActionErrorNotice action={request} />
       <Columns minScreenWidth={350}>
-        <Button
+        <FilledButton
           variant="secondary"
           label={cancelLabel}
           isDisabled={request.isPending}
           onPress={onClose}
         />
-        <Button
+        <FilledButton
           variant={isDestructive ? 'danger' : 'primary'}
           label={confirmLabel}
           isPending={request.isPending}

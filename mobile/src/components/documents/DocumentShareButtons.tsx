@@ -7,7 +7,7 @@ import { usePendingAction } from '../../hooks/core/usePendingAction';
 import { useDocumentFileActions } from '../../hooks/document-files/useDocumentFileActions';
 import type { DocumentPage } from '../../hooks/document-files/useDocumentPages';
 import { useIsPdf } from '../../hooks/document-files/useIsPdf';
-import { Button } from '../buttons/Button';
+import { FilledButton } from '../buttons/FilledButton';
 import { DownloadDialog } from '../dialogs/DownloadDialog';
 import { Columns } from '../layout/Columns';
 import { ActionErrorNotice } from '../ui/Notice';
@@ -52,14 +52,14 @@ export function DocumentShareButtons({
     <>
       <Columns minScreenWidth={375}>
         {canShareAllPages && (
-          <Button
+          <FilledButton
             variant="secondary"
             icon="file-multiple-outline"
             label="Share all"
             onPress={shareAllPages}
           />
         )}
-        <Button
+        <FilledButton
           variant="secondary"
           icon="export-variant"
           label={isPdf ? 'Open or share PDF' : pageShareLabel}

@@ -7,7 +7,7 @@ import { useDiscardUploads } from '../../hooks/document-files/useDiscardUploads'
 import { useUploadProgress } from '../../hooks/document-files/useUploadProgress';
 import type { DocumentReference } from '../../services/uploads/uploads';
 import { describeUpload } from '../../utils/documentLabels';
-import { Button } from '../buttons/Button';
+import { FilledButton } from '../buttons/FilledButton';
 import { Columns } from '../layout/Columns';
 import { Notice } from '../ui/Notice';
 import { ProgressBar } from '../ui/ProgressBar';
@@ -68,12 +68,12 @@ function FailedUploadActions({ target }: { target: DocumentReference }): ReactEl
 
   return (
     <Columns>
-      <Button
+      <FilledButton
         variant="dangerSecondary"
         label="Discard upload"
         onPress={() => discardUploads(target)}
       />
-      <Button
+      <FilledButton
         variant="secondary"
         label="Retry upload"
         onPress={() => runAction(() => pageEditor.retryFailedUploads(target))}

@@ -9,8 +9,8 @@ import type { DraftPage, DraftPages } from '../../hooks/documents/useDraftPages'
 import { RADIUS, SPACING } from '../../styles/theme';
 import { ActionSheet } from '../dialogs/ActionSheet';
 import { ScanModal } from '../scan/ScanModal';
-import { Badge } from '../ui/Badge';
 import { Text } from '../ui/Text';
+import { TextBadge } from '../ui/TextBadge';
 
 interface PageStripProps {
   draftPages: DraftPages;
@@ -36,7 +36,7 @@ export function PageStrip({ draftPages, onRetake }: PageStripProps): ReactElemen
           >
             <DraftPageThumbnail page={page} style={StyleSheet.absoluteFill} />
             <View style={styles.pageNumber}>
-              <Badge label={String(pageIndex + 1)} tone="accent" />
+              <TextBadge label={String(pageIndex + 1)} tone="accent" />
             </View>
           </PictureTile>
         ))}

@@ -6,7 +6,7 @@ import { TotalPanel } from './TotalPanel';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useCurrency, useHome, useRecords } from '../../hooks/core/useOpenHome';
 import { getHomeAppearance } from '../../styles/appearance';
-import { Button } from '../buttons/Button';
+import { FilledButton } from '../buttons/FilledButton';
 import { Card, RowCard } from '../data/Card';
 import { EmptyRow } from '../data/EmptyRow';
 import { GroupedList } from '../data/GroupedList';
@@ -37,7 +37,7 @@ export function CostBasisList(): ReactElement {
           Your cost basis is the purchase price plus capital improvements. You’ll need it when you
           sell.
         </Text>
-        <Button icon="plus" label="Add purchase price" onPress={editPurchasePrice} />
+        <FilledButton icon="plus" label="Add purchase price" onPress={editPurchasePrice} />
       </Card>
     ) : (
       <>

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import type { Option } from '../../utils/options';
+import type { LabeledOption } from '../../utils/options';
 import { OptionSheet } from '../dialogs/OptionSheet';
 import { Chip } from '../ui/Chip';
 
@@ -8,7 +8,7 @@ interface FilterChipProps<Value> {
   title: string;
   /** The label of the null value, which turns the filter off. */
   allLabel: string;
-  options: Option<Value>[];
+  options: LabeledOption<Value>[];
   value: Value | null;
   onChange: (value: Value | null) => void;
 }

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { ExpenseRow } from './ExpenseRow';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useHomeState, useRecords } from '../../hooks/core/useOpenHome';
-import { Button } from '../buttons/Button';
+import { FilledButton } from '../buttons/FilledButton';
 import { RowCard } from '../data/Card';
 import { Section } from '../data/Section';
 
@@ -26,7 +26,7 @@ export function ServiceExpenseSection({ event }: { event: ServiceEvent }): React
   const initialFields = buildServiceExpenseFields(event, records);
   if (!initialFields) return null;
   return (
-    <Button
+    <FilledButton
       variant="secondary"
       icon="cash-plus"
       label="Add as an expense"

@@ -3,11 +3,11 @@ import { type FieldValues, useController } from 'react-hook-form';
 
 import { FieldFrame } from './FieldFrame';
 import type { FieldProps } from './fieldProps';
-import type { Option } from '../../utils/options';
+import type { LabeledOption } from '../../utils/options';
 import { ChoiceChips } from '../ui/ChipRow';
 
 interface ChipFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
-  options: Option<string | null>[];
+  options: LabeledOption<string | null>[];
   hint?: string;
   onValueChange?: () => void;
 }

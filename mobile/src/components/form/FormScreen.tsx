@@ -5,7 +5,7 @@ import { FormScrollView } from './FormScrollView';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useIsCompact } from '../../hooks/core/useIsCompact';
 import { type FormSubmissionOptions, useFormSubmission } from '../../hooks/form/useFormSubmission';
-import { Button, type ButtonProps } from '../buttons/Button';
+import { FilledButton, type FilledButtonProps } from '../buttons/FilledButton';
 import { Columns } from '../layout/Columns';
 import { Screen } from '../layout/Screen';
 import { StackHeader } from '../layout/StackHeader';
@@ -18,7 +18,7 @@ interface FormScreenProps<Input extends FieldValues, Output> extends FormSubmiss
   title: string;
   saveLabel: string;
   /** Replaces Cancel. The header's close button still leaves the form. */
-  secondaryAction?: Pick<ButtonProps, 'label' | 'onPress'>;
+  secondaryAction?: Pick<FilledButtonProps, 'label' | 'onPress'>;
   children: ReactNode;
 }
 
@@ -43,14 +43,14 @@ export function FormScreen<Input extends FieldValues, Output>({
           <ActionErrorNotice action={submission} />
           <Columns weights={[1, 2]}>
             {hasSecondaryButton && (
-              <Button
+              <FilledButton
                 variant="secondary"
                 label="Cancel"
                 onPress={() => navigation.goBack()}
                 {...secondaryAction}
               />
             )}
-            <Button
+            <FilledButton
               label={saveLabel}
               isPending={submission.isPending}
               onPress={submission.startAction}

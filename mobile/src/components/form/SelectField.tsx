@@ -8,13 +8,13 @@ import type { FieldProps } from './fieldProps';
 import { PickerBox } from './PickerBox';
 import { FONT_FAMILIES } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/themedStyles';
-import type { Option } from '../../utils/options';
-import { Button } from '../buttons/Button';
+import type { LabeledOption } from '../../utils/options';
+import { FilledButton } from '../buttons/FilledButton';
 import { Sheet } from '../dialogs/Sheet';
 
 interface SelectFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
   /** An optional field starts with an option whose value is null or empty. */
-  options: Option<string | null>[];
+  options: LabeledOption<string | null>[];
   onValueChange?: () => void;
 }
 
@@ -67,7 +67,7 @@ export function SelectField<Values extends FieldValues, Output>({
       {isSheetOpen && (
         <Sheet title={label} onDismiss={() => setIsSheetOpen(false)}>
           <Wheel {...pickerProps} itemStyle={styles.wheelItem} />
-          <Button label="Done" onPress={() => setIsSheetOpen(false)} />
+          <FilledButton label="Done" onPress={() => setIsSheetOpen(false)} />
         </Sheet>
       )}
     </FieldFrame>

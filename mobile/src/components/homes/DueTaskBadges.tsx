@@ -6,7 +6,7 @@ import { useAccountState } from '../../hooks/core/contexts';
 import { useToday } from '../../hooks/core/useToday';
 import { SPACING } from '../../styles/theme';
 import { URGENCY_BANDS } from '../../utils/taskLabels';
-import { Badge } from '../ui/Badge';
+import { TextBadge } from '../ui/TextBadge';
 
 /** A home's overdue and upcoming counts, in the colours of its Dashboard's urgency bands. */
 export function DueTaskBadges({ homeState }: { homeState: HomeState }): ReactElement {
@@ -20,16 +20,19 @@ export function DueTaskBadges({ homeState }: { homeState: HomeState }): ReactEle
   return (
     <View style={styles.badges}>
       {overdueCount > 0 && (
-        <Badge label={`${formatInteger(overdueCount)} overdue`} tone={URGENCY_BANDS.overdue.tone} />
+        <TextBadge
+          label={`${formatInteger(overdueCount)} overdue`}
+          tone={URGENCY_BANDS.overdue.tone}
+        />
       )}
       {upcomingCount > 0 && (
-        <Badge
+        <TextBadge
           label={`${formatInteger(upcomingCount)} upcoming`}
           tone={URGENCY_BANDS.upcoming.tone}
         />
       )}
       {overdueCount + upcomingCount === 0 && (
-        <Badge label={isLoading ? 'Not loaded yet' : 'Nothing due'} tone="muted" />
+        <TextBadge label={isLoading ? 'Not loaded yet' : 'Nothing due'} tone="muted" />
       )}
     </View>
   );

@@ -13,8 +13,8 @@ import { DueTaskBadges } from './DueTaskBadges';
 import { useAccountState } from '../../hooks/core/contexts';
 import { getHomeAppearance } from '../../styles/appearance';
 import { ListRow } from '../data/ListRow';
-import { Badge } from '../ui/Badge';
 import { IconTile } from '../ui/IconTile';
+import { TextBadge } from '../ui/TextBadge';
 
 interface HomeRowProps {
   homeState: HomeState;
@@ -44,7 +44,11 @@ export function HomeRow({ homeState, onPress }: HomeRowProps): ReactElement {
       title={home.name}
       subtitle={summarizeHome(homeState)}
       value={
-        isOwner ? <Badge label="Owner" tone="accent" /> : <Badge label="Member" tone="muted" />
+        isOwner ? (
+          <TextBadge label="Owner" tone="accent" />
+        ) : (
+          <TextBadge label="Member" tone="muted" />
+        )
       }
       onPress={onPress}
     >

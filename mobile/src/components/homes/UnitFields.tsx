@@ -3,7 +3,7 @@ import { useFieldArray } from 'react-hook-form';
 
 import { useServices } from '../../hooks/core/contexts';
 import type { PropertyFormController } from '../../hooks/homes/usePropertyForm';
-import { Button } from '../buttons/Button';
+import { FilledButton } from '../buttons/FilledButton';
 import { Section } from '../data/Section';
 import { RemovableRow } from '../form/RemovableRow';
 import { TextField } from '../form/TextField';
@@ -32,7 +32,7 @@ export function UnitFields({
           />
         </RemovableRow>
       ))}
-      <Button
+      <FilledButton
         variant="secondary"
         icon="plus"
         label="Add unit"

@@ -20,9 +20,9 @@ import { ListRow } from '../data/ListRow';
 import { SummaryStrip } from '../data/SummaryStrip';
 import { OptionSheet } from '../dialogs/OptionSheet';
 import { FieldFrame } from '../form/FieldFrame';
-import { Badge } from '../ui/Badge';
 import { ChoiceChips } from '../ui/ChipRow';
 import { Notice } from '../ui/Notice';
+import { TextBadge } from '../ui/TextBadge';
 
 interface ColumnStepProps {
   source: ImportSource;
@@ -98,7 +98,7 @@ export function ColumnStep({
             title={column.heading}
             subtitle={column.sampleText}
             value={
-              <Badge
+              <TextBadge
                 label={column.field?.label ?? IGNORED_COLUMN_LABEL}
                 tone={column.field ? 'accent' : 'muted'}
               />

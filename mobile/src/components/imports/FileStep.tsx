@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useHome, useIsHomeLoading } from '../../hooks/core/useOpenHome';
 import { SPACING } from '../../styles/theme';
-import { Button } from '../buttons/Button';
+import { FilledButton } from '../buttons/FilledButton';
 import { RowCard } from '../data/Card';
 import { ListRow } from '../data/ListRow';
 import { LoadingState } from '../data/LoadingState';
@@ -41,7 +41,7 @@ export function FileStep({ errorMessage, onPickFile }: FileStepProps): ReactElem
       footer={
         <>
           <ErrorNotice message={errorMessage} />
-          <Button icon="folder-open-outline" label="Choose a CSV file" onPress={onPickFile} />
+          <FilledButton icon="folder-open-outline" label="Choose a CSV file" onPress={onPickFile} />
         </>
       }
     >

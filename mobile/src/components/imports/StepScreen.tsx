@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
-import { Button, type ButtonProps } from '../buttons/Button';
+import { FilledButton, type FilledButtonProps } from '../buttons/FilledButton';
 import { Columns } from '../layout/Columns';
 import { Screen } from '../layout/Screen';
 import { StackHeader } from '../layout/StackHeader';
@@ -10,7 +10,7 @@ interface StepScreenProps {
   title: string;
   /** Pinned above the buttons. */
   notice?: ReactNode;
-  action: ButtonProps;
+  action: FilledButtonProps;
   children: ReactNode;
 }
 
@@ -24,8 +24,8 @@ export function StepScreen({ title, notice, action, children }: StepScreenProps)
         <>
           {notice}
           <Columns weights={[1, 2]}>
-            <Button variant="secondary" label="Go back" onPress={() => navigation.goBack()} />
-            <Button {...action} />
+            <FilledButton variant="secondary" label="Go back" onPress={() => navigation.goBack()} />
+            <FilledButton {...action} />
           </Columns>
         </>
       }

@@ -3,8 +3,8 @@ import { memo, type ReactElement } from 'react';
 
 import { buildCategoryBadge, ItemRow } from './ItemRow';
 import { useCurrency } from '../../hooks/core/useOpenHome';
-import { Badge } from '../ui/Badge';
 import { Text } from '../ui/Text';
+import { TextBadge } from '../ui/TextBadge';
 
 interface ItemListRowProps {
   item: Item;
@@ -28,7 +28,7 @@ export const ItemListRow = memo(function ItemListRow({
         showsPrice && item.purchasePriceCents !== null ? (
           <Text variant="amount">{formatAmount(item.purchasePriceCents, currency)}</Text>
         ) : (
-          <Badge {...buildCategoryBadge(item)} />
+          <TextBadge {...buildCategoryBadge(item)} />
         )
       }
     />

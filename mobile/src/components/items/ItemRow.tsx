@@ -7,7 +7,7 @@ import { useOpenLink } from '../../hooks/core/useOpenLink';
 import { getItemAppearance } from '../../styles/appearance';
 import { TextButton } from '../buttons/TextButton';
 import { ListRow } from '../data/ListRow';
-import type { BadgeProps } from '../ui/Badge';
+import type { TextBadgeProps } from '../ui/TextBadge';
 
 interface ItemRowProps {
   item: Item;
@@ -17,7 +17,7 @@ interface ItemRowProps {
   value?: ReactNode;
 }
 
-export function buildCategoryBadge(item: Item): BadgeProps {
+export function buildCategoryBadge(item: Item): TextBadgeProps {
   return { label: ITEM_CATEGORY_LABELS[item.category], tone: getItemAppearance(item).tone };
 }
 

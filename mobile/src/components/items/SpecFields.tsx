@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 
 import type { ItemFormController } from '../../hooks/items/useItemForm';
-import { Button } from '../buttons/Button';
+import { FilledButton } from '../buttons/FilledButton';
 import { Section } from '../data/Section';
 import { RemovableRow } from '../form/RemovableRow';
 import { TextField } from '../form/TextField';
@@ -56,7 +56,7 @@ export function SpecFields({ form: { control } }: Pick<ItemFormController, 'form
         />
       )}
       {rows.length < MAX_SPEC_COUNT ? (
-        <Button
+        <FilledButton
           variant="secondary"
           icon="plus"
           label="Add spec"

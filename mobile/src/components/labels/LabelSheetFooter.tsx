@@ -4,20 +4,23 @@ import { StyleSheet, View } from 'react-native';
 
 import type { LabelSheetDraft } from '../../hooks/labels/useLabelSheet';
 import { SPACING } from '../../styles/theme';
-import type { Option } from '../../utils/options';
-import { Button } from '../buttons/Button';
+import type { LabeledOption } from '../../utils/options';
+import { FilledButton } from '../buttons/FilledButton';
 import { TextButton } from '../buttons/TextButton';
 import { DownloadDialog } from '../dialogs/DownloadDialog';
 import { OptionSheet } from '../dialogs/OptionSheet';
 import { Text } from '../ui/Text';
 
-const START_OPTIONS = Array.from({ length: LABELS_PER_PAGE }, (_, labelIndex): Option<number> => {
-  const { rowIndex, columnIndex } = getLabelPosition(labelIndex);
-  return {
-    value: labelIndex,
-    label: `Label ${labelIndex + 1} · row ${rowIndex + 1}, column ${columnIndex + 1}`,
-  };
-});
+const START_OPTIONS = Array.from(
+  { length: LABELS_PER_PAGE },
+  (_, labelIndex): LabeledOption<number> => {
+    const { rowIndex, columnIndex } = getLabelPosition(labelIndex);
+    return {
+      value: labelIndex,
+      label: `Label ${labelIndex + 1} · row ${rowIndex + 1}, column ${columnIndex + 1}`,
+    };
+  },
+);
 
 export function LabelSheetFooter({ sheet }: { sheet: LabelSheetDraft }): ReactElement {
   const [isStartSheetOpen, setIsStartSheetOpen] = useState(false);
@@ -40,7 +43,7 @@ export function LabelSheetFooter({ sheet }: { sheet: LabelSheetDraft }): ReactEl
           onPress={() => setIsStartSheetOpen(true)}
         />
       </View>
-      <Button
+      <FilledButton
         icon="export-variant"
         label="Share PDF"
         isDisabled={isEmpty}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useRecords } from '../../hooks/core/useOpenHome';
 import { SPACING } from '../../styles/theme';
-import { Button } from '../buttons/Button';
+import { FilledButton } from '../buttons/FilledButton';
 import { Card } from '../data/Card';
 import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
@@ -33,7 +33,10 @@ export function ChecklistCard(): ReactElement | null {
           </Text>
         </View>
       </View>
-      <Button label="Start checklist" onPress={() => navigation.navigate('MaintenanceChecklist')} />
+      <FilledButton
+        label="Start checklist"
+        onPress={() => navigation.navigate('MaintenanceChecklist')}
+      />
     </Card>
   );
 }

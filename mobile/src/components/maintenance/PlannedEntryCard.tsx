@@ -14,10 +14,10 @@ import { getCatalogEntryAppearance } from '../../styles/appearance';
 import { SPACING } from '../../styles/theme';
 import { RowCard } from '../data/Card';
 import { ListRow } from '../data/ListRow';
-import { Badge } from '../ui/Badge';
 import { CheckboxIcon } from '../ui/CheckboxIcon';
 import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
+import { TextBadge } from '../ui/TextBadge';
 import { Touchable } from '../ui/Touchable';
 
 interface PlannedEntryCardProps {
@@ -39,7 +39,7 @@ export function PlannedEntryCard({
         <Text role="heading" variant="button" numberOfLines={2} style={styles.name}>
           {existingItem?.name ?? entry.name}
         </Text>
-        {needsNewItem(plannedEntry) && <Badge label="New item" tone="accent" />}
+        {needsNewItem(plannedEntry) && <TextBadge label="New item" tone="accent" />}
       </View>
       {tasks.map((task) => (
         <PlannedTaskRow
@@ -73,7 +73,7 @@ function PlannedTaskRow({ task, isSelected, onPress }: PlannedTaskRowProps): Rea
         title={task.title}
         subtitleIcon="repeat"
         subtitle={describeRecurrence(task, home) ?? undefined}
-        value={<Badge label={formatShortDate(task.due, today)} tone="muted" />}
+        value={<TextBadge label={formatShortDate(task.due, today)} tone="muted" />}
       />
     </Touchable>
   );

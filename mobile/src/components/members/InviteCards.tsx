@@ -5,7 +5,7 @@ import { useAccount } from '../../hooks/core/contexts';
 import { useServerData } from '../../hooks/core/useServerData';
 import { useInviteAnswers } from '../../hooks/members/useInviteAnswers';
 import { fetchInvites } from '../../services/api/membersApi';
-import { Button } from '../buttons/Button';
+import { FilledButton } from '../buttons/FilledButton';
 import { PromptCard } from '../data/PromptCard';
 import { Columns } from '../layout/Columns';
 import { ActionErrorNotice } from '../ui/Notice';
@@ -31,14 +31,14 @@ function InviteCard({ invite, reloadInvites }: InviteCardProps): ReactElement {
       <ActionErrorNotice action={accepting} />
       <ActionErrorNotice action={declining} />
       <Columns>
-        <Button
+        <FilledButton
           variant="secondary"
           label="Decline"
           isPending={declining.isPending}
           isDisabled={accepting.isPending}
           onPress={declining.startAction}
         />
-        <Button
+        <FilledButton
           label="Accept"
           isPending={accepting.isPending}
           isDisabled={declining.isPending}

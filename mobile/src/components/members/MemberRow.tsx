@@ -9,7 +9,7 @@ import { deleteMembership, transferOwnership } from '../../services/api/membersA
 import { ListRow } from '../data/ListRow';
 import { ActionSheet } from '../dialogs/ActionSheet';
 import { RequestDialog } from '../dialogs/RequestDialog';
-import { Badge } from '../ui/Badge';
+import { TextBadge } from '../ui/TextBadge';
 
 interface MemberRowProps {
   member: Member;
@@ -46,7 +46,7 @@ export function MemberRow({ member, email }: MemberRowProps): ReactElement {
         leading={<Avatar name={displayName} />}
         title={isOwner ? `${displayName} (you)` : displayName}
         subtitle={email}
-        value={isOwner && <Badge label="Owner" tone="accent" />}
+        value={isOwner && <TextBadge label="Owner" tone="accent" />}
         hasChevron={!isOwner}
         onPress={isOwner ? undefined : () => setOverlay('actions')}
       />

@@ -7,7 +7,7 @@ import { usePendingAction } from '../../hooks/core/usePendingAction';
 import { useSchemaForm } from '../../hooks/form/useSchemaForm';
 import type { OdometerPrompt } from '../../hooks/odometer/useOdometerPrompt';
 import { createIntegerInputSchema, formatIntegerInput } from '../../utils/formValues';
-import { Button } from '../buttons/Button';
+import { FilledButton } from '../buttons/FilledButton';
 import { IconDialog } from '../dialogs/IconDialog';
 import { TextField } from '../form/TextField';
 import { Columns } from '../layout/Columns';
@@ -61,8 +61,8 @@ function OdometerForm({ car, saveLabel, onSave, onClose }: OdometerDialogProps):
       </FormProvider>
       <ActionErrorNotice action={submission} />
       <Columns>
-        <Button variant="secondary" label="Cancel" onPress={onClose} />
-        <Button
+        <FilledButton variant="secondary" label="Cancel" onPress={onClose} />
+        <FilledButton
           label={saveLabel}
           isPending={submission.isPending}
           onPress={submission.startAction}

@@ -14,8 +14,8 @@ import { useToday } from '../../hooks/core/useToday';
 import { PROJECT_APPEARANCE } from '../../styles/appearance';
 import type { Tone } from '../../styles/theme';
 import { ListRow } from '../data/ListRow';
-import { Badge } from '../ui/Badge';
 import { IconTile } from '../ui/IconTile';
+import { TextBadge } from '../ui/TextBadge';
 
 const STATUS_TONES: Record<ProjectStatus, Tone> = {
   draft: 'muted',
@@ -39,7 +39,7 @@ export function ProjectRow({ project }: { project: Project }): ReactElement {
         scheduledDate && formatShortDate(scheduledDate, today),
         estimateCents === null ? 'No estimate' : formatAmount(estimateCents, currency),
       ])}
-      value={<Badge label={PROJECT_STATUS_LABELS[status]} tone={STATUS_TONES[status]} />}
+      value={<TextBadge label={PROJECT_STATUS_LABELS[status]} tone={STATUS_TONES[status]} />}
       isValueWide
       onPress={() => navigation.navigate('ProjectDetail', { projectId: project.id })}
     />

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ProjectShare } from '../../hooks/projects/useProjectShare';
 import type { Appearance } from '../../styles/appearance';
 import { SPACING } from '../../styles/theme';
-import { Button } from '../buttons/Button';
+import { FilledButton } from '../buttons/FilledButton';
 import { IconDialog } from '../dialogs/IconDialog';
 import { Columns } from '../layout/Columns';
 import { Icon } from '../ui/Icon';
@@ -56,8 +56,8 @@ export function ShareDialog({ share, onDismiss }: ShareDialogProps): ReactElemen
         ))}
       </View>
       <Columns>
-        <Button variant="secondary" label="Cancel" onPress={onDismiss} />
-        <Button label="Share link" onPress={shareLink} />
+        <FilledButton variant="secondary" label="Cancel" onPress={onDismiss} />
+        <FilledButton label="Share link" onPress={shareLink} />
       </Columns>
     </IconDialog>
   );

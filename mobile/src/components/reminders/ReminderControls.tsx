@@ -2,9 +2,9 @@ import { EXPIRY_REMINDER_DAYS } from '@gable/domain';
 import { type ReactElement, useState } from 'react';
 
 import { useReminderSettings } from '../../hooks/reminders/useReminderSettings';
-import type { Option } from '../../utils/options';
+import type { LabeledOption } from '../../utils/options';
 import { formatHour } from '../../utils/reminderLabels';
-import { Button } from '../buttons/Button';
+import { FilledButton } from '../buttons/FilledButton';
 import { RowCard } from '../data/Card';
 import { ListRow } from '../data/ListRow';
 import { OptionSheet } from '../dialogs/OptionSheet';
@@ -16,7 +16,7 @@ import { Text } from '../ui/Text';
 const HOURS_PER_DAY = 24;
 const FIRST_LISTED_HOUR = 6;
 
-const HOUR_OPTIONS = Array.from({ length: HOURS_PER_DAY }, (_, index): Option<number> => {
+const HOUR_OPTIONS = Array.from({ length: HOURS_PER_DAY }, (_, index): LabeledOption<number> => {
   const hour = (FIRST_LISTED_HOUR + index) % HOURS_PER_DAY;
   return { value: hour, label: formatHour(hour) };
 });
@@ -59,7 +59,7 @@ export function ReminderControls(): ReactElement {
         />
       )}
       {(status === 'denied' || status === 'unrequested') && (
-        <Button
+        <FilledButton
           label={isBlocked ? 'Open phone settings' : 'Allow notifications'}
           onPress={allowNotifications}
         />

@@ -10,7 +10,7 @@ import { useCameraPermission } from '../../hooks/scan/useCameraPermission';
 import type { ScanRequest, ScanSession } from '../../hooks/scan/useScanSession';
 import type { CameraHandle } from '../../services/device/camera';
 import { DARK_THEME, GUTTER, RADIUS, SPACING } from '../../styles/theme';
-import { Button } from '../buttons/Button';
+import { FilledButton } from '../buttons/FilledButton';
 import { MediaScreen } from '../layout/MediaScreen';
 import { ErrorNotice } from '../ui/Notice';
 import { Text } from '../ui/Text';
@@ -95,7 +95,7 @@ export function CameraStep({
       <View style={styles.overlay}>
         <ErrorNotice message={session.errorMessage} />
         {session.pageCount > 0 ? (
-          <Button
+          <FilledButton
             icon="check"
             label={`Done · ${formatCount(session.pageCount, 'page')}`}
             onPress={session.finishScan}

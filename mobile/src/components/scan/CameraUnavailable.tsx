@@ -5,7 +5,7 @@ import { useServices } from '../../hooks/core/contexts';
 import { usePendingAction } from '../../hooks/core/usePendingAction';
 import type { ScanSession } from '../../hooks/scan/useScanSession';
 import { GUTTER } from '../../styles/theme';
-import { Button } from '../buttons/Button';
+import { FilledButton } from '../buttons/FilledButton';
 import { EmptyState } from '../data/EmptyState';
 import { MediaScreen } from '../layout/MediaScreen';
 import { ErrorNotice } from '../ui/Notice';
@@ -44,8 +44,8 @@ export function CameraUnavailable({
       footer={
         <>
           <ErrorNotice message={session.errorMessage ?? openSettings.errorMessage} />
-          {isDenied && <Button label="Open Settings" onPress={openSettings.startAction} />}
-          <Button
+          {isDenied && <FilledButton label="Open Settings" onPress={openSettings.startAction} />}
+          <FilledButton
             variant="secondary"
             icon="image-outline"
             label="Choose from library"

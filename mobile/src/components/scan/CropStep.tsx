@@ -6,7 +6,7 @@ import { useLayoutSize } from '../../hooks/core/useLayoutSize';
 import type { ScanSession } from '../../hooks/scan/useScanSession';
 import type { LocalImage } from '../../services/device/imageProcessor';
 import { FULL_SELECTION, rotateSelection } from '../../services/scan/cropGeometry';
-import { Button } from '../buttons/Button';
+import { FilledButton } from '../buttons/FilledButton';
 import { Columns } from '../layout/Columns';
 import { MediaScreen } from '../layout/MediaScreen';
 import { ErrorNotice } from '../ui/Notice';
@@ -35,7 +35,7 @@ export function CropStep({ photo, session }: CropStepProps): ReactElement {
         <>
           <ErrorNotice message={session.errorMessage} />
           <Columns>
-            <Button
+            <FilledButton
               variant="secondary"
               icon={isLastPhoto ? 'camera-retake-outline' : 'close'}
               label={isLastPhoto ? 'Retake' : 'Skip photo'}
@@ -43,7 +43,7 @@ export function CropStep({ photo, session }: CropStepProps): ReactElement {
               onPress={session.discardPhoto}
             />
             {isLastPhoto && session.canAddPage && (
-              <Button
+              <FilledButton
                 variant="secondary"
                 icon="plus"
                 label="Add page"
@@ -52,7 +52,7 @@ export function CropStep({ photo, session }: CropStepProps): ReactElement {
               />
             )}
           </Columns>
-          <Button
+          <FilledButton
             label={isLastPhoto ? 'Use photo' : 'Next photo'}
             isPending={isBusy}
             onPress={() => session.acceptPhoto(selection, isLastPhoto)}

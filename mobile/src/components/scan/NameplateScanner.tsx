@@ -8,7 +8,7 @@ import { useServices } from '../../hooks/core/contexts';
 import type { ItemFormController } from '../../hooks/items/useItemForm';
 import type { ScannedPage } from '../../services/scan/scannedPages';
 import { USER_EDIT_OPTIONS } from '../../utils/formValues';
-import { Button } from '../buttons/Button';
+import { FilledButton } from '../buttons/FilledButton';
 
 function describeResult({ model, serial }: NameplateFields): string {
   return model || serial
@@ -51,7 +51,7 @@ export function NameplateScanner({ form }: Pick<ItemFormController, 'form'>): Re
           />
         </>
       )}
-      <Button
+      <FilledButton
         variant="secondary"
         icon="line-scan"
         label="Scan model and serial"

@@ -6,7 +6,7 @@ import { useFeedback } from '../../hooks/core/contexts';
 import { useRecordMap } from '../../hooks/core/useOpenHome';
 import type { TaskFormController } from '../../hooks/tasks/useTaskForm';
 import { formatIntegerInput, USER_EDIT_OPTIONS } from '../../utils/formValues';
-import { Button } from '../buttons/Button';
+import { FilledButton } from '../buttons/FilledButton';
 
 /** Fills the task form from a QR code. An item's label links that item. */
 export function TaskQrButton({ form }: Pick<TaskFormController, 'form'>): ReactElement {
@@ -43,7 +43,7 @@ export function TaskQrButton({ form }: Pick<TaskFormController, 'form'>): ReactE
 
   return (
     <>
-      <Button
+      <FilledButton
         variant="secondary"
         icon="qrcode-scan"
         label="Scan QR"

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { ServiceEventRow } from './ServiceEventRow';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
-import { Button } from '../buttons/Button';
+import { FilledButton } from '../buttons/FilledButton';
 import { RowCard } from '../data/Card';
 
 interface LoggedServiceProps {
@@ -19,7 +19,7 @@ export function LoggedService({ event, initialFields }: LoggedServiceProps): Rea
       <ServiceEventRow event={event} />
     </RowCard>
   ) : (
-    <Button
+    <FilledButton
       icon="wrench"
       label="Log service"
       onPress={() => navigation.navigate('ServiceEventForm', { initialFields })}

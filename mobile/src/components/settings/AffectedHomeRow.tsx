@@ -4,8 +4,8 @@ import type { AffectedHome, HomeOutcome } from '../../hooks/settings/useAccountD
 import { getHomeAppearance } from '../../styles/appearance';
 import { ListRow } from '../data/ListRow';
 import { OptionSheet } from '../dialogs/OptionSheet';
-import { Badge } from '../ui/Badge';
 import { IconTile } from '../ui/IconTile';
+import { TextBadge } from '../ui/TextBadge';
 
 interface AffectedHomeRowProps extends AffectedHome {
   onChoose: (outcome: HomeOutcome) => void;
@@ -49,7 +49,7 @@ export function AffectedHomeRow({
         leading={<IconTile {...getHomeAppearance(home)} />}
         title={home.name}
         subtitle={describeOutcome(outcome)}
-        value={!outcome && <Badge label="Choose" tone="warning" />}
+        value={!outcome && <TextBadge label="Choose" tone="warning" />}
         hasChevron={isShared}
         onPress={isShared ? () => setIsSheetOpen(true) : undefined}
       />

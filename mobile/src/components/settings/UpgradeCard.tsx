@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { usePurchase } from '../../hooks/settings/usePurchase';
 import type { BillingService } from '../../services/billing/billingService';
 import { formatByteCount } from '../../utils/formatByteCount';
-import { Button } from '../buttons/Button';
+import { FilledButton } from '../buttons/FilledButton';
 import { PromptCard } from '../data/PromptCard';
 import { ActionErrorNotice, Notice } from '../ui/Notice';
 
@@ -38,7 +38,7 @@ export function UpgradeCard({
         />
       )}
       <ActionErrorNotice action={purchase} />
-      <Button
+      <FilledButton
         label={`Upgrade to ${PLAN_LABELS[planId]}`}
         isPending={purchase.isPending}
         onPress={purchase.startAction}

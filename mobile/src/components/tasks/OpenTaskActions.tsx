@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useCompleteTask } from '../../hooks/tasks/useCompleteTask';
 import { useSkipTask } from '../../hooks/tasks/useSkipTask';
-import { Button } from '../buttons/Button';
+import { FilledButton } from '../buttons/FilledButton';
 import { Columns } from '../layout/Columns';
 
 /** The buttons of an open task's detail. Each one leaves the screen. */
@@ -25,9 +25,13 @@ export function OpenTaskActions({ task }: { task: Task }): ReactElement {
 
   return (
     <Columns>
-      <Button icon="check" label="Mark done" onPress={() => completeTask(task, leaveScreen)} />
+      <FilledButton
+        icon="check"
+        label="Mark done"
+        onPress={() => completeTask(task, leaveScreen)}
+      />
       {isRecurring(task) && (
-        <Button
+        <FilledButton
           variant="secondary"
           icon="debug-step-over"
           label="Skip once"

@@ -11,8 +11,8 @@ import { RADIUS, SPACING, TOUCH_TARGET } from '../../styles/theme';
 import { useAppTheme } from '../../styles/themedStyles';
 import { buildDueBadge } from '../../utils/taskLabels';
 import { ListRow } from '../data/ListRow';
-import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
+import { TextBadge } from '../ui/TextBadge';
 import { Touchable } from '../ui/Touchable';
 
 export const TaskRow = memo(function TaskRow({ task }: { task: Task }): ReactElement {
@@ -47,7 +47,7 @@ export const TaskRow = memo(function TaskRow({ task }: { task: Task }): ReactEle
       title={task.title}
       subtitleIcon={recurrence ? 'repeat' : undefined}
       subtitle={joinParts([recurrence, assigneeName ?? contractor?.name ?? item?.name])}
-      value={badge && <Badge {...badge} />}
+      value={badge && <TextBadge {...badge} />}
       onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
     />
   );

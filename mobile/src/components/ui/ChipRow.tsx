@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip } from './Chip';
 import { GUTTER, SPACING } from '../../styles/theme';
-import type { Option } from '../../utils/options';
+import type { LabeledOption } from '../../utils/options';
 
 interface ChipRowProps {
   /** Wraps onto more lines. By default the row scrolls from one screen edge to the other. */
@@ -48,7 +48,7 @@ export function SuggestionChips({
 
 interface ChoiceChipsProps<Value> {
   label: string;
-  options: Option<Value>[];
+  options: LabeledOption<Value>[];
   value: Value;
   onChange: (value: Value) => void;
   isWrapping?: boolean;

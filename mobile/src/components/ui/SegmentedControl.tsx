@@ -4,10 +4,10 @@ import { Pressable, View } from 'react-native';
 import { Text } from './Text';
 import { RADIUS, SHADOWS, SPACING, TOUCH_TARGET } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/themedStyles';
-import type { Option } from '../../utils/options';
+import type { LabeledOption } from '../../utils/options';
 
 interface SegmentedControlProps<Value extends string> {
-  options: Option<Value>[];
+  options: LabeledOption<Value>[];
   value: Value;
   onChange: (value: Value) => void;
 }

@@ -9,7 +9,7 @@ import {
 import { useMemo, useState } from 'react';
 
 import type { ListGroup } from '../../components/data/GroupedList';
-import type { Option } from '../../utils/options';
+import type { LabeledOption } from '../../utils/options';
 import { useHomeState } from '../core/useOpenHome';
 
 const GROUP_TITLES: Record<SearchTable, string> = {
@@ -29,7 +29,7 @@ interface Search {
   terms: string[];
   groups: ListGroup<SearchResult>[];
   /** Empty unless several tables have results. The value null shows all of them. */
-  tableOptions: Option<SearchTable | null>[];
+  tableOptions: LabeledOption<SearchTable | null>[];
   table: SearchTable | null;
   setTable: (table: SearchTable | null) => void;
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 
 import { AuthCardScreen } from '../../components/auth/AuthCardScreen';
-import { Button } from '../../components/buttons/Button';
+import { FilledButton } from '../../components/buttons/FilledButton';
 import { TextField } from '../../components/form/TextField';
 import { ActionErrorNotice } from '../../components/ui/Notice';
 import { useEmailCodeForm } from '../../hooks/auth/useEmailCodeForm';
@@ -38,13 +38,13 @@ export function EmailCodeScreen({ navigation, route }: RouteProps<'EmailCode'>):
           autoFocus
         />
         <ActionErrorNotice action={submission} />
-        <Button
+        <FilledButton
           label="Continue"
           isPending={submission.isPending}
           onPress={submission.startAction}
         />
         <ActionErrorNotice action={resending} />
-        <Button
+        <FilledButton
           variant="secondary"
           icon="email-outline"
           label="Send a new code"

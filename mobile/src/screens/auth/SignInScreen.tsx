@@ -3,7 +3,7 @@ import { FormProvider } from 'react-hook-form';
 
 import { AuthCardScreen } from '../../components/auth/AuthCardScreen';
 import { ForgotPasswordButton } from '../../components/auth/ForgotPasswordButton';
-import { Button } from '../../components/buttons/Button';
+import { FilledButton } from '../../components/buttons/FilledButton';
 import { EmailField } from '../../components/form/EmailField';
 import { PasswordField } from '../../components/form/PasswordField';
 import { ActionErrorNotice, Notice } from '../../components/ui/Notice';
@@ -47,12 +47,12 @@ export function SignInScreen({ navigation }: RouteProps<'SignIn'>): ReactElement
           onPress={() => startSignIn('passwordReset')}
         />
         <ActionErrorNotice action={submission} />
-        <Button
+        <FilledButton
           label="Sign in"
           isPending={pendingMethod === 'password'}
           onPress={() => startSignIn('password')}
         />
-        <Button
+        <FilledButton
           variant="secondary"
           icon="email-outline"
           label="Email me a sign-in link"

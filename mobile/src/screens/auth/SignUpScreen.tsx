@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 
 import { AuthCardScreen } from '../../components/auth/AuthCardScreen';
-import { Button } from '../../components/buttons/Button';
+import { FilledButton } from '../../components/buttons/FilledButton';
 import { EmailField } from '../../components/form/EmailField';
 import { PasswordField } from '../../components/form/PasswordField';
 import { TextField } from '../../components/form/TextField';
@@ -44,7 +44,7 @@ export function SignUpScreen({ navigation, route }: RouteProps<'SignUp'>): React
           onSubmitEditing={submission.startAction}
         />
         <ActionErrorNotice action={submission} />
-        <Button
+        <FilledButton
           label="Create account"
           isPending={submission.isPending}
           onPress={submission.startAction}

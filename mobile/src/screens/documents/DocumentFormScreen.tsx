@@ -27,10 +27,10 @@ import { getDefaultTitle, useDocumentForm } from '../../hooks/documents/useDocum
 import type { RouteProps } from '../../navigation/routes';
 import { DOCUMENT_GROUPS } from '../../utils/documentLabels';
 import { USER_EDIT_OPTIONS } from '../../utils/formValues';
-import { buildOptions, type Option } from '../../utils/options';
+import { buildOptions, type LabeledOption } from '../../utils/options';
 
 /** `initialType` comes first, so that it is visible without scrolling. */
-function buildTypeOptions(initialType: DocumentType): Option<DocumentType>[] {
+function buildTypeOptions(initialType: DocumentType): LabeledOption<DocumentType>[] {
   const types = new Set([initialType, ...DOCUMENT_GROUPS.map((group) => group.value)]);
   return buildOptions([...types], DOCUMENT_TYPE_LABELS);
 }

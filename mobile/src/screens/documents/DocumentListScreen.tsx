@@ -22,7 +22,7 @@ export function DocumentListScreen(): ReactElement {
   const scanDocument = (): void => navigation.navigate('Scan', { type });
   const addPdf = (): void => pickPdf({ type });
 
-  function clearFilters(): void {
+  function showAllDocuments(): void {
     list.setQuery('');
     list.setType(null);
   }
@@ -75,7 +75,11 @@ export function DocumentListScreen(): ReactElement {
             icon="magnify"
             title="No matching documents"
             message="Try another word or type."
-            action={{ variant: 'secondary', label: 'Show all documents', onPress: clearFilters }}
+            action={{
+              variant: 'secondary',
+              label: 'Show all documents',
+              onPress: showAllDocuments,
+            }}
           />
         }
       />

@@ -14,8 +14,8 @@ import { DeletedRecordScreen } from '../../components/layout/DeletedRecordScreen
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { ServiceEventRow } from '../../components/service-events/ServiceEventRow';
-import { Badge } from '../../components/ui/Badge';
 import { IconTile } from '../../components/ui/IconTile';
+import { TextBadge } from '../../components/ui/TextBadge';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useRecord } from '../../hooks/core/useOpenHome';
 import { useDeleteRecord } from '../../hooks/core/useRecordActions';
@@ -51,7 +51,7 @@ function ExpenseDetail({ expense }: { expense: Expense }): ReactElement {
         <View style={styles.summary}>
           <IconTile {...appearance} size={64} />
           <DisplayAmount cents={expense.amountCents} />
-          <Badge label={EXPENSE_CATEGORY_LABELS[expense.category]} tone={appearance.tone} />
+          <TextBadge label={EXPENSE_CATEGORY_LABELS[expense.category]} tone={appearance.tone} />
         </View>
         <FactList
           facts={[

@@ -9,11 +9,11 @@ import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useExpenseExport } from '../../hooks/expenses/useExpenseExport';
 import { useExpenseList } from '../../hooks/expenses/useExpenseList';
 import { GUTTER, SPACING } from '../../styles/theme';
-import type { Option } from '../../utils/options';
+import type { LabeledOption } from '../../utils/options';
 
 type ExpenseView = 'expenses' | 'costBasis';
 
-const VIEW_OPTIONS: Option<ExpenseView>[] = [
+const VIEW_OPTIONS: LabeledOption<ExpenseView>[] = [
   { value: 'expenses', label: 'Expenses' },
   { value: 'costBasis', label: 'Cost basis' },
 ];

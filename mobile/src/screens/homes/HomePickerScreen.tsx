@@ -2,7 +2,7 @@ import type { HomeState } from '@gable/domain';
 import type { ReactElement } from 'react';
 
 import { ConfirmEmailCard } from '../../components/auth/ConfirmEmailCard';
-import { Button } from '../../components/buttons/Button';
+import { FilledButton } from '../../components/buttons/FilledButton';
 import type { IconButtonProps } from '../../components/buttons/IconButton';
 import { RowCard } from '../../components/data/Card';
 import { EmptyState } from '../../components/data/EmptyState';
@@ -58,12 +58,12 @@ export function HomePickerScreen({ navigation }: RouteProps<'HomePicker'>): Reac
       }
       footer={
         <Columns weights={[9, 8]}>
-          <Button
+          <FilledButton
             icon="home-plus"
             label="Add property"
             onPress={() => navigation.navigate('PropertyForm', {})}
           />
-          <Button
+          <FilledButton
             variant="secondary"
             icon="car"
             label="Add car"

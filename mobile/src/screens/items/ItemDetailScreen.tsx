@@ -1,7 +1,7 @@
 import { formatAmount, formatDate, type Item } from '@gable/domain';
 import type { ReactElement } from 'react';
 
-import { Button } from '../../components/buttons/Button';
+import { FilledButton } from '../../components/buttons/FilledButton';
 import { TextButton } from '../../components/buttons/TextButton';
 import { RowCard } from '../../components/data/Card';
 import { EmptyRow } from '../../components/data/EmptyRow';
@@ -66,12 +66,12 @@ function ItemDetail({ item }: { item: Item }): ReactElement {
           badges={[buildCategoryBadge(item), buildWarrantyBadge(item, today)]}
         />
         <Columns>
-          <Button
+          <FilledButton
             icon="wrench"
             label="Log service"
             onPress={() => navigation.navigate('ServiceEventForm', { initialFields: { itemId } })}
           />
-          <Button
+          <FilledButton
             variant="secondary"
             icon="plus"
             label="Add part"
@@ -95,7 +95,7 @@ function ItemDetail({ item }: { item: Item }): ReactElement {
           ]}
         />
         {!parentItem && !item.model && !item.serial && item.purchasePriceCents === null && (
-          <Button
+          <FilledButton
             variant="secondary"
             icon="pencil-outline"
             label="Add model, serial or price"

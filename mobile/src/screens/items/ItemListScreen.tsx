@@ -21,9 +21,9 @@ import { SearchField } from '../../components/ui/SearchField';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useCurrency } from '../../hooks/core/useOpenHome';
 import { type ItemSortOrder, useItemList } from '../../hooks/items/useItemList';
-import { buildOptions, type Option } from '../../utils/options';
+import { buildOptions, type LabeledOption } from '../../utils/options';
 
-const CATEGORY_OPTIONS: Option<ItemCategory | null>[] = [
+const CATEGORY_OPTIONS: LabeledOption<ItemCategory | null>[] = [
   { value: null, label: 'All' },
   ...buildOptions(ITEM_CATEGORIES, {
     appliance: 'Appliances',
@@ -36,7 +36,7 @@ const CATEGORY_OPTIONS: Option<ItemCategory | null>[] = [
   }),
 ];
 
-const SORT_OPTIONS: Option<ItemSortOrder>[] = [
+const SORT_OPTIONS: LabeledOption<ItemSortOrder>[] = [
   { value: 'location', label: 'Location' },
   { value: 'name', label: 'Name' },
   { value: 'value', label: 'Highest value' },
@@ -50,12 +50,12 @@ export function ItemListScreen(): ReactElement {
   const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
   const addItem = (): void => navigation.navigate('ItemForm', {});
 
-  function clearFilters(): void {
+  function showAllItems(): void {
     list.setQuery('');
     list.setCategory(null);
   }
 
-  function renderItem(item: Item): ReactElement {
+  function renderItemRow(item: Item): ReactElement {
     return (
       <ItemListRow
         item={item}
@@ -94,7 +94,7 @@ export function ItemListScreen(): ReactElement {
     >
       <GroupedList
         groups={list.groups}
-        renderRow={renderItem}
+        renderRow={renderItemRow}
         header={
           <>
             <SearchField
@@ -126,7 +126,7 @@ export function ItemListScreen(): ReactElement {
             icon="magnify"
             title="No matching items"
             message="Try another word or category."
-            action={{ variant: 'secondary', label: 'Show all items', onPress: clearFilters }}
+            action={{ variant: 'secondary', label: 'Show all items', onPress: showAllItems }}
           />
         }
       />

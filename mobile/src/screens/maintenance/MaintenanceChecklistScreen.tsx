@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '../../components/buttons/Button';
+import { FilledButton } from '../../components/buttons/FilledButton';
 import { Section } from '../../components/data/Section';
 import { RecordListScreen } from '../../components/layout/RecordListScreen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
@@ -25,7 +25,7 @@ export function MaintenanceChecklistScreen(): ReactElement {
       title="Suggested maintenance"
       isModal
       footer={
-        <Button
+        <FilledButton
           label={hasSelection ? `Review ${entryNames.length} selected` : 'Review'}
           isDisabled={!hasSelection}
           onPress={() => navigation.navigate('MaintenanceReview', { entryNames })}

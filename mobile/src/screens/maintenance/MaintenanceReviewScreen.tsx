@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '../../components/buttons/Button';
+import { FilledButton } from '../../components/buttons/FilledButton';
 import { EmptyState } from '../../components/data/EmptyState';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { StackScreen } from '../../components/layout/StackScreen';
@@ -36,7 +36,7 @@ export function MaintenanceReviewScreen({
       footer={
         <>
           <ActionErrorNotice action={submission} />
-          <Button
+          <FilledButton
             label={`Add ${summary || 'tasks'}`}
             isDisabled={summary === ''}
             isPending={submission.isPending}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ConfirmEmailCard } from '../../components/auth/ConfirmEmailCard';
-import { Button } from '../../components/buttons/Button';
+import { FilledButton } from '../../components/buttons/FilledButton';
 import { RowCard } from '../../components/data/Card';
 import { EmptyRow } from '../../components/data/EmptyRow';
 import { EmptyState } from '../../components/data/EmptyState';
@@ -41,7 +41,7 @@ export function MembersScreen({ navigation }: RouteProps<'Members'>): ReactEleme
       title="Members"
       footer={
         isEmailConfirmed && (
-          <Button
+          <FilledButton
             icon="account-plus"
             label="Invite someone"
             onPress={() => navigation.navigate('InviteForm')}

@@ -1,7 +1,7 @@
 import { formatAmount, formatShortDate, isProjectClosed, type Project } from '@gable/domain';
 import { type ReactElement, useState } from 'react';
 
-import { Button } from '../../components/buttons/Button';
+import { FilledButton } from '../../components/buttons/FilledButton';
 import { TextButton } from '../../components/buttons/TextButton';
 import { ContractorCard } from '../../components/contractors/ContractorCard';
 import { Card } from '../../components/data/Card';
@@ -57,14 +57,14 @@ function ProjectDetail({ project }: { project: Project }): ReactElement {
           <ActionErrorNotice action={share.revocation} />
           <Columns weights={[3, 4]}>
             {isScheduled && (
-              <Button
+              <FilledButton
                 variant="secondary"
                 icon={isNarrow ? undefined : 'check'}
                 label="Mark done"
                 onPress={() => closeProject('done')}
               />
             )}
-            <Button
+            <FilledButton
               variant={isProjectClosed(status) ? 'secondary' : 'primary'}
               icon="export-variant"
               label="Share with pro"

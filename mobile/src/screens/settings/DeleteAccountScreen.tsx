@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
-import { Button } from '../../components/buttons/Button';
+import { FilledButton } from '../../components/buttons/FilledButton';
 import { RowCard } from '../../components/data/Card';
 import { Section } from '../../components/data/Section';
 import { RequestDialog } from '../../components/dialogs/RequestDialog';
@@ -25,7 +25,7 @@ export function DeleteAccountScreen(): ReactElement {
     <StackScreen
       title="Delete account"
       footer={
-        <Button
+        <FilledButton
           variant="danger"
           label="Delete my account"
           isDisabled={needsChoice}

@@ -2,7 +2,7 @@ import { MIN_PASSWORD_LENGTH } from '@gable/domain';
 import type { ReactElement } from 'react';
 
 import { ForgotPasswordButton } from '../../components/auth/ForgotPasswordButton';
-import { Button } from '../../components/buttons/Button';
+import { FilledButton } from '../../components/buttons/FilledButton';
 import { FormScreen } from '../../components/form/FormScreen';
 import { PasswordField } from '../../components/form/PasswordField';
 import { ActionErrorNotice, Notice } from '../../components/ui/Notice';
@@ -54,7 +54,7 @@ export function PasswordFormScreen({ route }: RouteProps<'PasswordForm'>): React
       />
       <ActionErrorNotice action={codeRequest} />
       {isResetExpired && (
-        <Button
+        <FilledButton
           variant="secondary"
           icon="email-outline"
           label="Send a new code"

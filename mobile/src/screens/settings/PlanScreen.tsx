@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '../../components/buttons/Button';
+import { FilledButton } from '../../components/buttons/FilledButton';
 import { ServerDataFallback } from '../../components/data/ServerDataFallback';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { StackScreen } from '../../components/layout/StackScreen';
@@ -42,7 +42,7 @@ export function PlanScreen(): ReactElement {
               />
             ))}
             <ActionErrorNotice action={restoring} />
-            <Button
+            <FilledButton
               variant="secondary"
               icon="refresh"
               label={billing.canPurchase ? 'Restore purchases' : 'Check my plan again'}

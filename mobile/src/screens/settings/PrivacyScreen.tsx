@@ -1,7 +1,7 @@
 import { PRIVACY_SECTIONS } from '@gable/domain';
 import type { ReactElement } from 'react';
 
-import { Button } from '../../components/buttons/Button';
+import { FilledButton } from '../../components/buttons/FilledButton';
 import { Section } from '../../components/data/Section';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { StackScreen } from '../../components/layout/StackScreen';
@@ -25,7 +25,7 @@ export function PrivacyScreen(): ReactElement {
             ))}
           </Section>
         ))}
-        <Button
+        <FilledButton
           variant="secondary"
           icon="open-in-new"
           label="Open in browser"

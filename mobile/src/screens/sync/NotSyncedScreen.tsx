@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/buttons/Button';
+import { FilledButton } from '../../components/buttons/FilledButton';
 import { Card } from '../../components/data/Card';
 import { EmptyState } from '../../components/data/EmptyState';
 import { VirtualList } from '../../components/data/VirtualList';
@@ -61,14 +61,14 @@ function RejectedGroupCard({
         </View>
         <Notice icon="alert-circle-outline" tone="danger" message={reason} />
         <Columns>
-          <Button
+          <FilledButton
             variant="secondary"
             label="Discard"
             accessibilityLabel={`Discard ${title}`}
             onPress={onDiscard}
           />
           {onRetry && (
-            <Button label="Retry" accessibilityLabel={`Retry ${title}`} onPress={onRetry} />
+            <FilledButton label="Retry" accessibilityLabel={`Retry ${title}`} onPress={onRetry} />
           )}
         </Columns>
       </Card>

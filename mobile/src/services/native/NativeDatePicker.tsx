@@ -3,7 +3,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { Platform, ScrollView, StyleSheet } from 'react-native';
 
-import { Button } from '../../components/buttons/Button';
+import { FilledButton } from '../../components/buttons/FilledButton';
 import { Sheet } from '../../components/dialogs/Sheet';
 import { GUTTER } from '../../styles/theme';
 import { useAppTheme } from '../../styles/themedStyles';
@@ -33,7 +33,7 @@ function CalendarSheet({
           themeVariant={dark ? 'dark' : 'light'}
         />
       </ScrollView>
-      <Button label="Done" onPress={() => onConfirm(toCalendarDate(instant))} />
+      <FilledButton label="Done" onPress={() => onConfirm(toCalendarDate(instant))} />
     </Sheet>
   );
 }

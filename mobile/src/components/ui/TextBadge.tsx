@@ -5,12 +5,12 @@ import { Text } from './Text';
 import { RADIUS, SPACING, type Tone } from '../../styles/theme';
 import { useAppTheme } from '../../styles/themedStyles';
 
-export interface BadgeProps {
+export interface TextBadgeProps {
   label: string;
   tone: Tone;
 }
 
-export function Badge({ label, tone }: BadgeProps): ReactElement {
+export function TextBadge({ label, tone }: TextBadgeProps): ReactElement {
   const backgroundColor = useAppTheme().tones[tone].tint;
   return (
     <View style={[styles.badge, { backgroundColor }]}>

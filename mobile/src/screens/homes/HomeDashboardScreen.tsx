@@ -13,7 +13,7 @@ import { CarSummaryCard } from '../../components/odometer/CarSummaryCard';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useHome } from '../../hooks/core/useOpenHome';
 
-export function DashboardScreen(): ReactElement {
+export function HomeDashboardScreen(): ReactElement {
   const navigation = useAppNavigation();
   const home = useHome();
 

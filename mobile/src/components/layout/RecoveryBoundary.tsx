@@ -2,20 +2,20 @@ import { Component, type ReactNode } from 'react';
 
 import { RecoveryScreen } from './RecoveryScreen';
 
-interface ErrorBoundaryProps {
+interface RecoveryBoundaryProps {
   onError: (error: unknown) => void;
   children: ReactNode;
 }
 
-interface ErrorBoundaryState {
+interface RecoveryBoundaryState {
   hasError: boolean;
 }
 
 /** After a render error, offers to mount the screens again. Stores and sync live outside it. */
-export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
-  override state: ErrorBoundaryState = { hasError: false };
+export class RecoveryBoundary extends Component<RecoveryBoundaryProps, RecoveryBoundaryState> {
+  override state: RecoveryBoundaryState = { hasError: false };
 
-  static getDerivedStateFromError(): ErrorBoundaryState {
+  static getDerivedStateFromError(): RecoveryBoundaryState {
     return { hasError: true };
   }
 

@@ -10,7 +10,7 @@ import { ProjectsMenuRow } from '../../components/projects/ProjectsMenuRow';
 import { useSignOut } from '../../hooks/auth/useSignOut';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 
-export function MoreScreen(): ReactElement {
+export function MoreMenuScreen(): ReactElement {
   const navigation = useAppNavigation();
   const signOut = useSignOut();
 

@@ -10,7 +10,7 @@ import { Touchable } from '../ui/Touchable';
 
 type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'dangerSecondary';
 
-export interface ButtonProps {
+export interface FilledButtonProps {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;
@@ -33,7 +33,7 @@ function getButtonColors(
   }[variant];
 }
 
-export function Button({
+export function FilledButton({
   label,
   onPress,
   variant = 'primary',
@@ -41,7 +41,7 @@ export function Button({
   accessibilityLabel,
   isPending = false,
   isDisabled = false,
-}: ButtonProps): ReactElement {
+}: FilledButtonProps): ReactElement {
   const { backgroundColor, color } = getButtonColors(useAppTheme(), variant);
   return (
     <Touchable
