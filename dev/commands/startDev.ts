@@ -35,7 +35,7 @@ async function startDev(): Promise<void> {
   const server = await buildDevServer({
     databaseUrl,
     publicUrl: `http://${lanAddress}:${PORT}`,
-    // One directory for each database, because the server deletes files that its database lacks.
+    // One directory for each database, so that two databases never share files.
     storageDirectory: path.join(
       import.meta.dirname,
       '../../.dev-data',

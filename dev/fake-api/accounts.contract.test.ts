@@ -2,20 +2,16 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
-import { FakeApi } from './FakeApi';
 import { createConfirmedUser, createHousehold, signInOnTablet } from '../testing/households';
 import { readMagicLink, requestMagicLink } from '../testing/mail';
-import { setUpTestServer } from '../testing/setUpTestServer';
+import { setUpContractTransports } from '../testing/setUpContractTransports';
 import { TestHome } from '../testing/TestHome';
 import { TEST_PASSWORD, TestUser } from '../testing/TestUser';
 
-const testServer = await setUpTestServer();
+const transports = await setUpContractTransports();
 const NEW_PASSWORD = 'a new password';
 
-describe.each([
-  ['the server', testServer.transport],
-  ['the fake', new FakeApi()],
-])('%s', (_name, transport) => {
+describe.each(transports)('%s', (_name, transport) => {
   function redeemLink(body) {
     return transport.sendRequest({ method: 'POST', path: '/auth/magic/redeem', body });
   }
@@ -54,7 +50,7 @@ describe.each([
       expect((await redeemLink({ email: profile.email, code })).body.profile).toEqual(profile);
     });
 
-    it('works once', async () => {
+    it('is redeemed by only one of two concurrent requests', async () => {
       const { token } = await requestMagicLink(transport, `${randomUUID()}@example.com`);
 
       const responses = await Promise.all([redeemLink({ token }), redeemLink({ token })]);
@@ -202,14 +198,22 @@ describe.each([
   });
 
   describe('a deleted account', () => {
-    it('refuses its password and its second phone', async () => {
+    it('refuses its password', async () => {
       const user = await TestUser.signUp(transport);
-      const tablet = await signInOnTablet(transport, user);
       await user.createHome();
 
       await user.sendRequest('DELETE', '/me');
 
-      expect([await getLoginStatus(user), await getSessionStatus(tablet)]).toEqual([401, 401]);
+      expect(await getLoginStatus(user)).toBe(401);
+    });
+
+    it('refuses the session of its second device', async () => {
+      const user = await TestUser.signUp(transport);
+      const tablet = await signInOnTablet(transport, user);
+
+      await user.sendRequest('DELETE', '/me');
+
+      expect(await getSessionStatus(tablet)).toBe(401);
     });
 
     it('refuses its unused sign-in link', async () => {

@@ -25,9 +25,13 @@ export function setPassword(user: FakeUser, password: string | null): void {
   user.profile = { ...user.profile, hasPassword: password !== null };
 }
 
-export function revokeSessions(state: FakeState, user: FakeUser, keptToken?: string | null): void {
+export function revokeSessions(
+  state: FakeState,
+  user: FakeUser,
+  excludedToken?: string | null,
+): void {
   for (const [token, tokenUser] of state.userByToken) {
-    if (tokenUser === user && token !== keptToken) state.userByToken.delete(token);
+    if (tokenUser === user && token !== excludedToken) state.userByToken.delete(token);
   }
 }
 

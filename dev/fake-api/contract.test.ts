@@ -3,20 +3,16 @@ import { randomUUID } from 'node:crypto';
 import { buildCreateEdit, buildUpdateEdit } from '@gable/domain';
 import { describe, expect, it } from 'vitest';
 
-import { FakeApi } from './FakeApi';
-import { setUpTestServer } from '../testing/setUpTestServer';
+import { setUpContractTransports } from '../testing/setUpContractTransports';
 import { createOwnerWithHome, HOUSE_FIELDS, TEST_PASSWORD, TestUser } from '../testing/TestUser';
 
-const testServer = await setUpTestServer();
+const transports = await setUpContractTransports();
 
 function assignId(edit) {
   return { ...edit, id: randomUUID() };
 }
 
-describe.each([
-  ['the server', testServer.transport],
-  ['the fake', new FakeApi()],
-])('%s', (_name, transport) => {
+describe.each(transports)('%s', (_name, transport) => {
   function logIn(email, password) {
     return transport.sendRequest({
       method: 'POST',
@@ -104,7 +100,7 @@ describe.each([
     expect(await home.fetchRecords('items')).toMatchObject([{ name: 'Second' }]);
   });
 
-  it('rejects a replayed mutation again after its cause is gone', async () => {
+  it('rejects a replayed mutation again after its record is created', async () => {
     const { home } = await createOwnerWithHome(transport);
     const itemId = randomUUID();
     const rename = assignId(buildUpdateEdit('items', itemId, { name: 'Older' }));

@@ -1,24 +1,18 @@
 import { MAX_PAGE_BYTES, MAX_PAGE_COUNT, MAX_PDF_BYTES } from '@gable/domain';
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
-import { FakeApi } from './FakeApi';
-import { removeFakeApiFiles } from './FakeFileStorage';
 import { buildPdf } from '../testing/buildPdf';
 import { SAMPLE_JPEG } from '../testing/sampleFiles';
-import { setUpTestServer } from '../testing/setUpTestServer';
+import { setUpContractTransports } from '../testing/setUpContractTransports';
 import { createOwnerWithHome, TestUser } from '../testing/TestUser';
 
-const testServer = await setUpTestServer();
-afterAll(removeFakeApiFiles);
+const transports = await setUpContractTransports();
 
 function padBytes(bytes, byteCount) {
   return Buffer.concat([Buffer.from(bytes)], byteCount);
 }
 
-describe.each([
-  ['the server', testServer.transport],
-  ['the fake', new FakeApi()],
-])('%s', (_name, transport) => {
+describe.each(transports)('%s', (_name, transport) => {
   let user, home, documentId;
 
   beforeAll(async () => {
@@ -60,7 +54,7 @@ describe.each([
     expect((await fetchDocument()).pageKeys).toEqual([key]);
   });
 
-  it('does not bring a removed page back when its upload is replayed', async () => {
+  it('does not recreate a removed page when its upload is replayed', async () => {
     const key = await home.addFile(documentId, 'page', SAMPLE_JPEG, 'upload-1');
     await user.sendRequest('DELETE', `/pages/${key}`);
 
@@ -82,15 +76,18 @@ describe.each([
     expect((await fetchDocument()).pageKeys).toHaveLength(MAX_PAGE_COUNT);
   });
 
-  it.each([
+  describe.each([
     ['page', SAMPLE_JPEG, MAX_PAGE_BYTES],
     ['pdf', '%PDF-1.7', MAX_PDF_BYTES],
-  ])('accepts a %s at its size limit, and refuses one more byte', async (kind, bytes, limit) => {
-    await home.addFile(documentId, kind, padBytes(bytes, limit));
+  ])('the size limit of a %s', (kind, bytes, limit) => {
+    it('accepts a file at the limit', async () => {
+      await expect(home.addFile(documentId, kind, padBytes(bytes, limit))).resolves.toBeDefined();
+    });
 
-    await expect(home.addFile(documentId, kind, padBytes(bytes, limit + 1))).rejects.toMatchObject({
-      status: 413,
-      code: `${kind}_too_large`,
+    it('refuses one more byte', async () => {
+      await expect(
+        home.addFile(documentId, kind, padBytes(bytes, limit + 1)),
+      ).rejects.toMatchObject({ status: 413, code: `${kind}_too_large` });
     });
   });
 

@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  addCallerRole,
   applyMutationBatch,
   buildNewHome,
   type ChangesPage,
   createHomeState,
-  type Home,
   type HomeState,
-  type HomeWithRole,
   idSchema,
   listMutationResults,
   mutationBatchSchema,
@@ -19,10 +18,6 @@ import { waitForAbort } from '@gable/mobile/src/utils/async';
 import { z } from 'zod';
 
 import type { FakeRoute, FakeState } from './fakeState';
-
-function addRole(home: Home, userId: string): HomeWithRole {
-  return { ...home, role: home.ownerId === userId ? 'owner' : 'member' };
-}
 
 /** The fake's cursor is the bare revision, and one page holds every change. */
 function buildChangesPage({ home, members, records }: HomeState, cursor: string): ChangesPage {
@@ -63,7 +58,7 @@ export const HOME_ROUTES: FakeRoute[] = [
       return {
         status: 200,
         body: {
-          data: state.listHomes(request).map(({ home }) => addRole(home, userId)),
+          data: state.listHomes(request).map(({ home }) => addCallerRole(home, userId)),
           nextCursor: null,
         },
       };
@@ -90,7 +85,7 @@ export const HOME_ROUTES: FakeRoute[] = [
           ]),
         );
       }
-      return { status: 201, body: addRole(state.requireHome(request, id).home, userId) };
+      return { status: 201, body: addCallerRole(state.requireHome(request, id).home, userId) };
     },
   },
   {

@@ -1,15 +1,11 @@
 import { describe, expect, it } from 'vitest';
 
-import { FakeApi } from './FakeApi';
-import { setUpTestServer } from '../testing/setUpTestServer';
+import { setUpContractTransports } from '../testing/setUpContractTransports';
 import { createOwnerWithHome } from '../testing/TestUser';
 
-const testServer = await setUpTestServer();
+const transports = await setUpContractTransports();
 
-describe.each([
-  ['the server', testServer.transport],
-  ['the fake', new FakeApi()],
-])('%s', async (_name, transport) => {
+describe.each(transports)('%s', async (_name, transport) => {
   const { user, home } = await createOwnerWithHome(transport);
 
   function requestSheet(body, onChunk) {

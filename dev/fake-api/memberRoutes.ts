@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  assertEmailConfirmed,
   assertOwner,
   DomainError,
+  EMPTY_SHARE_FIELDS,
   type HomeState,
   inviteInputSchema,
   matchesConfirmation,
@@ -10,7 +12,6 @@ import {
   type Membership,
   mergeChanges,
   parseInput,
-  type Profile,
 } from '@gable/domain';
 import type { ApiRequest } from '@gable/mobile/src/services/api/apiTransport';
 import { z } from 'zod';
@@ -19,11 +20,6 @@ import type { FakeInvite } from './fakeAccounts';
 import type { FakeRoute, FakeState } from './fakeState';
 
 const NO_CONTENT = { status: 204, body: undefined };
-
-function assertEmailConfirmed(profile: Profile): void {
-  if (!profile.emailVerifiedAt)
-    throw new DomainError('email_unconfirmed', 'emailVerifiedAt is null');
-}
 
 function listMemberships(state: FakeState, { home, members }: HomeState): Membership[] {
   const profiles = [...state.userByEmail.values()].map((user) => user.profile);
@@ -86,7 +82,7 @@ export function removeMember(state: FakeState, homeState: HomeState, userId: str
     .map((task) => ({ ...task, assigneeId: null, revision }));
   const projects = [...homeState.records.projects.values()]
     .filter((project) => project.shareToken !== null)
-    .map((project) => ({ ...project, shareToken: null, shareExpires: null, revision }));
+    .map((project) => ({ ...project, ...EMPTY_SHARE_FIELDS, revision }));
   state.commitHome({
     ...mergeChanges(homeState, { records: { tasks, projects } }),
     members: homeState.members.filter((member) => member.userId !== userId),

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
-import { FakeApi } from './FakeApi';
 import {
   addMember,
   createConfirmedUser,
@@ -10,19 +9,16 @@ import {
   inviteToHome,
 } from '../testing/households';
 import { listSentMail } from '../testing/mail';
-import { setUpTestServer } from '../testing/setUpTestServer';
+import { setUpContractTransports } from '../testing/setUpContractTransports';
 import { createOwnerWithHome, TestUser } from '../testing/TestUser';
 
-const testServer = await setUpTestServer();
+const transports = await setUpContractTransports();
 
 async function fetchList(user, path) {
   return (await user.sendRequest('GET', path)).body.data;
 }
 
-describe.each([
-  ['the server', testServer.transport],
-  ['the fake', new FakeApi()],
-])('%s', (_name, transport) => {
+describe.each(transports)('%s', (_name, transport) => {
   /** A pending invite to an address that has no account. */
   async function createInvite() {
     const owner = await createConfirmedUser(transport);
@@ -41,14 +37,21 @@ describe.each([
   }
 
   describe('an invite', () => {
-    it('is attached on sign-up', async () => {
-      const { owner, home, email, inviteId } = await createInvite();
+    it('is listed for its recipient after sign-up', async () => {
+      const { home, email, inviteId } = await createInvite();
 
       const invitee = await createConfirmedUser(transport, { email });
 
       expect(await fetchList(invitee, '/invites')).toEqual([
         { id: inviteId, homeId: home.id, homeName: 'Maple Street', inviterName: 'Alex' },
       ]);
+    });
+
+    it('is attached to the account on sign-up', async () => {
+      const { owner, home, email } = await createInvite();
+
+      const invitee = await createConfirmedUser(transport, { email });
+
       expect((await requestMembers(owner, home)).body.data).toMatchObject([
         { role: 'owner', email: owner.profile.email },
         { status: 'invited', email, userId: invitee.profile.id, displayName: null },
@@ -126,11 +129,19 @@ describe.each([
       expect(response).toMatchObject({ status: 200, body: { status: 'active' } });
     });
 
+    it('is not listed once it is declined', async () => {
+      const { email, inviteId } = await createInvite();
+      const invitee = await createConfirmedUser(transport, { email });
+
+      await invitee.sendRequest('POST', `/invites/${inviteId}/decline`);
+
+      expect(await fetchList(invitee, '/invites')).toEqual([]);
+    });
+
     it('can follow a declined one', async () => {
       const { owner, home, email, inviteId } = await createInvite();
       const invitee = await createConfirmedUser(transport, { email });
       await invitee.sendRequest('POST', `/invites/${inviteId}/decline`);
-      expect(await fetchList(invitee, '/invites')).toEqual([]);
 
       await addMember(owner, home, invitee);
 
@@ -193,19 +204,22 @@ describe.each([
     );
   });
 
-  it("refuses a member each of the owner's actions", async () => {
+  describe('a member who is not the owner', async () => {
     const { member, home, membershipId } = await createHousehold(transport);
     const [ownerMember] = (await home.fetchChanges()).members;
 
-    const responses = await Promise.all([
-      requestMembers(member, home),
-      member.sendRequest('POST', '/invites', { homeId: home.id, email: 'robin@example.com' }),
-      member.sendRequest('PATCH', `/members/${membershipId}`, { role: 'owner' }),
-      member.sendRequest('DELETE', `/members/${ownerMember.membershipId}`),
-      member.sendRequest('DELETE', `/homes/${home.id}`, { confirmationName: home.name }),
-    ]);
+    it('cannot list the members', async () => {
+      expect((await requestMembers(member, home)).status).toBe(403);
+    });
 
-    expect(responses.map(({ status }) => status)).toEqual([403, 403, 403, 403, 403]);
+    it.each([
+      ['invite', 'POST', '/invites', { homeId: home.id, email: 'robin@example.com' }],
+      ['transfer the home', 'PATCH', `/members/${membershipId}`, { role: 'owner' }],
+      ['revoke a membership', 'DELETE', `/members/${ownerMember.membershipId}`, undefined],
+      ['delete the home', 'DELETE', `/homes/${home.id}`, { confirmationName: home.name }],
+    ])('cannot %s', async (_action, method, path, body) => {
+      expect((await member.sendRequest(method, path, body)).status).toBe(403);
+    });
   });
 
   it('swaps the roles on a transfer', async () => {

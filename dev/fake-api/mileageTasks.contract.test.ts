@@ -1,17 +1,13 @@
 import { toCalendarDate } from '@gable/domain';
 import { describe, expect, it } from 'vitest';
 
-import { FakeApi } from './FakeApi';
-import { setUpTestServer } from '../testing/setUpTestServer';
+import { setUpContractTransports } from '../testing/setUpContractTransports';
 import { CAR_FIELDS, createOwnerWithHome } from '../testing/TestUser';
 
-const testServer = await setUpTestServer();
+const transports = await setUpContractTransports();
 const TODAY = toCalendarDate(new Date());
 
-describe.each([
-  ['the server', testServer.transport],
-  ['the fake', new FakeApi()],
-])('%s, for a car with no reading', (_name, transport) => {
+describe.each(transports)('%s, for a car with no reading', (_name, transport) => {
   async function createMileageTask() {
     const { home } = await createOwnerWithHome(transport, { ...CAR_FIELDS, odometer: null });
     const taskId = await home.createRecord('tasks', {

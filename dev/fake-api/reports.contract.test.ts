@@ -1,17 +1,13 @@
 import { REPORT_NAMES } from '@gable/domain';
 import { describe, expect, it } from 'vitest';
 
-import { FakeApi } from './FakeApi';
-import { downloadBytes } from '../testing/downloads';
-import { setUpTestServer } from '../testing/setUpTestServer';
+import { downloadBytes } from '../testing/downloadBytes';
+import { setUpContractTransports } from '../testing/setUpContractTransports';
 import { createOwnerWithHome, TestUser } from '../testing/TestUser';
 
-const testServer = await setUpTestServer();
+const transports = await setUpContractTransports();
 
-describe.each([
-  ['the server', testServer.transport],
-  ['the fake', new FakeApi()],
-])('%s', async (_name, transport) => {
+describe.each(transports)('%s', async (_name, transport) => {
   const { user, home } = await createOwnerWithHome(transport);
 
   it.each(REPORT_NAMES)('sends the %s report as a PDF', async (name) => {

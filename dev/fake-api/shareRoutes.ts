@@ -1,6 +1,12 @@
 import { randomBytes } from 'node:crypto';
 
-import { DomainError, mergeChanges, type Project, resolveShareLink } from '@gable/domain';
+import {
+  DomainError,
+  EMPTY_SHARE_FIELDS,
+  mergeChanges,
+  type Project,
+  resolveShareLink,
+} from '@gable/domain';
 import type { ApiRequest } from '@gable/mobile/src/services/api/apiTransport';
 
 import type { FakeRoute, FakeState } from './fakeState';
@@ -44,7 +50,7 @@ export const SHARE_ROUTES: FakeRoute[] = [
     path: '/projects/:id/share',
     handleRequest: (state, request, projectId) => {
       const project = requireProject(state, request, projectId);
-      commitProject(state, request, { ...project, shareToken: null, shareExpires: null });
+      commitProject(state, request, { ...project, ...EMPTY_SHARE_FIELDS });
       return { status: 204, body: undefined };
     },
   },

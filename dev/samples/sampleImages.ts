@@ -33,7 +33,7 @@ export function buildPaperSvg(rows: PrintedRow[], paperColor = '#fdfdfb'): strin
   );
 }
 
-export function buildQrCodeSvg(content: string): string {
+function buildQrCodeSvg(content: string): string {
   const { size, data } = createQrCode(content).modules;
   const squares = [...data].map((isDark, index) =>
     isDark ? `M${index % size} ${Math.floor(index / size)}h1v1h-1z` : '',

@@ -23,6 +23,7 @@ import type { ApiClient } from '@gable/mobile/src/services/api/ApiClient';
 import { uploadFile } from '@gable/mobile/src/services/api/documentFilesApi';
 import { fetchChanges, postMutations } from '@gable/mobile/src/services/api/homesApi';
 
+import { downloadBytes } from './downloadBytes';
 import { SAMPLE_JPEG } from './sampleFiles';
 
 /** Reads and writes one home through the API, as another phone would. */
@@ -90,11 +91,8 @@ export class TestHome {
     return deriveFileKey(documentId, idempotencyKey);
   }
 
-  /** The body of a successful GET. Throws an ApiError for any other status. */
-  async downloadFile(path: string): Promise<Buffer> {
-    const chunks: Uint8Array[] = [];
-    await this.api.sendRequest({ method: 'GET', path, onChunk: (chunk) => chunks.push(chunk) });
-    return Buffer.concat(chunks);
+  downloadFile(path: string): Promise<Buffer> {
+    return downloadBytes(this.api, path);
   }
 
   fetchChanges(cursor: string | null = null, timeoutSeconds = 0): Promise<ChangesPage> {

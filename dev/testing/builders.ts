@@ -8,6 +8,8 @@ import {
   createHomeState,
   DOCUMENT_DEFAULTS,
   type Edit,
+  EMPTY_FILE_FIELDS,
+  EMPTY_SHARE_FIELDS,
   type Expense,
   EXPENSE_DEFAULTS,
   type Home,
@@ -17,6 +19,7 @@ import {
   ITEM_DEFAULTS,
   mergeChanges,
   type MutationContext,
+  OPEN_TASK_FIELDS,
   type Project,
   PROJECT_DEFAULTS,
   type RecordLists,
@@ -83,10 +86,7 @@ export function buildTask(overrides: Partial<Task> = {}): Task {
     ...TASK_DEFAULTS,
     title: 'Replace filter',
     anchorDay: null,
-    status: 'open',
-    completedAt: null,
-    completedOn: null,
-    completedOdometer: null,
+    ...OPEN_TASK_FIELDS,
     ...overrides,
   };
 }
@@ -96,10 +96,7 @@ export function buildDocument(overrides: Partial<HomeDocument> = {}): HomeDocume
     ...buildMetadata(),
     ...DOCUMENT_DEFAULTS,
     title: 'Receipt',
-    pageKeys: [],
-    pdfKey: null,
-    pdfPageCount: null,
-    pdfFailure: null,
+    ...EMPTY_FILE_FIELDS,
     createdBy: TEST_USER_ID,
     ...overrides,
   };
@@ -124,8 +121,7 @@ export function buildProject(overrides: Partial<Project> = {}): Project {
     ...buildMetadata(),
     ...PROJECT_DEFAULTS,
     title: 'Replace blower',
-    shareToken: null,
-    shareExpires: null,
+    ...EMPTY_SHARE_FIELDS,
     ...overrides,
   };
 }

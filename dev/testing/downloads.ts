@@ -1,4 +1,3 @@
-import type { ApiClient } from '@gable/mobile/src/services/api/ApiClient';
 import { unzipSync } from 'fflate';
 import { getDocument, OPS } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
@@ -8,16 +7,6 @@ interface PdfPage {
   imageCount: number;
   /** The x coordinate at which the rightmost text ends, in points. */
   textRightEdge: number;
-}
-
-export async function downloadBytes(
-  api: ApiClient,
-  path: string,
-  query?: Record<string, string>,
-): Promise<Buffer> {
-  const chunks: Uint8Array[] = [];
-  await api.sendRequest({ method: 'GET', path, query, onChunk: (chunk) => chunks.push(chunk) });
-  return Buffer.concat(chunks);
 }
 
 export async function readPdfPages(bytes: Uint8Array): Promise<PdfPage[]> {

@@ -6,7 +6,7 @@ import Fastify from 'fastify';
 import { copyOcrAssets } from '../commands/copyOcrAssets';
 import { runExpo } from '../commands/expoCli';
 
-export interface PreviewServer {
+interface PreviewServer {
   /** Opens the preview against the API at `apiUrl`. */
   url: string;
   stopServer: () => Promise<void>;

@@ -27,12 +27,12 @@ const environmentSchema = z.object({
     .default('loopback'),
 });
 
-export type Config = z.infer<typeof environmentSchema>;
+type Config = z.infer<typeof environmentSchema>;
 
 /** Throws one error that names every missing or malformed variable. */
 export function parseConfig(environment: NodeJS.ProcessEnv): Config {
   const result = environmentSchema.safeParse(environment);
   if (result.success) return result.data;
-  const problems = result.error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}`);
-  throw new Error(`Invalid environment: ${problems.join('; ')}`);
+  const messages = result.error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}`);
+  throw new Error(`Invalid environment: ${messages.join('; ')}`);
 }

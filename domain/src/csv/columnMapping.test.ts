@@ -27,7 +27,7 @@ describe('suggestImportKind', () => {
     ['Date,Fournisseur,Montant', 'expenses'],
     ['Date,Description,Cost,Notes,Odometer,Tags', 'serviceEvents'],
     ['Date,Travaux,Entrepreneur,Coût', 'serviceEvents'],
-  ])('takes %s for %s', (header, kind) => {
+  ])('classifies the header %s as %s', (header, kind) => {
     expect(suggestImportKind(buildTable(header))).toBe(kind);
   });
 });
@@ -49,7 +49,7 @@ describe('matchColumns', () => {
     ]);
   });
 
-  it('does not take cents for dollars', () => {
+  it('does not match a cents column to the amount', () => {
     const mapping = matchColumns(buildTable('Date,Amount (cents)'), 'expenses');
 
     expect(listMissingFields(mapping)).toMatchObject([{ label: 'Amount' }]);
@@ -75,7 +75,7 @@ describe('assignColumn', () => {
     ]);
   });
 
-  it('leaves a column out', () => {
+  it('unassigns a column', () => {
     expect(assignColumn(mapping, 1, null).fieldKeys).toEqual(['amount', null, null]);
   });
 });
@@ -98,7 +98,7 @@ describe('date questions', () => {
     ]);
   });
 
-  it('does not ask when one date settles the order', () => {
+  it('does not ask when one date determines the order', () => {
     expect(
       listDateQuestions(readCsvText('Date,Amount\n03/02/2025,1\n27/11/2025,1'), mapping),
     ).toEqual([]);

@@ -52,9 +52,9 @@ export function matchColumns(table: CsvTable, kind: ImportKind): ColumnMapping {
     kind === 'items' && CUSTOM_FIELD_PREFIX.test(heading) ? 'spec' : null,
   );
   for (const field of IMPORT_FIELDS[kind]) {
-    const freeIndexes = [...headings.keys()].filter((index) => fieldKeys[index] === null);
+    const unassignedIndexes = [...headings.keys()].filter((index) => fieldKeys[index] === null);
     const matchingIndexes = field.headings.flatMap((heading) =>
-      freeIndexes.filter((index) => headings[index] === heading),
+      unassignedIndexes.filter((index) => headings[index] === heading),
     );
     const columnIndexes = field.acceptsSeveralColumns
       ? matchingIndexes

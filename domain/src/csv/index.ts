@@ -16,7 +16,6 @@ export {
   IMPORT_KIND_LABELS,
   IMPORT_KINDS,
   type ImportField,
-  type ImportFieldKey,
   type ImportKind,
 } from './importFields';
 export * from './previewImport';

@@ -25,7 +25,7 @@ function getCandidateId(candidate: Candidate): string {
 }
 
 /** The only one of `candidates` other than `row`. Throws a RowError when there are several. */
-function pickCandidate(
+function findUniqueCandidate(
   candidates: Candidate[] | undefined,
   row: MatchedRow,
 ): Candidate | undefined {
@@ -70,8 +70,8 @@ export class ItemResolver {
       return getCandidateId(identifiedItem);
 
     const namedItem =
-      pickCandidate(this.rowsByName.get(name), row) ??
-      pickCandidate(this.itemsByName.get(name), row);
+      findUniqueCandidate(this.rowsByName.get(name), row) ??
+      findUniqueCandidate(this.itemsByName.get(name), row);
     if (namedItem) return getCandidateId(namedItem);
     if (name === normalizeName(row.name)) return row.recordId;
     if (identifiedItem || !isUuid(itemSourceId))

@@ -204,7 +204,7 @@ describe('linked records', () => {
 });
 
 describe('progress', () => {
-  it('rises to 1 in steps', () => {
+  it('increases to 1 in steps', () => {
     const table = readCsvText(`Date,Amount${'\n2025-03-02,5'.repeat(400)}`);
 
     const progressValues = [

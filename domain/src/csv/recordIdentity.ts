@@ -10,7 +10,7 @@ import { foldText } from '../values/text';
 
 /**
  * The id that every phone derives for `key` in this home: that of a live record, or an unused one.
- * Deleted records keep their ids for good, so each deletion moves the key to its next generation.
+ * Deleted records keep their ids permanently, so each deletion moves the key to its next generation.
  */
 export function deriveRecordId(state: HomeState, table: TableName, key: string): string {
   for (let generation = 0; ; generation += 1) {

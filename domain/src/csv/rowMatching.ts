@@ -89,7 +89,7 @@ export class RowMatcher {
     return {
       ...row,
       recordId,
-      action: isChanged && this.canFillIn(recordId, row) ? 'update' : 'skip',
+      action: isChanged && this.canUpdateItem(recordId, row) ? 'update' : 'skip',
     };
   }
 
@@ -137,11 +137,11 @@ export class RowMatcher {
     // Another row of the file describes that item exactly.
     if (this.rowCountByFingerprint.has(fingerprint)) return undefined;
     const itemId = this.takeRecordId(fingerprint);
-    return itemId !== undefined && this.canFillIn(itemId, row) ? itemId : undefined;
+    return itemId !== undefined && this.canUpdateItem(itemId, row) ? itemId : undefined;
   }
 
   /** An item that has parts is never moved, which could exceed the depth limit or form a cycle. */
-  private canFillIn(recordId: string, row: ValidRow): boolean {
+  private canUpdateItem(recordId: string, row: ValidRow): boolean {
     const hasParent = row.content.itemName !== '' || row.itemSourceId !== '';
     if (hasParent && this.parentItemIds.has(recordId)) return false;
     return this.fingerprintByRecordId.get(recordId) === computeNameOnlyFingerprint(row.name);

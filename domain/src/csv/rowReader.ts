@@ -83,10 +83,10 @@ export class RowReader {
   }
 
   /** Throws the error for the cell of `key`: 'Cost is “abc”. Enter an amount, like 84.50.' */
-  rejectCell(key: ImportFieldKey, advice: string): never {
+  rejectCell(key: ImportFieldKey, message: string): never {
     const cell = this.getCell(key);
     const content = cell === '' ? 'empty' : quoteExcerpt(cell);
-    throw new RowError(`${formatExcerpt(this.getHeading(key))} is ${content}. ${advice}`);
+    throw new RowError(`${formatExcerpt(this.getHeading(key))} is ${content}. ${message}`);
   }
 
   readText<Text>(key: ImportFieldKey, schema: z.ZodType<Text>): Text {

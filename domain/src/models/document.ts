@@ -96,3 +96,12 @@ export const DOCUMENT_DEFAULTS: Omit<DocumentFields, 'title'> = {
   expiresOn: null,
   policyNumber: null,
 };
+
+type FileFields = Pick<HomeDocument, 'pageKeys' | 'pdfKey' | 'pdfPageCount' | 'pdfFailure'>;
+
+export const EMPTY_FILE_FIELDS: FileFields = {
+  pageKeys: [],
+  pdfKey: null,
+  pdfPageCount: null,
+  pdfFailure: null,
+};

@@ -52,3 +52,7 @@ export const PROJECT_DEFAULTS: Omit<ProjectFields, 'title'> = {
   status: 'draft',
   itemIds: [],
 };
+
+export type ProjectShareFields = Pick<Project, 'shareToken' | 'shareExpires'>;
+
+export const EMPTY_SHARE_FIELDS: ProjectShareFields = { shareToken: null, shareExpires: null };

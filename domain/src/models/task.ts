@@ -75,3 +75,12 @@ export const TASK_DEFAULTS: Omit<TaskFields, 'title'> = {
   itemId: null,
   contractorId: null,
 };
+
+type StatusFields = Pick<Task, 'status' | 'completedAt' | 'completedOn' | 'completedOdometer'>;
+
+export const OPEN_TASK_FIELDS: StatusFields = {
+  status: 'open',
+  completedAt: null,
+  completedOn: null,
+  completedOdometer: null,
+};

@@ -4,6 +4,7 @@ import type { Edit, MutationContext } from './mutation';
 import { buildEditedRecord, getExistingRecord, type RecordEdit } from './recordEdits';
 import { applyTaskCompletion, applyTaskSkip, isSkippedTask } from './taskEdits';
 import type { HomeChanges, HomeState } from '../models/homeState';
+import { EMPTY_SHARE_FIELDS } from '../models/project';
 import { findNestingError } from '../rules/parts';
 
 const NO_CHANGES: HomeChanges = { records: {} };
@@ -101,6 +102,6 @@ function applyProjectEdit(
   if (!project) return NO_CHANGES;
 
   // Deleting revokes the share link, so that restoring the project does not publish it again.
-  const shareFields = edit.type === 'delete' ? { shareToken: null, shareExpires: null } : {};
+  const shareFields = edit.type === 'delete' ? EMPTY_SHARE_FIELDS : {};
   return { records: { projects: [{ ...project, ...shareFields }] } };
 }

@@ -32,7 +32,7 @@ export const mutationSchema = z.object({ id: idSchema }).and(editSchema);
 /** One change to a home. */
 export type Edit = z.infer<typeof editSchema>;
 export type EditOfType<Type extends Edit['type']> = Extract<Edit, { type: Type }>;
-/** An edit with the id that makes its replay harmless. */
+/** An edit with the id that makes its replay idempotent. */
 export type Mutation = z.infer<typeof mutationSchema>;
 
 /** Only the ids are checked here, so that one malformed mutation does not fail its batch. */

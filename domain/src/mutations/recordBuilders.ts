@@ -4,12 +4,22 @@ import {
   contractorCreateSchema,
   contractorUpdateSchema,
 } from '../models/contractor';
-import { DOCUMENT_DEFAULTS, documentCreateSchema, documentUpdateSchema } from '../models/document';
+import {
+  DOCUMENT_DEFAULTS,
+  documentCreateSchema,
+  documentUpdateSchema,
+  EMPTY_FILE_FIELDS,
+} from '../models/document';
 import { EXPENSE_DEFAULTS, expenseCreateSchema, expenseUpdateSchema } from '../models/expense';
 import type { RecordMetadata } from '../models/fields';
 import { ITEM_DEFAULTS, itemCreateSchema, itemUpdateSchema } from '../models/item';
 import type { Member } from '../models/membership';
-import { PROJECT_DEFAULTS, projectCreateSchema, projectUpdateSchema } from '../models/project';
+import {
+  EMPTY_SHARE_FIELDS,
+  PROJECT_DEFAULTS,
+  projectCreateSchema,
+  projectUpdateSchema,
+} from '../models/project';
 import {
   SERVICE_EVENT_DEFAULTS,
   serviceEventCreateSchema,
@@ -17,6 +27,7 @@ import {
 } from '../models/serviceEvent';
 import type { RecordByTable, TableName } from '../models/tables';
 import {
+  OPEN_TASK_FIELDS,
   type Task,
   TASK_DEFAULTS,
   taskCreateSchema,
@@ -78,10 +89,7 @@ export const RECORD_BUILDERS: { [Table in TableName]: RecordBuilder<RecordByTabl
       ...metadata,
       ...DOCUMENT_DEFAULTS,
       ...parseInput(documentCreateSchema, input),
-      pageKeys: [],
-      pdfKey: null,
-      pdfPageCount: null,
-      pdfFailure: null,
+      ...EMPTY_FILE_FIELDS,
       createdBy: userId,
     }),
     updateRecord: (document, input) => ({
@@ -105,10 +113,7 @@ export const RECORD_BUILDERS: { [Table in TableName]: RecordBuilder<RecordByTabl
         ...TASK_DEFAULTS,
         title: fields.title,
         anchorDay: null,
-        status: 'open',
-        completedAt: null,
-        completedOn: null,
-        completedOdometer: null,
+        ...OPEN_TASK_FIELDS,
       };
       return mergeTaskFields(emptyTask, fields, members);
     },
@@ -130,8 +135,7 @@ export const RECORD_BUILDERS: { [Table in TableName]: RecordBuilder<RecordByTabl
         ...metadata,
         ...PROJECT_DEFAULTS,
         ...fields,
-        shareToken: null,
-        shareExpires: null,
+        ...EMPTY_SHARE_FIELDS,
       };
       return { ...project, status: resolveProjectStatus('draft', project, fields.status) };
     },

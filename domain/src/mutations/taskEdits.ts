@@ -27,10 +27,10 @@ export function applyTaskCompletion(
 
   // A completion takes precedence over another phone's skip.
   const wasSkipped = isSkippedTask(records.tasks, task.id);
-  const stampedTask = { ...task, revision, updatedAt: now };
+  const updatedTask = { ...task, revision, updatedAt: now };
   const tasks: Task[] = [
     {
-      ...stampedTask,
+      ...updatedTask,
       status: 'done',
       completedAt: now,
       completedOn: edit.completedOn,
@@ -41,7 +41,7 @@ export function applyTaskCompletion(
   // Deleting a task ends its series, also when another phone completed it meanwhile.
   if (isRecurring(task) && task.deletedAt === null && !wasSkipped) {
     tasks.push({
-      ...stampedTask,
+      ...updatedTask,
       ...computeNextSchedule(task, edit.completedOn, edit.odometer ?? home.odometer),
       id: deriveSuccessorId(task.id),
       createdAt: now,
@@ -64,12 +64,12 @@ export function applyTaskSkip(
     return { records: {} };
   }
 
-  const stampedTask = { ...task, revision, updatedAt: now };
+  const updatedTask = { ...task, revision, updatedAt: now };
   const successor = {
-    ...stampedTask,
+    ...updatedTask,
     ...computeScheduleAfterSkip(task, edit.skippedOn, home.odometer),
     id: deriveSuccessorId(task.id),
     createdAt: now,
   };
-  return { records: { tasks: [{ ...stampedTask, deletedAt: now }, successor] } };
+  return { records: { tasks: [{ ...updatedTask, deletedAt: now }, successor] } };
 }

@@ -12,7 +12,7 @@ export interface NameplateToken {
 
 const NUMBER_WORD = '(?:number|num[eé]ro|num|nbr|n[o0r]|n ?[°º])(?![a-z\\d])';
 
-/** A label takes in "No." on either side. OCR can drop the space before a value's first digit. */
+/** A label includes "No." on either side. OCR can drop the space before a value's first digit. */
 function createLabelSource(names: string): string {
   return `(?:${NUMBER_WORD}\\.? ?d[eu] )?(?:${names})(?:\\.? ?${NUMBER_WORD}|(?![a-z]))`;
 }

@@ -1,31 +1,15 @@
 import { repairDigits } from './ocrPatterns';
 import { type CalendarDate, isCalendarDate } from '../values/calendarDate';
+import { expandYear, MONTH_NAMES, parseMonthName } from '../values/writtenDates';
 
-export type DateOrder = 'mdy' | 'dmy' | 'ymd';
+export type DateFieldOrder = 'mdy' | 'dmy' | 'ymd';
 
 export interface PrintedDate {
   startIndex: number;
   endIndex: number;
   /** The real dates that the text can mean. */
-  readings: { order: DateOrder; date: CalendarDate }[];
+  readings: { order: DateFieldOrder; date: CalendarDate }[];
 }
-
-/** English and French names and abbreviations, from January. */
-const MONTH_NAMES = [
-  'jan(?:uary|vier|v)?',
-  'feb(?:ruary)?|fev(?:rier|r)?',
-  'mar(?:ch|s)?',
-  'apr(?:il)?|avr(?:il)?',
-  'may|mai',
-  'june?|juin',
-  'july?|juil(?:let|l)?',
-  'aug(?:ust)?|aout?',
-  'sep(?:tember|tembre|t)?',
-  'oct(?:ober|obre)?',
-  'nov(?:ember|embre)?',
-  'dec(?:ember|embre)?',
-];
-const MONTH_PATTERNS = MONTH_NAMES.map((names) => new RegExp(`^(?:${names})$`));
 
 const MONTH = `(${MONTH_NAMES.join('|')})`;
 const DAY = '(\\d{1,2})(?:st|nd|rd|th|er)?';
@@ -38,7 +22,7 @@ const START = '(?<!\\d|\\d[-/.])';
 const END = '(?:(?=[-/,]?\\d\\d:\\d\\d)|(?!\\d|[-/.,:]\\d))';
 
 /** Each pattern captures three fields, which can be in any of its orders. */
-const DATE_FORMATS: { source: string; orders: DateOrder[] }[] = [
+const DATE_FORMATS: { source: string; orders: DateFieldOrder[] }[] = [
   { source: `${LONG_YEAR}${SEPARATOR}(\\d\\d?)${SEPARATOR}(\\d\\d?)`, orders: ['ymd'] },
   { source: `(\\d\\d?)${SEPARATOR}(\\d\\d?)${SEPARATOR}${LONG_YEAR}`, orders: ['mdy', 'dmy'] },
   { source: '(\\d\\d?)/(\\d\\d?)/(\\d\\d)', orders: ['mdy', 'dmy', 'ymd'] },
@@ -55,19 +39,11 @@ const DATE_PATTERNS = DATE_FORMATS.map(({ source, orders }) => ({
 
 const MISREAD_DATE = /(?<![a-z\d])[\doilsb]{1,4}[-/][\doilsb]{1,2}[-/][\doilsb]{2,4}(?![a-z])/g;
 
-/** As in POSIX `strptime`, two-digit years from 69 are in the 1900s. */
-const CENTURY_PIVOT_YEAR = 69;
-
-function expandYear(year: string): string {
-  if (year.length !== 2) return year;
-  return (Number(year) >= CENTURY_PIVOT_YEAR ? '19' : '20') + year;
-}
-
 function parseMonth(month: string): number {
-  return Number(month) || MONTH_PATTERNS.findIndex((pattern) => pattern.test(month)) + 1;
+  return parseMonthName(month) ?? Number(month);
 }
 
-function joinDateFields(fields: readonly string[], order: DateOrder): string {
+function joinDateFields(fields: readonly string[], order: DateFieldOrder): string {
   const [year = '', month = '', day = ''] = ['y', 'm', 'd'].map(
     (letter) => fields[order.indexOf(letter)],
   );

@@ -1,4 +1,4 @@
-import { type DateOrder, findDates, type PrintedDate } from './findDates';
+import { type DateFieldOrder, findDates, type PrintedDate } from './findDates';
 import { createWordPattern } from './ocrPatterns';
 import { getRowText, type OcrRow } from '../ocr/ocrRows';
 import { listCandidates, type Suggestion } from '../ocr/suggestion';
@@ -14,7 +14,7 @@ interface ReceiptDate {
 interface DateContext {
   countryCode: string;
   today: CalendarDate;
-  orders: DateOrder[];
+  orders: DateFieldOrder[];
   unambiguousDates: Set<CalendarDate>;
 }
 
@@ -62,7 +62,7 @@ function findReceiptDates(rows: readonly OcrRow[]): ReceiptDate[] {
   });
 }
 
-function listDateOrders(rows: readonly OcrRow[], countryCode: string): DateOrder[] {
+function listDateOrders(rows: readonly OcrRow[], countryCode: string): DateFieldOrder[] {
   if (countryCode === 'US') return ['mdy', 'dmy', 'ymd'];
   if (countryCode !== 'CA') return ['dmy', 'mdy', 'ymd'];
   const isFrench = rows.some((row) => FRENCH_WORD.test(foldText(getRowText(row))));

@@ -9,7 +9,7 @@ import {
   TEST_HOME_ID,
   TEST_USER_ID,
 } from '@gable/dev/testing/builders';
-import { afterEach, expect, it, vi } from 'vitest';
+import { afterEach, describe, expect, it, vi } from 'vitest';
 
 import { listDueEntries } from './dueEntries';
 import { buildReminderSchedule } from './reminderSchedule';
@@ -136,10 +136,15 @@ it.each([
   );
 });
 
-it('changes the id only when the reminder changes', () => {
+describe("a reminder's id", () => {
   const task = buildTask({ due: TODAY });
   const getId = (fields) => scheduleRecords({ tasks: [{ ...task, ...fields }] })[0].id;
 
-  expect(getId({ notes: 'MERV 11' })).toBe(getId({}));
-  expect(getId({ title: 'Renamed' })).not.toBe(getId({}));
+  it('ignores a field that the reminder does not show', () => {
+    expect(getId({ notes: 'MERV 11' })).toBe(getId({}));
+  });
+
+  it('changes with the title', () => {
+    expect(getId({ title: 'Renamed' })).not.toBe(getId({}));
+  });
 });

@@ -1,4 +1,4 @@
-import { v5 as createNameBasedUuid } from 'uuid';
+import { v5 as createUuidV5 } from 'uuid';
 import { z } from 'zod';
 
 import { DUE_KIND_LABELS, type DueEntry, sortDueEntries } from './dueEntries';
@@ -8,7 +8,7 @@ import { type CalendarDate, toLocalNoon } from '../values/calendarDate';
 import { compareStrings, formatCount, formatInteger, joinParts } from '../values/text';
 
 /** iOS keeps at most 64 pending notifications per app. */
-export const MAX_REMINDER_COUNT = 60;
+const MAX_REMINDER_COUNT = 60;
 const MAX_NAMED_ENTRY_COUNT = 3;
 const REMINDER_ID_NAMESPACE = '6d1f3a52-8c0e-4b7a-9f24-51e7c9b0d3a8';
 
@@ -24,7 +24,7 @@ export const reminderTargetSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('dueList'), date: calendarDateSchema }),
 ]);
 
-export type ReminderTarget = z.infer<typeof reminderTargetSchema>;
+type ReminderTarget = z.infer<typeof reminderTargetSchema>;
 
 interface ReminderContent {
   title: string;
@@ -107,6 +107,6 @@ export function buildReminderSchedule(
       triggerAtMs: toLocalNoon(day.date).setHours(hour),
       ...describeEntries(day.date, day.entries),
     };
-    return { id: createNameBasedUuid(JSON.stringify(fields), REMINDER_ID_NAMESPACE), ...fields };
+    return { id: createUuidV5(JSON.stringify(fields), REMINDER_ID_NAMESPACE), ...fields };
   });
 }

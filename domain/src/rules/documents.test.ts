@@ -13,6 +13,6 @@ it('gives pages with no text an empty ocrText', () => {
   expect(joinPageTexts(['', ''])).toBe('');
 });
 
-it('does not take a paragraph break for a page break', () => {
+it('does not split at a paragraph break', () => {
   expect(splitPageTexts('a\n\nb', 2)).toBeNull();
 });

@@ -16,7 +16,7 @@ export function isPaymentType(type: DocumentType): boolean {
   return type === 'receipt' || type === 'work_order';
 }
 
-/** Whether `document` is the warranty whose end its item already records, so that one notice does. */
+/** Whether `document` is a warranty whose `expiresOn` equals its item's `warrantyEnd`. */
 export function isItemWarranty(document: HomeDocument, items: ReadonlyMap<string, Item>): boolean {
   return (
     document.type === 'warranty' &&

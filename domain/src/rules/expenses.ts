@@ -22,7 +22,7 @@ export interface YearToDateSummary {
   monthlyTotalsCents: number[];
 }
 
-export interface CostBasis {
+interface CostBasis {
   /** The capital improvements of every year, newest first. */
   improvements: Expense[];
   improvementsCents: number;

@@ -18,9 +18,9 @@ export interface LocationGroup {
 
 /** "Unit 2 · Kitchen". A part with no unit or location of its own is where its parent is. */
 export function describeItemLocation(item: Item, records: InventoryRecords): string {
-  const chain = [item, ...listAncestors(records.items, item)];
-  const unitId = chain.find((link) => link.unitId !== null)?.unitId;
-  const location = chain.find((link) => link.location !== null)?.location;
+  const itemAndAncestors = [item, ...listAncestors(records.items, item)];
+  const unitId = itemAndAncestors.find((entry) => entry.unitId !== null)?.unitId;
+  const location = itemAndAncestors.find((entry) => entry.location !== null)?.location;
   return joinParts([findLiveRecord(records.units, unitId)?.label, location]);
 }
 

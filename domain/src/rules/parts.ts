@@ -34,7 +34,7 @@ export function findNestingError(items: ItemMap, item: Item): DomainError | null
   if (item.parentItemId === null) return null;
 
   const ancestors = listAncestors(items, item);
-  if ([item, ...ancestors].some((link) => link.parentItemId === item.id)) {
+  if ([item, ...ancestors].some((entry) => entry.parentItemId === item.id)) {
     return new DomainError(
       'part_cycle',
       `parentItemId ${item.parentItemId} makes item ${item.id} its own ancestor`,

@@ -8,7 +8,7 @@ export function isProjectClosed(status: ProjectStatus): boolean {
 }
 
 /** The status of a project that is neither done nor cancelled. */
-export function deriveProjectStatus(plan: ProjectPlan): ProjectStatus {
+function deriveProjectStatus(plan: ProjectPlan): ProjectStatus {
   if (plan.estimateCents === null) return 'draft';
   return plan.scheduledDate === null ? 'estimated' : 'scheduled';
 }

@@ -44,7 +44,7 @@ export function buildServiceExpenseFields(
 }
 
 /**
- * The changes that an edit of a service event carries over to its expense. A field of the expense
+ * The changes that an edit of a service event propagates to its expense. A field of the expense
  * that already differed from `oldEvent` was set on purpose, and keeps its value.
  */
 export function buildServiceExpenseChanges(
@@ -55,15 +55,15 @@ export function buildServiceExpenseChanges(
 ): Partial<ExpenseFields> {
   const getVendor = (event: ServiceBill): string =>
     contractors.get(event.contractorId ?? '')?.name ?? '';
-  const isCarriedOver = (field: keyof ServiceBill, expenseValue: unknown): boolean =>
+  const shouldPropagate = (field: keyof ServiceBill, expenseValue: unknown): boolean =>
     expenseValue === oldEvent[field] && expenseValue !== newEvent[field];
 
   const changes: Partial<ExpenseFields> = {};
-  if (newEvent.costCents !== null && isCarriedOver('costCents', expense.amountCents)) {
+  if (newEvent.costCents !== null && shouldPropagate('costCents', expense.amountCents)) {
     changes.amountCents = newEvent.costCents;
   }
-  if (isCarriedOver('date', expense.date)) changes.date = newEvent.date;
-  if (isCarriedOver('contractorId', expense.contractorId)) {
+  if (shouldPropagate('date', expense.date)) changes.date = newEvent.date;
+  if (shouldPropagate('contractorId', expense.contractorId)) {
     changes.contractorId = newEvent.contractorId;
     if (expense.vendor === getVendor(oldEvent)) changes.vendor = getVendor(newEvent);
   }

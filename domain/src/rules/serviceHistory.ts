@@ -8,15 +8,18 @@ import { type CalendarDate, countDaysBetween, sortNewestFirst } from '../values/
 /** Allows for a delayed job, and excludes another season's project of the same title. */
 const MAX_SCHEDULE_OFFSET_DAYS = 90;
 
-/** The service events of a home, newest first. A deleted item's events are hidden with it. */
+/** A deleted item's service events are hidden with it. */
+export function isHiddenWithItem(event: ServiceEvent, items: ReadonlyMap<string, Item>): boolean {
+  return event.itemId !== null && !findLiveRecord(items, event.itemId);
+}
+
+/** The visible service events of a home, newest first. */
 export function listServiceHistory(
   serviceEvents: ReadonlyMap<string, ServiceEvent>,
   items: ReadonlyMap<string, Item>,
 ): ServiceEvent[] {
   return sortNewestFirst(
-    listLiveRecords(serviceEvents).filter(
-      (event) => event.itemId === null || findLiveRecord(items, event.itemId),
-    ),
+    listLiveRecords(serviceEvents).filter((event) => !isHiddenWithItem(event, items)),
   );
 }
 

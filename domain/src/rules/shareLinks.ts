@@ -1,10 +1,8 @@
-import type { Project } from '../models/project';
+import type { ProjectShareFields } from '../models/project';
 import type { ShareLink } from '../models/share';
 import { MILLISECONDS_PER_DAY } from '../values/calendarDate';
 
 export const SHARE_LINK_DAYS = 30;
-
-export type ProjectShareFields = Pick<Project, 'shareToken' | 'shareExpires'>;
 
 /** The project's link, or null when it has none or it has expired at the timestamp `now`. */
 export function findActiveShare(

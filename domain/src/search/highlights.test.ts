@@ -44,7 +44,7 @@ describe('findSnippet', () => {
     );
   });
 
-  it('cuts a long text around the match and joins its lines', () => {
+  it('truncates a long text around the match and joins its lines', () => {
     const text = `${'Main-d’œuvre\n'.repeat(5_000)}DÉTECTEUR   24,99`;
 
     expect(findSnippet([text], ['detecteur'])).toBe('…Main-d’œuvre DÉTECTEUR 24,99');

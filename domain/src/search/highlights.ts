@@ -1,6 +1,6 @@
 import { foldText } from '../values/text';
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   isMatch: boolean;
 }

@@ -12,7 +12,7 @@ import { MAX_NAME_LENGTH } from '../limits';
 import { EXPENSE_CATEGORY_LABELS } from '../models/expense';
 import type { RecordMaps } from '../models/homeState';
 import type { RecordByTable } from '../models/tables';
-import { findLiveRecord } from '../rules/deletion';
+import { isHiddenWithItem } from '../rules/serviceHistory';
 import { compareStrings, foldText, truncateText } from '../values/text';
 
 /** In the order of the result groups. */
@@ -36,7 +36,7 @@ export interface SearchResult {
   listTexts: () => string[];
 }
 
-export interface SearchGroup {
+interface SearchGroup {
   table: SearchTable;
   results: SearchResult[];
 }
@@ -151,8 +151,8 @@ export function* buildSearchIndex(records: RecordMaps): Generator<void, void> {
 function isVisible({ id, table }: SearchResult, records: RecordMaps): boolean {
   if (table === 'documents') return records.documents.get(id)?.type !== 'photo';
   if (table !== 'serviceEvents') return true;
-  const itemId = records.serviceEvents.get(id)?.itemId;
-  return itemId === null || findLiveRecord(records.items, itemId) !== undefined;
+  const event = records.serviceEvents.get(id);
+  return event !== undefined && !isHiddenWithItem(event, records.items);
 }
 
 function searchTable(

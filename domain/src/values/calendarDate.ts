@@ -26,7 +26,7 @@ export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
   return dayjs(date).add(dayCount, 'day').format('YYYY-MM-DD');
 }
 
-/** Lands on `dayOfMonth`, or on the last day of a shorter month. */
+/** The result's day is `dayOfMonth`, clamped to the last day of a shorter month. */
 export function addMonths(
   date: CalendarDate,
   monthCount: number,

@@ -11,10 +11,10 @@ it.each([
   ['AUX', 'AUX_'],
   ['Auxiliary pump', 'Auxiliary pump'],
   ['???', 'Untitled'],
-])('turns %j into %j', (text, expectedName) => {
+])('converts %j to %j', (text, expectedName) => {
   expect(toFileBaseName(text)).toBe(expectedName);
 });
 
-it('cuts a long name', () => {
+it('truncates a long name', () => {
   expect(toFileBaseName('é'.repeat(200))).toBe('é'.repeat(72));
 });

@@ -3,7 +3,7 @@ import { truncateText } from './text';
 /** At three bytes a character, this leaves room for a suffix within a file system's 255 bytes. */
 const MAX_BASE_NAME_LENGTH = 72;
 
-/** Turns a user's text into a file name, without extension, that is valid on every system. */
+/** Converts a user's text to a file name, without extension, that is valid on every system. */
 export function toFileBaseName(text: string): string {
   const baseName = text
     .normalize('NFC')

@@ -14,7 +14,7 @@ export function joinParts(parts: (string | null | undefined | false)[], separato
   return parts.filter(Boolean).join(separator);
 }
 
-/** Cuts `text` to `maxLength` UTF-16 code units without splitting a surrogate pair. */
+/** Truncates `text` to `maxLength` UTF-16 code units without splitting a surrogate pair. */
 export function truncateText(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text;
   return text.slice(0, maxLength).replace(/[\ud800-\udbff]$/, '');

@@ -38,9 +38,3 @@ export async function updateProfileRow(
   const [row] = await db.update(profiles).set(values).where(eq(profiles.id, userId)).returning();
   return requireRow(row);
 }
-
-export function assertEmailConfirmed(profile: ProfileRow): void {
-  if (profile.emailVerifiedAt === null) {
-    throw new DomainError('email_unconfirmed', `emailVerifiedAt of account ${profile.id} is null`);
-  }
-}

@@ -13,7 +13,7 @@ async function getLoginStatus(user, password) {
   return response.status;
 }
 
-function ageSessions(user, dayCount) {
+function backdateSessions(user, dayCount) {
   return runQuery(
     'update sessions set last_used_at = last_used_at - make_interval(days => $1) where user_id = $2',
     [dayCount, user.profile.id],
@@ -45,17 +45,17 @@ it('does not store the token', async () => {
 it('expires a token after 90 days unused', async () => {
   const user = await TestUser.signUp(transport);
 
-  await ageSessions(user, 90);
+  await backdateSessions(user, 90);
 
   expect((await user.sendRequest('GET', '/me')).status).toBe(401);
 });
 
 it('extends a token each time it is used', async () => {
   const user = await TestUser.signUp(transport);
-  await ageSessions(user, 89);
+  await backdateSessions(user, 89);
   await user.sendRequest('GET', '/me');
 
-  await ageSessions(user, 89);
+  await backdateSessions(user, 89);
 
   expect((await user.sendRequest('GET', '/me')).status).toBe(200);
 });

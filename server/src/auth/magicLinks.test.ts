@@ -54,7 +54,7 @@ it.each([
   expect(await getRedemptionStatus({ email, code })).toBe(status);
 });
 
-it('keeps the link valid after its code is used up', async () => {
+it('keeps the link valid after its code reaches MAX_WRONG_CODE_COUNT', async () => {
   const { code, token } = await requestMagicLink(transport, email);
 
   await guessWrongCodes(code, 5);

@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 import { createSession } from './authentication';
 import { requestMagicLink } from './magicLinks';
 import { hashPassword, verifyPassword } from './passwords';
-import { countAttempt, type RateLimit, refundAttempt } from './rateLimits';
+import { countAttempt, type RateLimit, decrementAttemptCount } from './rateLimits';
 import { lockProfileRow, toProfile } from '../accounts/profileRows';
 import { runTransaction } from '../db/database';
 import { profiles } from '../db/schema/accounts';
@@ -69,8 +69,8 @@ export async function logInWithPassword(
   const isCorrectPassword = await verifyPassword(profile?.passwordHash ?? null, input.password);
   if (!profile || !isCorrectPassword) throw createInvalidCredentialsError();
 
-  await refundAttempt(db, FAILED_LOGINS_PER_IP, ipAddress);
-  await refundAttempt(db, FAILED_LOGINS_PER_EMAIL, input.email);
+  await decrementAttemptCount(db, FAILED_LOGINS_PER_IP, ipAddress);
+  await decrementAttemptCount(db, FAILED_LOGINS_PER_EMAIL, input.email);
   return runTransaction(db, async (transaction) => {
     // A password that was replaced or removed during its verification must not create a session.
     const { passwordHash } = await lockProfileRow(transaction, profile.id);

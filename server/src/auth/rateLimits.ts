@@ -46,8 +46,8 @@ export async function countAttempt(
   }
 }
 
-/** Takes back a counted attempt that succeeded. Counting first keeps concurrent attempts within the limit. */
-export async function refundAttempt(
+/** Call when a counted attempt succeeds. Counting first keeps concurrent attempts within the limit. */
+export async function decrementAttemptCount(
   db: Queryable,
   limit: RateLimit,
   subject: string,

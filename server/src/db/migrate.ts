@@ -6,7 +6,7 @@ import { MIGRATIONS_DIRECTORY } from '../paths';
 import { runWithConnection } from './runWithConnection';
 import { syncEpoch } from './schema/homes';
 
-/** Applies the pending migrations. Instances that start together take turns on an advisory lock. */
+/** Applies the pending migrations. Instances that start together are serialized by an advisory lock. */
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
   await runWithConnection(databaseUrl, async (db) => {
     await db.execute(sql`select pg_advisory_lock(hashtext('gable_migrations'))`);

@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { copyDatabase, createTemporaryDatabase, dropDatabase } from '@gable/dev/server/databases';
+import {
+  copyDatabase,
+  createEmptyDatabase,
+  createTemporaryDatabase,
+  dropDatabase,
+} from '@gable/dev/server/databases';
 import { runQuery } from '@gable/dev/server/runQuery';
 import { launchApp } from '@gable/dev/testing/launchApp';
 import { requestMagicLink } from '@gable/dev/testing/mail';
@@ -157,9 +162,8 @@ it('keeps a queued file removal', async () => {
 });
 
 it('refuses a database into which nothing was restored', async () => {
-  const emptyUrl = await createTemporaryDatabase();
+  const emptyUrl = await createEmptyDatabase();
   onTestFinished(() => dropDatabase(emptyUrl));
-  await runQuery(emptyUrl, 'drop schema public cascade');
 
   await expect(resetAfterRestore(emptyUrl)).rejects.toThrow('run pg_restore first');
 });

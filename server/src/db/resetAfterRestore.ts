@@ -1,3 +1,4 @@
+import { EMPTY_SHARE_FIELDS } from '@gable/domain';
 import { isNotNull, sql } from 'drizzle-orm';
 
 import type { Queryable } from './database';
@@ -45,7 +46,7 @@ export async function resetAfterRestore(databaseUrl: string): Promise<void> {
       // The revision stays, because the new epoch makes every client pull every row.
       await transaction
         .update(projects)
-        .set({ shareToken: null, shareExpires: null })
+        .set(EMPTY_SHARE_FIELDS)
         .where(isNotNull(projects.shareToken));
       await removeMailJobs(transaction);
     });

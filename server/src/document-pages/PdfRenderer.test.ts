@@ -12,13 +12,10 @@ it('accepts 10 pending PDFs, and refuses the next with rate_limited', async () =
   expect(results.flatMap((result) => result.reason?.code ?? [])).toEqual(['rate_limited']);
 });
 
-it.each(['SIGTERM', 'SIGINT'])(
-  'does not blame the PDF when %s stops its process',
-  async (signal) => {
-    const nodeArguments = ['-e', `process.kill(process.pid, '${signal}')`];
+it.each(['SIGTERM', 'SIGINT'])('rejects when %s stops the PDF process', async (signal) => {
+  const nodeArguments = ['-e', `process.kill(process.pid, '${signal}')`];
 
-    await expect(
-      new PdfRenderer({ nodeArguments }).renderPdf(Buffer.from('%PDF-1.7')),
-    ).rejects.toThrow(signal);
-  },
-);
+  await expect(
+    new PdfRenderer({ nodeArguments }).renderPdf(Buffer.from('%PDF-1.7')),
+  ).rejects.toThrow(signal);
+});

@@ -50,7 +50,7 @@ export async function isKnownFileKey(db: Queryable, key: string): Promise<boolea
   return (await db.$count(documentFiles, eq(documentFiles.key, key))) > 0;
 }
 
-/** A deleted document takes its queued pages for as long as it can be restored. */
+/** A deleted document accepts its queued pages for as long as it can be restored. */
 export async function getDocument(db: Queryable, documentId: string): Promise<HomeDocument> {
   const [document] = await db.select().from(documents).where(eq(documents.id, documentId));
   if (!document || isPastRestoreWindow(document, new Date().toISOString()))

@@ -44,7 +44,7 @@ it('keeps a file that the database has no row for', async () => {
   expect(isPageStored()).toBe(true);
 });
 
-it('keeps the files of a home that the database does not know', async () => {
+it('keeps the files of a home that the database has no row for', async () => {
   await runQuery('delete from homes where id = $1', [home.id]);
 
   await removeOrphanedFiles({ db, pageStorage });

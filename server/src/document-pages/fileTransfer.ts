@@ -54,7 +54,7 @@ export async function receiveFile(request: FastifyRequest, kind: UploadKind): Pr
     throw new DomainError('invalid_input', 'multipart field "file" is missing');
 
   const bytes = await buffer(part.file).catch(throwMalformedUpload);
-  // At the size limit the parser cuts the stream short without an error.
+  // At the size limit the parser truncates the stream without an error.
   if (part.file.truncated) throw createTooLargeError(kind);
   assertFileSignature(kind, bytes);
   return bytes;

@@ -6,7 +6,7 @@ import { setUpTestServer } from '@gable/dev/testing/setUpTestServer';
 import { startTestServer } from '@gable/dev/testing/testServer';
 import { createOwnerWithHome } from '@gable/dev/testing/TestUser';
 import sharp from 'sharp';
-import { expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 
 const defaultServer = await setUpTestServer();
 
@@ -24,13 +24,21 @@ async function startServerWithRenderer(pdfRenderer) {
   return testServer;
 }
 
-it('renders the first 20 pages of 21, and extracts the text of all', async () => {
+describe('a PDF of 21 pages', async () => {
   const pageTexts = Array.from({ length: 21 }, (_, index) => `Étape ${index + 1}`);
-
   const { document } = await uploadPdf(await buildPdf(pageTexts, { size: [600, 30], margin: 0 }));
 
-  expect(document.pageKeys).toHaveLength(20);
-  expect(document).toMatchObject({ pdfPageCount: 21, ocrText: pageTexts.join('\n\n') });
+  it('has 20 rendered pages', () => {
+    expect(document.pageKeys).toHaveLength(20);
+  });
+
+  it('keeps its own page count', () => {
+    expect(document.pdfPageCount).toBe(21);
+  });
+
+  it('has the text of every page', () => {
+    expect(document.ocrText).toBe(pageTexts.join('\n\n'));
+  });
 });
 
 it('draws dark text on a white page', async () => {

@@ -102,7 +102,7 @@ export function registerPdfRoutes(server: Server, context: ServerContext): void 
       const caller = await getRecordCaller(db, 'documents', documentId, request.session.userId);
       const key = getUploadKey(documentId, request.headers);
       const pdf = await receiveFile(request, 'pdf');
-      // Saves rendering a replayed upload again.
+      // Avoids rendering a replayed upload again.
       if (await isKnownFileKey(db, key)) return getDocument(db, documentId);
       return savePdf(context, { ...caller, documentId }, key, pdf);
     },

@@ -3,7 +3,8 @@ import path from 'node:path';
 
 import { seedDemoHousehold } from '@gable/dev/seed/seedDemoHousehold';
 import { previewTable } from '@gable/dev/testing/csvImport';
-import { downloadBytes, readZipEntries } from '@gable/dev/testing/downloads';
+import { downloadBytes } from '@gable/dev/testing/downloadBytes';
+import { readZipEntries } from '@gable/dev/testing/downloads';
 import { createHousehold } from '@gable/dev/testing/households';
 import { setUpTestServer } from '@gable/dev/testing/setUpTestServer';
 import { compareStrings, readCsvTable } from '@gable/domain';
@@ -111,10 +112,10 @@ describe('spreadsheets imported into an empty home', async () => {
     (name) => `Spreadsheets/${name}.csv`,
   );
   const entries = await fetchExport(house);
-  const copy = await user.createHome();
+  const targetHome = await user.createHome();
 
   async function listEdits(csvPath) {
-    return previewTable(readCsvTable(entries.get(csvPath)), await copy.fetchState()).edits;
+    return previewTable(readCsvTable(entries.get(csvPath)), await targetHome.fetchState()).edits;
   }
 
   /** Without ids and the links that an import leaves out. */
@@ -125,12 +126,12 @@ describe('spreadsheets imported into an empty home', async () => {
     return rows.map(({ cells }) => cells.filter(isImported).join('|')).sort();
   }
 
-  for (const csvPath of csvPaths) await copy.saveEdits(await listEdits(csvPath));
+  for (const csvPath of csvPaths) await targetHome.saveEdits(await listEdits(csvPath));
 
   it.each(csvPaths)('keep every imported field and link of %s', async (csvPath) => {
-    const copiedEntries = await fetchExport(copy);
+    const targetEntries = await fetchExport(targetHome);
 
-    expect(listComparableRows(copiedEntries.get(csvPath))).toEqual(
+    expect(listComparableRows(targetEntries.get(csvPath))).toEqual(
       listComparableRows(entries.get(csvPath)),
     );
   });

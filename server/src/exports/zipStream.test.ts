@@ -11,7 +11,7 @@ function* generateRandomChunks() {
   for (;;) yield randomBytes(64 * 1024);
 }
 
-it('closes the open file and requests no other when the reader leaves', async () => {
+it('closes the open file and requests no other when the stream is destroyed', async () => {
   const contents = [];
   async function* generateEntries() {
     for (const path of ['first', 'second']) {

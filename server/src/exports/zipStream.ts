@@ -8,11 +8,11 @@ export interface ZipEntry {
   content: Readable;
 }
 
-/** Most bytes are JPEG and do not shrink, but some readers refuse a streamed entry at level 0. */
+/** Most bytes are JPEG and do not compress, but some readers refuse a streamed entry at level 0. */
 const COMPRESSION_LEVEL = 1;
 
 /**
- * Streams a ZIP at the pace of its reader. The next entry is requested only when the previous one
+ * Streams a ZIP with backpressure. The next entry is requested only when the previous one
  * has been read, and none once the returned stream is destroyed.
  */
 export function createZipStream(entries: AsyncIterable<ZipEntry>): Readable {

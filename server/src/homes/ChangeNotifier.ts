@@ -9,7 +9,7 @@ import { CONNECTION_TIMEOUT_MS, type Database } from '../db/database';
 const CHANNEL = 'home_changes';
 const RECONNECT_DELAY_MS = 500;
 
-export interface HomeWatch {
+interface HomeWatch {
   /** Resolves when the home may have changed, at the timeout, or on `cancelWatch`. */
   notification: Promise<void>;
   cancelWatch: () => void;

@@ -31,7 +31,7 @@ it('ends a page early when its records are large', async () => {
   expect((await home.fetchChanges()).records.items).toHaveLength(100);
 });
 
-it('starts over for a cursor from another epoch', async () => {
+it('resets a cursor from another epoch', async () => {
   const { home } = await createOwnerWithHome(transport);
   await home.createRecord('items', { name: 'Furnace' });
   const { nextCursor } = await home.fetchChanges();
@@ -53,7 +53,7 @@ it('delivers a change to a request that waits on another instance', async () => 
       'GET',
       `/homes/${home.id}/changes?cursor=${nextCursor}&timeoutSeconds=${timeoutSeconds}`,
     );
-  // The client gives up after 15 s, so only a notification ends this request in time.
+  // The client times out after 15 s, so only a notification ends this request in time.
   const response = pollChanges(25);
   await pollChanges(0.1);
 

@@ -1,4 +1,4 @@
-import { DomainError, type Home, type HomeWithRole, type Member } from '@gable/domain';
+import { DomainError, type Home, type Member } from '@gable/domain';
 import { and, eq, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 
@@ -62,8 +62,4 @@ export async function getHomeAccess(
   const [access] = await getHomeAccessQuery(db).execute({ homeId, userId });
   if (!access) throw createHomeNotFoundError(homeId);
   return access;
-}
-
-export function addCallerRole(home: Home, userId: string): HomeWithRole {
-  return { ...home, role: home.ownerId === userId ? 'owner' : 'member' };
 }

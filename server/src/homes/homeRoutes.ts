@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  addCallerRole,
   buildNewHome,
   createListSchema,
   DomainError,
@@ -23,7 +24,7 @@ import { homes, memberships } from '../db/schema/homes';
 import { idParamsSchema } from '../http/schemas';
 import { writeEdit, writeMutations } from '../records/writeMutations';
 import type { Server, ServerContext } from '../serverContext';
-import { addCallerRole, getHomeAccess, isActiveMember } from './homeAccess';
+import { getHomeAccess, isActiveMember } from './homeAccess';
 
 /** A replay by the home's owner returns the stored home and changes nothing. */
 function insertHome(db: Database, home: Home): Promise<Home> {

@@ -1,3 +1,4 @@
+import { listRoutes } from '@gable/dev/testing/routeRequests';
 import { setUpTestServer } from '@gable/dev/testing/setUpTestServer';
 import { createOwnerWithHome } from '@gable/dev/testing/TestUser';
 import { Validator } from '@seriousme/openapi-schema-validator';
@@ -6,14 +7,7 @@ import { expect, it } from 'vitest';
 const { url, transport } = await setUpTestServer();
 const description = await (await fetch(`${url}/openapi.json`)).json();
 const operationByRoute = new Map(
-  Object.entries(description.paths)
-    .filter(([path]) => !path.startsWith('/dev/'))
-    .flatMap(([path, operationByMethod]) =>
-      Object.entries(operationByMethod).map(([method, operation]) => [
-        `${method.toUpperCase()} ${path}`,
-        operation,
-      ]),
-    ),
+  listRoutes(description.paths).filter(([route]) => !route.includes(' /dev/')),
 );
 
 const { user, home } = await createOwnerWithHome(transport);

@@ -5,7 +5,7 @@ import { readMagicLink } from '@gable/dev/testing/mail';
 import { setUpTestServer } from '@gable/dev/testing/setUpTestServer';
 import { createOwnerWithHome, TestUser } from '@gable/dev/testing/TestUser';
 import { getRecordName, TABLE_NAMES } from '@gable/domain';
-import { describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 
 const { transport, runQuery, storageDirectory } = await setUpTestServer();
 
@@ -52,8 +52,8 @@ describe('the purge job', () => {
     expect(await isFileStored(pageKey)).toBe(true);
   });
 
-  it('replaces an expired document with a tombstone, and removes its files', async () => {
-    const { home, documentId, pageKey } = await createDocumentWithPage();
+  it('replaces an expired document with a tombstone', async () => {
+    const { home, documentId } = await createDocumentWithPage();
     await setDeletionAge(home, 'documents', 30.1);
     const { nextCursor } = await home.fetchChanges();
 
@@ -62,23 +62,44 @@ describe('the purge job', () => {
     expect((await home.fetchChanges(nextCursor)).records.documents).toMatchObject([
       { id: documentId, title: 'Deleted', ocrText: '', pageKeys: [] },
     ]);
+  });
+
+  it("removes an expired document's files", async () => {
+    const { home, pageKey } = await createDocumentWithPage();
+    await setDeletionAge(home, 'documents', 30.1);
+
+    await runPurgeJob();
+
     expect(await isFileStored(pageKey)).toBe(false);
   });
 
-  it('erases the records of every table, once', async () => {
-    const { triplex } = await seedDemoHousehold(transport);
-    await triplex.createRecord('projects', { title: 'Roof' });
-    await triplex.createRecord('documents', { title: 'Deed' });
-    for (const tableName of TABLE_NAMES) await setDeletionAge(triplex, tableName, 31);
+  describe('with expired records in every table', () => {
+    let home;
 
-    await runPurgeJob();
-    const { records, nextCursor } = await triplex.fetchChanges();
-    await runPurgeJob();
+    beforeAll(async () => {
+      home = (await seedDemoHousehold(transport)).triplex;
+      await home.createRecord('projects', { title: 'Roof' });
+      await home.createRecord('documents', { title: 'Deed' });
+      for (const tableName of TABLE_NAMES) await setDeletionAge(home, tableName, 31);
+    });
 
-    expect(new Set(Object.values(records).flat().map(getRecordName))).toEqual(
-      new Set(['Deleted', '']),
-    );
-    expect((await triplex.fetchChanges()).nextCursor).toBe(nextCursor);
+    it('erases all of them', async () => {
+      await runPurgeJob();
+
+      const { records } = await home.fetchChanges();
+      expect(new Set(Object.values(records).flat().map(getRecordName))).toEqual(
+        new Set(['Deleted', '']),
+      );
+    });
+
+    it('changes nothing in a second run', async () => {
+      await runPurgeJob();
+      const { nextCursor } = await home.fetchChanges();
+
+      await runPurgeJob();
+
+      expect((await home.fetchChanges()).nextCursor).toBe(nextCursor);
+    });
   });
 
   it("erases an expired item's service events and photos, but not its other documents", async () => {

@@ -20,7 +20,7 @@ type ScheduledJobName = 'purge_expired_data' | 'unlock_abandoned_jobs';
 const CONCURRENT_JOB_COUNT = 4;
 const RESTART_DELAY_MS = 1_000;
 const ABANDONED_JOB_MINUTES = 5;
-/** The purge is daily at 08:00 UTC. `fill` makes up for a run that fell in a downtime. */
+/** The purge is daily at 08:00 UTC. `fill` backfills a run that was missed during downtime. */
 const CRONTAB = `
 0 8 * * * purge_expired_data ?fill=1d
 * * * * * unlock_abandoned_jobs

@@ -1,9 +1,12 @@
 import {
   CONTRACTOR_DEFAULTS,
   DOCUMENT_DEFAULTS,
+  EMPTY_FILE_FIELDS,
+  EMPTY_SHARE_FIELDS,
   EXPENSE_DEFAULTS,
   ITEM_DEFAULTS,
   MILLISECONDS_PER_DAY,
+  OPEN_TASK_FIELDS,
   PROJECT_DEFAULTS,
   type RecordByTable,
   type RecordMetadata,
@@ -37,10 +40,7 @@ const TOMBSTONE_FIELDS: { [Table in TableName]: Omit<RecordByTable[Table], keyof
     documents: {
       ...DOCUMENT_DEFAULTS,
       title: TOMBSTONE_NAME,
-      pageKeys: [],
-      pdfKey: null,
-      pdfPageCount: null,
-      pdfFailure: null,
+      ...EMPTY_FILE_FIELDS,
       createdBy: null,
     },
     serviceEvents: { ...SERVICE_EVENT_DEFAULTS, description: TOMBSTONE_NAME, date: TOMBSTONE_DATE },
@@ -48,13 +48,10 @@ const TOMBSTONE_FIELDS: { [Table in TableName]: Omit<RecordByTable[Table], keyof
       ...TASK_DEFAULTS,
       title: TOMBSTONE_NAME,
       anchorDay: null,
-      status: 'open',
-      completedAt: null,
-      completedOn: null,
-      completedOdometer: null,
+      ...OPEN_TASK_FIELDS,
     },
     expenses: { ...EXPENSE_DEFAULTS, date: TOMBSTONE_DATE, amountCents: 0 },
-    projects: { ...PROJECT_DEFAULTS, title: TOMBSTONE_NAME, shareToken: null, shareExpires: null },
+    projects: { ...PROJECT_DEFAULTS, title: TOMBSTONE_NAME, ...EMPTY_SHARE_FIELDS },
   };
 
 /** The condition that a record was deleted before `cutoff` and is not a tombstone yet. */

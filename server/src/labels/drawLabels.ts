@@ -4,10 +4,10 @@ import { getLabelPosition, LABELS_PER_PAGE } from '@gable/domain';
 import QRCode from 'qrcode';
 
 import type { Label } from './loadLabels';
-import { PDF_COLORS } from '../pdf/pdfTheme';
 import type { PdfOutput } from '../pdf/sendPdf';
 import { clampText, drawLines } from '../pdf/textLines';
 import type { TextStyle } from '../pdf/textRuns';
+import { THEME_COLORS } from '../themeColors';
 
 // The common sheet of 2⅝ × 1 in address labels, in points.
 const PAGE_LEFT_MARGIN = 13.5;
@@ -22,9 +22,9 @@ const QR_SIZE = LABEL_HEIGHT - 2 * PADDING;
 const TEXT_WIDTH = LABEL_WIDTH - LABEL_HEIGHT - PADDING;
 
 const LABEL_STYLES = {
-  title: { font: 'semibold', size: 10, lineHeight: 12, color: PDF_COLORS.text },
-  detail: { font: 'regular', size: 8, lineHeight: 10, color: PDF_COLORS.text },
-  instruction: { font: 'regular', size: 7, lineHeight: 9, color: PDF_COLORS.accent },
+  title: { font: 'semibold', size: 10, lineHeight: 12, color: THEME_COLORS.text },
+  detail: { font: 'regular', size: 8, lineHeight: 10, color: THEME_COLORS.text },
+  instruction: { font: 'regular', size: 7, lineHeight: 9, color: THEME_COLORS.accent },
 } satisfies Record<string, TextStyle>;
 
 /** Longer content gets the lowest error correction, which keeps its modules larger. */

@@ -4,13 +4,13 @@ import { renderMail } from './renderMail';
 import { activateMagicLink } from '../auth/magicLinks';
 import type { ServerContext } from '../serverContext';
 
-interface Wording {
+interface MailTemplate {
   subject: string;
   goal: string;
   actionLabel: string;
 }
 
-const WORDING_BY_PURPOSE: Record<MagicLinkPurpose, Wording> = {
+const TEMPLATE_BY_PURPOSE: Record<MagicLinkPurpose, MailTemplate> = {
   sign_in: { subject: 'Sign in to Gable', goal: 'sign in', actionLabel: 'Sign in' },
   confirm_email: {
     subject: 'Confirm your email for Gable',
@@ -32,7 +32,7 @@ export async function sendMagicLinkMail(
   const link = await activateMagicLink(db, magicLinkId);
   if (!link) return;
 
-  const { subject, goal, actionLabel } = WORDING_BY_PURPOSE[link.purpose];
+  const { subject, goal, actionLabel } = TEMPLATE_BY_PURPOSE[link.purpose];
   await mailer.sendMail(
     renderMail(link.email, {
       subject,

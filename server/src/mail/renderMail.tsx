@@ -3,6 +3,7 @@ import type { CSSProperties, ReactElement } from 'react';
 import { renderToStaticMarkup } from 'react-dom/server';
 
 import type { MailMessage } from './mailer';
+import { THEME_COLORS } from '../themeColors';
 
 interface MailContent {
   subject: string;
@@ -18,8 +19,8 @@ const STYLES = {
   body: {
     margin: 0,
     padding: 16,
-    backgroundColor: '#F0F2F3',
-    color: '#11181C',
+    backgroundColor: THEME_COLORS.mutedTint,
+    color: THEME_COLORS.text,
     font: '16px/24px Inter, -apple-system, "Segoe UI", Roboto, Arial, sans-serif',
   },
   card: {
@@ -27,12 +28,12 @@ const STYLES = {
     margin: '0 auto',
     borderRadius: 16,
     overflow: 'hidden',
-    backgroundColor: '#FFFFFF',
+    backgroundColor: THEME_COLORS.surface,
   },
   brand: {
     padding: '16px 24px',
-    backgroundColor: '#0A7EA4',
-    color: '#FFFFFF',
+    backgroundColor: THEME_COLORS.primary,
+    color: THEME_COLORS.onPrimary,
     fontSize: 20,
     fontWeight: 700,
   },
@@ -42,8 +43,8 @@ const STYLES = {
     display: 'block',
     padding: 12,
     borderRadius: 12,
-    backgroundColor: '#0A7EA4',
-    color: '#FFFFFF',
+    backgroundColor: THEME_COLORS.primary,
+    color: THEME_COLORS.onPrimary,
     fontWeight: 600,
     textAlign: 'center',
     textDecoration: 'none',
@@ -51,14 +52,14 @@ const STYLES = {
   code: {
     padding: 16,
     borderRadius: 12,
-    backgroundColor: '#E2F1F6',
-    color: '#065D7A',
+    backgroundColor: THEME_COLORS.accentTint,
+    color: THEME_COLORS.accent,
     fontSize: 32,
     fontWeight: 700,
     letterSpacing: 6,
     textAlign: 'center',
   },
-  footnote: { margin: 0, color: '#5F686E', fontSize: 14, lineHeight: '20px' },
+  footnote: { margin: 0, color: THEME_COLORS.muted, fontSize: 14, lineHeight: '20px' },
 } satisfies Record<string, CSSProperties>;
 
 function MailDocument(content: MailContent): ReactElement {

@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { assertOwner, DomainError, type Invite, type Membership } from '@gable/domain';
+import {
+  assertEmailConfirmed,
+  assertOwner,
+  DomainError,
+  type Invite,
+  type Membership,
+} from '@gable/domain';
 import { and, eq, or } from 'drizzle-orm';
 
 import {
@@ -9,7 +15,7 @@ import {
   IS_PENDING,
   listPendingInvites,
 } from './memberQueries';
-import { assertEmailConfirmed, getProfileRow } from '../accounts/profileRows';
+import { getProfileRow } from '../accounts/profileRows';
 import { countAttempt, type RateLimit } from '../auth/rateLimits';
 import { profiles } from '../db/schema/accounts';
 import { memberships } from '../db/schema/homes';

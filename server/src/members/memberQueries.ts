@@ -36,10 +36,6 @@ export function listMemberships(db: Queryable, ...conditions: SQL[]): Promise<Me
     .orderBy(memberships.role, memberships.createdAt);
 }
 
-export function listActiveMemberships(db: Queryable, userId: string): Promise<Membership[]> {
-  return listMemberships(db, eq(memberships.userId, userId), IS_ACTIVE);
-}
-
 /** Throws `not_found` unless `userId` is an active member of the membership's home. */
 export async function getMembership(
   db: Queryable,
@@ -55,7 +51,7 @@ export async function getMembership(
   return membership;
 }
 
-/** The owner stands in for an inviter whose account was deleted. */
+/** `inviterName` falls back to the owner's when the inviter's account was deleted. */
 export function listPendingInvites(db: Queryable, ...conditions: SQL[]): Promise<PendingInvite[]> {
   return db
     .select({

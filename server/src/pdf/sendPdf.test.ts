@@ -29,7 +29,7 @@ it('stops drawing when the client disconnects', async () => {
   await expect(drawPages.mock.results[0].value).rejects.toThrow('aborted');
 });
 
-it('breaks the response when drawing fails, so that no partial file looks complete', async () => {
+it('aborts the response when drawing fails, so that no partial file looks complete', async () => {
   const url = await startPdfServer(async ({ addPage }) => {
     await addPage();
     throw new Error('drawing failed');

@@ -90,7 +90,7 @@ describe('after PostgreSQL dropped every connection', () => {
     const listenerQuery = `select from pg_stat_activity
       where datname = current_database() and query = 'listen home_changes' and state = 'idle'`;
     await waitUntil(async () => (await runQuery(databaseUrl, listenerQuery)).length === 1);
-    // The client gives up after 15 s, so only a notification ends this request in time.
+    // The client times out after 15 s, so only a notification ends this request in time.
     const response = user.sendRequest('GET', `${changesPath}&timeoutSeconds=25`);
     await user.sendRequest('GET', `${changesPath}&timeoutSeconds=0.1`);
 

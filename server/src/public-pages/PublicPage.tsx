@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { STYLESHEET } from './stylesheet';
+import { THEME_COLORS } from '../themeColors';
 
 interface PublicPageProps {
   /** The browser tab's title. The page brings its own `h1`. */
@@ -10,12 +11,12 @@ interface PublicPageProps {
 
 function Logo(): ReactElement {
   return (
-    <svg width="36" height="36" viewBox="0 0 100 100" fill="#FFFFFF" aria-hidden>
-      <circle cx="50" cy="50" r="50" fill="#0A7EA4" />
+    <svg width="36" height="36" viewBox="0 0 100 100" fill={THEME_COLORS.onPrimary} aria-hidden>
+      <circle cx="50" cy="50" r="50" fill={THEME_COLORS.primary} />
       <path
         d="M22 62 50 34l28 28"
         fill="none"
-        stroke="#FFFFFF"
+        stroke={THEME_COLORS.onPrimary}
         strokeWidth="9"
         strokeLinecap="round"
         strokeLinejoin="round"

@@ -1,11 +1,15 @@
+import { THEME_COLORS } from '../themeColors';
+
+const { primary, onPrimary, surface, border, text, muted, accent, accentTint } = THEME_COLORS;
+
 /** The styles of every public page, with the colours of the app's theme. */
 export const STYLESHEET = `
 @font-face { font-family: Inter; font-weight: 400; font-display: swap; src: url(/fonts/regular); }
 @font-face { font-family: Inter; font-weight: 600; font-display: swap; src: url(/fonts/semibold); }
 :root {
   color-scheme: light;
-  --primary: #0A7EA4; --on-primary: #FFFFFF; --background: #FFFFFF; --card: #FFFFFF;
-  --border: #E1E3E5; --text: #11181C; --muted: #5F686E; --accent: #065D7A; --tint: #E2F1F6;
+  --primary: ${primary}; --on-primary: ${onPrimary}; --background: ${surface}; --card: ${surface};
+  --border: ${border}; --text: ${text}; --muted: ${muted}; --accent: ${accent}; --tint: ${accentTint};
 }
 @media screen and (prefers-color-scheme: dark) {
   :root {

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
 
-import { downloadBytes, readPdfPages } from '@gable/dev/testing/downloads';
+import { downloadBytes } from '@gable/dev/testing/downloadBytes';
+import { readPdfPages } from '@gable/dev/testing/downloads';
 import { setUpTestServer } from '@gable/dev/testing/setUpTestServer';
 import { CAR_FIELDS, HOUSE_FIELDS, TestUser } from '@gable/dev/testing/TestUser';
 import { buildCreateEdit } from '@gable/domain';
@@ -35,7 +36,7 @@ it.each([
   ['cost-basis', 'The purchase price was not recorded.'],
   ['inventory', 'No items were recorded.'],
   ['service-history', 'No service was recorded.'],
-])('says in the %s report of an empty home what is missing', async (name, expectedText) => {
+])('prints the empty message in the %s report of an empty home', async (name, expectedText) => {
   expect(await fetchText(await user.createHome(), name)).toContain(expectedText);
 });
 
@@ -85,7 +86,7 @@ describe('tax-year', () => {
     expect(await fetchPages(home, 'tax-year')).toHaveLength(1);
   });
 
-  it("says so when a receipt's file is missing", async () => {
+  it("prints a notice when a receipt's file is missing", async () => {
     const home = await user.createHome();
     await createExpense(home, { documentId: await createDocumentWithPage(home) });
     await rm(path.join(storageDirectory, 'homes', home.id), { recursive: true });

@@ -1,3 +1,4 @@
+import { EMPTY_SHARE_FIELDS } from '@gable/domain';
 import { and, eq, isNotNull } from 'drizzle-orm';
 
 import type { LockedHome } from '../accounts/accountHomes';
@@ -12,6 +13,6 @@ export async function clearShareLinks({
 }: LockedHome): Promise<void> {
   await transaction
     .update(projects)
-    .set({ shareToken: null, shareExpires: null, revision, updatedAt: now })
+    .set({ ...EMPTY_SHARE_FIELDS, revision, updatedAt: now })
     .where(and(eq(projects.homeId, home.id), isNotNull(projects.shareToken)));
 }

@@ -1,5 +1,6 @@
 import {
   DomainError,
+  EMPTY_SHARE_FIELDS,
   type ProjectShareFields,
   resolveShareLink,
   type ShareLink,
@@ -57,6 +58,6 @@ export async function revokeShareLink(
 ): Promise<void> {
   const caller = await getRecordCaller(context.db, 'projects', projectId, userId);
   await runHomeTransaction(context, caller, (write) =>
-    writeShareFields(write, projectId, { shareToken: null, shareExpires: null }),
+    writeShareFields(write, projectId, EMPTY_SHARE_FIELDS),
   );
 }

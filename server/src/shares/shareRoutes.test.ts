@@ -42,7 +42,7 @@ describe('an active link', () => {
     expect((await fetchShare(token)).body).toContain('$860.00');
   });
 
-  it.each(['text/html', 'application/json'])('restricts the browser for %s', async (accept) => {
+  it.each(['text/html', 'application/json'])('sets the security headers for %s', async (accept) => {
     const { token } = await shareProject();
 
     expect((await fetchShare(token, accept)).headers).toMatchObject({

@@ -20,7 +20,7 @@ export const documentFiles = pgTable(
     kind: documentFileKind().notNull(),
     /** A page's count includes its thumbnail. */
     byteCount: integer().notNull(),
-    /** The row outlives its file, so that a replayed upload does not bring the file back. */
+    /** The row outlives its file, so that a replayed upload does not recreate the file. */
     removedAt: isoTimestamp(),
   },
   (table) => [index().on(table.homeId), index().on(table.documentId)],

@@ -8,10 +8,10 @@ import {
 } from '@gable/domain';
 
 import { TEXT_STYLES } from './textStyles';
-import { PDF_COLORS } from '../../pdf/pdfTheme';
 import type { PdfOutput } from '../../pdf/sendPdf';
 import { clampText, drawLines, type TextLine, wrapText } from '../../pdf/textLines';
 import type { TextStyle } from '../../pdf/textRuns';
+import { THEME_COLORS } from '../../themeColors';
 
 /** The printed area of a US Letter page, in points. */
 export const CONTENT = { left: 48, top: 48, width: 516, bottom: 728 };
@@ -23,7 +23,7 @@ const BLOCK_GAP = 8;
 const LOGO_SIZE = 24;
 const FIGURE_HEIGHT = 54;
 const FIGURE_PADDING = 12;
-/** The room beside a heading for its value, and beside the footer for the page number. */
+/** The width reserved beside a heading for its value, and beside the footer for the page number. */
 const TRAILING_WIDTH = 130;
 
 /** The app icon's shapes, in a box of 100 by 100. */
@@ -87,7 +87,7 @@ export class ReportWriter {
       const x = CONTENT.left + index * (width + BLOCK_GAP);
       this.document
         .roundedRect(x, top, width, FIGURE_HEIGHT, CORNER_RADIUS)
-        .fill(PDF_COLORS.accentTint);
+        .fill(THEME_COLORS.accentTint);
       const lines = [
         { text: label, style: TEXT_STYLES.label },
         { text: value, style: TEXT_STYLES.figure },
@@ -126,7 +126,7 @@ export class ReportWriter {
     this.y = drawLines(this.document, lines, { x: CONTENT.left, y: this.y, width: CONTENT.width });
   }
 
-  drawRule(y: number, color = PDF_COLORS.border): void {
+  drawRule(y: number, color = THEME_COLORS.border): void {
     this.document.rect(CONTENT.left, y, CONTENT.width, 0.5).fill(color);
   }
 
@@ -145,12 +145,12 @@ export class ReportWriter {
     document
       .save()
       .roundedRect(CONTENT.left, this.y, LOGO_SIZE, LOGO_SIZE, CORNER_RADIUS)
-      .fill(PDF_COLORS.primary)
+      .fill(THEME_COLORS.primary)
       .translate(CONTENT.left, this.y)
       .scale(LOGO_SIZE / 100);
-    document.path(LOGO_CHIMNEY_PATH).circle(50, 60, 6).fill(PDF_COLORS.onPrimary);
+    document.path(LOGO_CHIMNEY_PATH).circle(50, 60, 6).fill(THEME_COLORS.onPrimary);
     document.lineWidth(9).lineCap('round').lineJoin('round');
-    document.path(LOGO_ROOF_PATH).stroke(PDF_COLORS.onPrimary).restore();
+    document.path(LOGO_ROOF_PATH).stroke(THEME_COLORS.onPrimary).restore();
     drawLines(document, [{ text: 'Gable', style: TEXT_STYLES.brand }], {
       x: CONTENT.left + LOGO_SIZE + BLOCK_GAP,
       y: this.y + 4,

@@ -2,9 +2,9 @@ import { sumValues } from '@gable/domain';
 
 import { CONTENT, CORNER_RADIUS, type ReportWriter } from './ReportWriter';
 import { TABLE_LINE_HEIGHT, TEXT_STYLES } from './textStyles';
-import { PDF_COLORS } from '../../pdf/pdfTheme';
 import { drawLines, type TextLine, wrapText } from '../../pdf/textLines';
 import type { TextStyle } from '../../pdf/textRuns';
+import { THEME_COLORS } from '../../themeColors';
 
 type CellText = string | null | undefined;
 
@@ -56,10 +56,10 @@ class TableWriter<Row> {
   ) {
     const photoWidth = table.loadPhoto ? PHOTO_SIZE + 2 * PADDING : 0;
     const fixedWidth = photoWidth + sumValues(table.columns, (column) => column.width ?? 0);
-    const flexibleCount = table.columns.filter((column) => !column.width).length;
+    const flexibleColumnCount = table.columns.filter((column) => !column.width).length;
     let right = CONTENT.left + photoWidth;
     this.columns = table.columns.map((column) => {
-      const width = column.width ?? (CONTENT.width - fixedWidth) / flexibleCount;
+      const width = column.width ?? (CONTENT.width - fixedWidth) / flexibleColumnCount;
       right += width;
       return { ...column, x: right - width + PADDING, width: width - 2 * PADDING };
     });
@@ -88,7 +88,7 @@ class TableWriter<Row> {
 
     if (totalHeight === 0) return;
     await this.reserveHeight(totalHeight);
-    writer.drawRule(writer.y, PDF_COLORS.text);
+    writer.drawRule(writer.y, THEME_COLORS.text);
     this.drawCells(totalLines);
   }
 
@@ -125,7 +125,7 @@ class TableWriter<Row> {
     const { document, y } = this.writer;
     document
       .roundedRect(CONTENT.left, y, CONTENT.width, HEADER_HEIGHT - 2, CORNER_RADIUS / 2)
-      .fill(PDF_COLORS.mutedTint);
+      .fill(THEME_COLORS.mutedTint);
     if (this.table.loadPhoto) {
       const box = { x: CONTENT.left + PADDING, y: y + PADDING, width: PHOTO_SIZE };
       drawLines(document, [{ text: 'Photo', style: TEXT_STYLES.label }], box);
@@ -142,16 +142,16 @@ class TableWriter<Row> {
   }
 
   private async drawRow(rowLines: RowLines, photo?: Buffer | null): Promise<void> {
-    const fittingCount = Math.floor(
+    const maxLineCount = Math.floor(
       (this.writer.remainingHeight - 2 * PADDING) / TABLE_LINE_HEIGHT,
     );
     this.drawCells(
-      rowLines.map((lines) => lines.slice(0, fittingCount)),
+      rowLines.map((lines) => lines.slice(0, maxLineCount)),
       photo,
     );
-    if (countLines(rowLines) <= fittingCount) return this.writer.drawRule(this.writer.y);
+    if (countLines(rowLines) <= maxLineCount) return this.writer.drawRule(this.writer.y);
     await this.continueOnNextPage();
-    await this.drawRow(rowLines.map((lines) => lines.slice(fittingCount)));
+    await this.drawRow(rowLines.map((lines) => lines.slice(maxLineCount)));
   }
 
   private drawCells(rowLines: RowLines, photo?: Buffer | null): void {

@@ -1,10 +1,10 @@
-import { PDF_COLORS } from '../../pdf/pdfTheme';
 import type { TextStyle } from '../../pdf/textRuns';
+import { THEME_COLORS } from '../../themeColors';
 
 /** Every line of a table has this height, so that a row can split between any two lines. */
 export const TABLE_LINE_HEIGHT = 12;
 
-const { text, muted, accent, primary } = PDF_COLORS;
+const { text, muted, accent, primary } = THEME_COLORS;
 
 export const TEXT_STYLES = {
   title: { font: 'bold', size: 24, lineHeight: 32, color: text },
