@@ -9,6 +9,23 @@ const PLATFORMS = ['ios', 'android'];
 const DEV_MODULE_PATTERN = /^(\.\.)?\/?dev\/|\/@gable\/dev\//;
 
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
+const metadataSchema = z.object({
+  fileMetadata: z.record(z.string(), z.object({ assets: z.array(z.object({ path: z.string() })) })),
+});
+
+async function sumAssetBytes(platform: string): Promise<number> {
+  const { fileMetadata } = metadataSchema.parse(
+    JSON.parse(await readFile('mobile/dist/metadata.json', 'utf8')),
+  );
+  let byteCount = 0;
+  for (const asset of fileMetadata[platform]?.assets ?? [])
+    byteCount += (await stat(path.join('mobile/dist', asset.path))).size;
+  return byteCount;
+}
+
+function formatMegabytes(byteCount: number): string {
+  return `${(byteCount / 1e6).toFixed(2)} MB`;
+}
 
 async function checkBundle(platform: string): Promise<void> {
   const directory = path.join('mobile/dist/_expo/static/js', platform);
@@ -23,9 +40,10 @@ async function checkBundle(platform: string): Promise<void> {
   if (devModules.length > 0)
     throw new Error(`${platform} bundle holds modules from dev/: ${devModules.join(', ')}`);
 
-  const { size } = await stat(bundlePath);
+  const bundleSize = formatMegabytes((await stat(bundlePath)).size);
+  const assetSize = formatMegabytes(await sumAssetBytes(platform));
   console.log(
-    `${platform}: ${(size / 1e6).toFixed(1)} MB, ${sources.length} modules, none from dev/`,
+    `${platform}: bundle ${bundleSize}, assets ${assetSize}, ${sources.length} modules, none from dev/`,
   );
 }
 

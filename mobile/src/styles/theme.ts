@@ -1,6 +1,6 @@
 import type { Theme as NavigationTheme } from '@react-navigation/native';
 import type { TextStyle } from 'react-native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;
 export const GUTTER = SPACING.lg;
@@ -118,17 +118,18 @@ export const SHADOWS = {
 
 export type AppTheme = MD3Theme & { colors: typeof LIGHT_PALETTE; tones: Tones };
 
-function buildTheme(base: MD3Theme, palette: typeof LIGHT_PALETTE, tones: Tones): AppTheme {
+/** Importing `MD3LightTheme` or `MD3DarkTheme` would bundle all of Paper: its Babel plugin maps neither. */
+function buildTheme(palette: typeof LIGHT_PALETTE, tones: Tones): AppTheme {
   const { card, text, primary, onPrimary } = palette;
   const { accent, muted, danger } = tones;
   return {
-    ...base,
+    ...DefaultTheme,
     tones,
     fonts: configureFonts({
       config: { fontFamily: regular, fontWeight: 'normal', letterSpacing: 0 },
     }),
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       ...palette,
       primaryContainer: accent.tint,
       onPrimaryContainer: accent.text,
@@ -156,8 +157,8 @@ function buildTheme(base: MD3Theme, palette: typeof LIGHT_PALETTE, tones: Tones)
   };
 }
 
-export const LIGHT_THEME = buildTheme(MD3LightTheme, LIGHT_PALETTE, LIGHT_TONES);
-export const DARK_THEME = buildTheme(MD3DarkTheme, DARK_PALETTE, DARK_TONES);
+export const LIGHT_THEME = buildTheme(LIGHT_PALETTE, LIGHT_TONES);
+export const DARK_THEME: AppTheme = { ...buildTheme(DARK_PALETTE, DARK_TONES), dark: true };
 
 export function buildNavigationTheme({ dark, colors }: AppTheme): NavigationTheme {
   const { primary, background, card, text, border, error } = colors;
