@@ -1,9 +1,8 @@
+import { memoizeByIdentity } from '@gable/domain';
 import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type { FastifyBaseLogger } from 'fastify';
 import pg from 'pg';
-
-import { memoizeByConnection } from './memoizeByConnection';
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 /** The pool, or one connection inside a transaction. */
@@ -29,7 +28,8 @@ export function removeQueryParameters(error: Error): Error {
   return error instanceof DrizzleQueryError ? (error.cause ?? new Error(error.query)) : error;
 }
 
-const getQueryable = memoizeByConnection((client: pg.PoolClient): Queryable =>
+/** One instance for each connection, so that a query can be prepared once for all its transactions. */
+const getQueryable = memoizeByIdentity((client: pg.PoolClient): Queryable =>
   drizzle({ client, casing: 'snake_case' }),
 );
 

@@ -1,8 +1,14 @@
-import { type ChangesPage, type RecordLists, TABLE_NAMES, type TableName } from '@gable/domain';
+import {
+  type ChangesPage,
+  memoizeByIdentity,
+  type RecordLists,
+  TABLE_NAMES,
+  type TableName,
+} from '@gable/domain';
 import { and, eq, gt, lte, type SQL, sql } from 'drizzle-orm';
 
 import { type Database, type Queryable, runTransaction } from '../db/database';
-import { memoizeByConnection } from '../db/memoizeByConnection';
+import { memoizeTableQuery } from '../records/memoizeTableQuery';
 import { LONG_TEXT_COLUMNS, RECORD_TABLES } from '../records/recordTables';
 import { getHomeAccess, type HomeAccess } from './homeAccess';
 import type { HomeCaller } from './homeTransaction';
@@ -36,8 +42,7 @@ function isChangedRow(tableName: TableName): SQL | undefined {
 }
 
 /** The earliest changed rows of each table, in revision order. */
-const getChangedRowsQuery = memoizeByConnection((snapshot: Queryable) => {
-  // A literal, so that the statement's cached plan takes the limit into account.
+const getChangedRowsQuery = memoizeByIdentity((snapshot: Queryable) => {
   const rowLimit = sql.raw(String(PAGE_ROW_COUNT));
   const tableQueries = TABLE_NAMES.map(
     (tableName) => sql`(
@@ -63,7 +68,7 @@ const getChangedRowsQuery = memoizeByConnection((snapshot: Queryable) => {
     .prepare('list_changed_rows');
 });
 
-const getPageRecordsQuery = memoizeByConnection((snapshot: Queryable, tableName: TableName) => {
+const getPageRecordsQuery = memoizeTableQuery((snapshot, tableName) => {
   const table = RECORD_TABLES[tableName];
   return snapshot
     .select()

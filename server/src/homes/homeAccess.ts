@@ -1,9 +1,8 @@
-import { DomainError, type Home, type Member } from '@gable/domain';
+import { DomainError, type Home, type Member, memoizeByIdentity } from '@gable/domain';
 import { and, eq, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 
 import type { Queryable } from '../db/database';
-import { memoizeByConnection } from '../db/memoizeByConnection';
 import { homes } from '../db/schema/homes';
 
 /** The condition that `userId` is an active member of the home in `homeIdColumn`. */
@@ -36,7 +35,7 @@ const activeMembersJson = sql<Member[]>`(
   where memberships.home_id = homes.id and memberships.status = 'active'
 )`;
 
-const getHomeAccessQuery = memoizeByConnection((db: Queryable) =>
+const getHomeAccessQuery = memoizeByIdentity((db: Queryable) =>
   db
     .select({
       home: homes,

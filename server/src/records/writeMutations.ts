@@ -18,11 +18,11 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import { isAnyOf } from '../db/columns';
 import type { Queryable } from '../db/database';
-import { memoizeByConnection } from '../db/memoizeByConnection';
 import { mutationResults, homes } from '../db/schema/homes';
 import { type HomeCaller, runHomeTransaction } from '../homes/homeTransaction';
 import type { ServerContext } from '../serverContext';
 import { loadEditedRecords } from './loadEditedRecords';
+import { memoizeTableQuery } from './memoizeTableQuery';
 import { RECORD_TABLES } from './recordTables';
 
 async function findStoredResults(
@@ -38,7 +38,7 @@ async function findStoredResults(
 }
 
 /** Takes the records as one JSON parameter, so that one statement serves any number of them. */
-const getUpsertQuery = memoizeByConnection((transaction: Queryable, tableName: TableName) => {
+const getUpsertQuery = memoizeTableQuery((transaction, tableName) => {
   const table = RECORD_TABLES[tableName];
   const columns = Object.entries<PgColumn>(getTableColumns(table));
   const columnDefinitions = columns.map(
