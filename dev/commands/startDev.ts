@@ -30,11 +30,12 @@ async function startDev(): Promise<void> {
     PREVIEW_PORT = '8082',
   } = process.env;
   const lanAddress = findLanAddress();
+  const publicHost = HOST === '127.0.0.1' || HOST === 'localhost' ? HOST : lanAddress;
 
   await prepareDatabase(databaseUrl);
   const server = await buildDevServer({
     databaseUrl,
-    publicUrl: `http://${lanAddress}:${PORT}`,
+    publicUrl: `http://${publicHost}:${PORT}`,
     // One directory for each database, so that two databases never share files.
     storageDirectory: path.join(
       import.meta.dirname,
