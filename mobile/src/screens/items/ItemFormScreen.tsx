@@ -11,6 +11,7 @@ import { TextField } from '../../components/form/TextField';
 import { UnitField } from '../../components/homes/UnitField';
 import { LocationField } from '../../components/items/LocationField';
 import { ParentItemField } from '../../components/items/ParentItemField';
+import { ReceiptPurchaseButton } from '../../components/items/ReceiptPurchaseButton';
 import { SpecFields } from '../../components/items/SpecFields';
 import { NameplateScanner } from '../../components/scan/NameplateScanner';
 import { useCurrency } from '../../hooks/core/useOpenHome';
@@ -80,6 +81,7 @@ export function ItemFormScreen({ route: { params } }: RouteProps<'ItemForm'>): R
             currency={currency}
           />
         </FieldPair>
+        <ReceiptPurchaseButton form={form} itemId={itemId} />
         <DatePickerField control={control} name="warrantyEnd" label="Warranty ends" />
         <TextField
           control={control}

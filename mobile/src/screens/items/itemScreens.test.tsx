@@ -192,3 +192,19 @@ it('prompts for the details of an item until it has one', async () => {
   await screen.findByText('59SC5');
   expect(screen.queryByText('Add model, serial or price')).not.toBeOnTheScreen();
 });
+
+it('fills the price and purchase date from the oldest receipt', async () => {
+  const { home, itemIds } = await openItemList({ name: 'Furnace' });
+  const receipt = { title: 'Dane Heating', type: 'receipt', itemId: itemIds[0] };
+  await home.createRecord('documents', { ...receipt, docDate: '2025-03-02', amountCents: 14_900 });
+  await home.createRecord('documents', { ...receipt, docDate: '2019-10-05', amountCents: 420_000 });
+  await pressButton(/Furnace/);
+  await pressButton('Edit item');
+
+  await pressButton('Use its $4,200.00 receipt');
+  await pressButton('Save item');
+
+  await waitForServerRecords(home, 'items', [
+    { purchaseDate: '2019-10-05', purchasePriceCents: 420_000 },
+  ]);
+});
