@@ -50,6 +50,13 @@ describe.each(transports)('%s', (_name, transport) => {
       expect((await redeemLink({ email: profile.email, code })).body.profile).toEqual(profile);
     });
 
+    it('cannot be redeemed a second time', async () => {
+      const { token } = await requestMagicLink(transport, `${randomUUID()}@example.com`);
+      await redeemLink({ token });
+
+      expect((await redeemLink({ token })).body.code).toBe('sign_in_link_expired');
+    });
+
     it('is redeemed by only one of two concurrent requests', async () => {
       const { token } = await requestMagicLink(transport, `${randomUUID()}@example.com`);
 

@@ -130,6 +130,16 @@ describe.each(transports)('%s', (_name, transport) => {
     expect(await home.downloadFile(`/pages/${key}`)).toEqual(SAMPLE_JPEG);
   });
 
+  it('does not let a replayed PDF replace a later one', async () => {
+    const pdf = Buffer.from('%PDF-1.7');
+    await home.addFile(documentId, 'pdf', pdf, 'upload-1');
+    const laterKey = await home.addFile(documentId, 'pdf', pdf, 'upload-2');
+
+    await home.addFile(documentId, 'pdf', pdf, 'upload-1');
+
+    expect((await fetchDocument()).pdfKey).toBe(laterKey);
+  });
+
   it("replaces a PDF's pages with the next PDF's, and keeps scanned pages", async () => {
     const scannedKey = await home.addPage(documentId);
     await home.addPdf(documentId, await buildPdf(['One', 'Two']));

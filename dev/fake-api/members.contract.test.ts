@@ -58,6 +58,14 @@ describe.each(transports)('%s', (_name, transport) => {
       ]);
     });
 
+    it('gives no access to the home before it is accepted', async () => {
+      const { home, email } = await createInvite();
+
+      const invitee = await createConfirmedUser(transport, { email });
+
+      expect((await invitee.sendRequest('GET', `/homes/${home.id}/changes`)).status).toBe(404);
+    });
+
     it('is mailed again, not duplicated, for the same address in another case', async () => {
       const { owner, home, email, inviteId } = await createInvite();
 
