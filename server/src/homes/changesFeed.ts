@@ -7,11 +7,11 @@ import {
 } from '@gable/domain';
 import { and, eq, gt, lte, type SQL, sql } from 'drizzle-orm';
 
+import { getHomeAccess, type HomeAccess } from './homeAccess';
+import type { HomeCaller } from './homeTransaction';
 import { type Database, type Queryable, runTransaction } from '../db/database';
 import { memoizeTableQuery } from '../records/memoizeTableQuery';
 import { LONG_TEXT_COLUMNS, RECORD_TABLES } from '../records/recordTables';
-import { getHomeAccess, type HomeAccess } from './homeAccess';
-import type { HomeCaller } from './homeTransaction';
 
 /** A page ends with the revision in which it reaches either size. */
 const PAGE_ROW_COUNT = 2000;
