@@ -1,3 +1,4 @@
+import { formatDate } from '@gable/domain';
 import type { ReactElement } from 'react';
 
 import type { ExpenseOffer } from '../../hooks/expenses/useExpenseOffer';
@@ -9,6 +10,19 @@ import { ChoiceChips } from '../ui/ChipRow';
 
 const CATEGORY_LABEL = 'Expense category';
 
+function describeOffer({ type, matchingExpense }: ExpenseOffer): { label: string; detail: string } {
+  if (matchingExpense) {
+    return {
+      label: 'Add another expense',
+      detail: `This amount is already an expense on ${formatDate(matchingExpense.date)}`,
+    };
+  }
+  return {
+    label: type === 'create' ? 'Add as an expense' : 'Update its expense too',
+    detail: 'Only expenses count in totals',
+  };
+}
+
 /** The part of the service form that saves the bill as an expense too. */
 export function ExpenseOfferFields({ offer }: { offer: ExpenseOffer }): ReactElement | null {
   if (offer.type === null) return null;
@@ -17,8 +31,7 @@ export function ExpenseOfferFields({ offer }: { offer: ExpenseOffer }): ReactEle
       <RowCard>
         <SwitchRow
           appearance={{ icon: 'cash', tone: 'success' }}
-          label={offer.type === 'create' ? 'Add as an expense' : 'Update its expense too'}
-          detail="Only expenses count in totals"
+          {...describeOffer(offer)}
           isOn={offer.isAccepted}
           onChange={offer.setIsAccepted}
         />

@@ -4,8 +4,10 @@ import {
   buildServiceExpenseFields,
   buildUpdateEdit,
   type Edit,
+  type Expense,
   type ExpenseCategory,
   findServiceExpense,
+  findUnlinkedExpense,
   getDefaultServiceCategory,
   type ServiceBill,
   type ServiceEvent,
@@ -19,6 +21,8 @@ import { useHome, useHomeState, useRecords } from '../core/useOpenHome';
 export interface ExpenseOffer {
   /** Null when the service has no cost to add and no change to carry over. */
   type: 'create' | 'update' | null;
+  /** An expense of the same payment. Unless `isAccepted`, it becomes this service's expense. */
+  matchingExpense: Expense | undefined;
   isAccepted: boolean;
   setIsAccepted: (isAccepted: boolean) => void;
   category: ExpenseCategory;
@@ -36,8 +40,14 @@ export function useExpenseOffer(
   const homeKind = useHome().kind;
   const records = useHomeState((state) => state.records);
   const expense = findServiceExpense(useRecords('expenses'), draft);
-  // A cost that was saved without an expense means that the offer was declined before.
-  const [isAccepted, setIsAccepted] = useState(expense !== undefined || !initialEvent?.costCents);
+  const vendor = records.contractors.get(draft.contractorId ?? '')?.name ?? '';
+  const matchingExpense =
+    !expense && draft.costCents
+      ? findUnlinkedExpense({ amountCents: draft.costCents, date: draft.date, vendor }, records)
+      : undefined;
+  const [chosenAcceptance, setIsAccepted] = useState<boolean | null>(null);
+  const wasDeclined = !expense && Boolean(initialEvent?.costCents);
+  const isAccepted = chosenAcceptance ?? (!wasDeclined && !matchingExpense);
   const [category, setCategory] = useState(getDefaultServiceCategory(homeKind));
   const changes =
     expense && initialEvent
@@ -50,6 +60,12 @@ export function useExpenseOffer(
   }
 
   function buildEdits(fields: ServiceEventFields): Edit[] {
+    if (matchingExpense && !isAccepted) {
+      const contractorId = matchingExpense.contractorId ?? fields.contractorId;
+      return [
+        buildUpdateEdit('expenses', matchingExpense.id, { serviceEventId: draft.id, contractorId }),
+      ];
+    }
     if (!isAccepted || getOfferType() === null) return [];
     if (expense) return [buildUpdateEdit('expenses', expense.id, changes)];
     const expenseFields = buildServiceExpenseFields({ ...fields, id: draft.id }, records);
@@ -58,5 +74,13 @@ export function useExpenseOffer(
       : [];
   }
 
-  return { type: getOfferType(), isAccepted, setIsAccepted, category, setCategory, buildEdits };
+  return {
+    type: getOfferType(),
+    matchingExpense,
+    isAccepted,
+    setIsAccepted,
+    category,
+    setCategory,
+    buildEdits,
+  };
 }

@@ -226,8 +226,9 @@ describe('the form', () => {
 });
 
 describe('a service with a cost', () => {
-  async function fillServiceForm() {
+  async function fillServiceForm(expenses = []) {
     const phone = await createPhoneWithHome();
+    await addExpenses(phone.home, expenses);
     await phone.home.createRecord('items', { name: 'Furnace' });
     await renderApp(phone);
     await openTab('Items');
@@ -255,6 +256,16 @@ describe('a service with a cost', () => {
         serviceEventId: expect.any(String),
       },
     ]);
+  });
+
+  it('links the expense that already records its bill', async () => {
+    const { home } = await fillServiceForm([
+      { amountCents: 28_500, date: toCalendarDate(new Date()) },
+    ]);
+
+    await pressButton('Save service');
+
+    await waitForServerRecords(home, 'expenses', [{ serviceEventId: expect.any(String) }]);
   });
 
   it('adds no expense when the offer is declined', async () => {
