@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { setUpTestServer } from '@gable/dev/testing/setUpTestServer';
-import { createOwnerWithHome, TestUser } from '@gable/dev/testing/TestUser';
+import { startTestServer } from '@gable/dev/testing/testServer';
+import { createOwnerWithHome, HOUSE_FIELDS, TestUser } from '@gable/dev/testing/TestUser';
 import { buildCreateEdit } from '@gable/domain';
 import { expect, it } from 'vitest';
 
@@ -60,4 +61,30 @@ it('delivers a change to a request that waits on another instance', async () => 
   await home.createRecord('items', { name: 'Furnace' });
 
   expect((await response).body.records).toMatchObject({ items: [{ name: 'Furnace' }] });
+});
+
+it('logs no error for a long poll that the client aborts', async () => {
+  const logLines = [];
+  const instance = await startTestServer({
+    databaseUrl,
+    log: { level: 'error', stream: { write: (line) => logLines.push(line) } },
+  });
+  // The long fields make even an empty page large enough to be compressed.
+  const longText = 'x'.repeat(200);
+  const { user, home } = await createOwnerWithHome(instance.transport, {
+    ...HOUSE_FIELDS,
+    name: longText,
+    city: longText,
+    addressLine: longText,
+  });
+  const { nextCursor } = await home.fetchChanges();
+
+  const path = `/homes/${home.id}/changes?cursor=${nextCursor}&timeoutSeconds=25`;
+  await expect(user.api.sendRequest({ method: 'GET', path, timeoutMs: 200 })).rejects.toThrow(
+    'timeout',
+  );
+  await home.fetchChanges();
+  await instance.stopServer();
+
+  expect(logLines).toEqual([]);
 });

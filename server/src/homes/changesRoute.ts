@@ -40,8 +40,8 @@ export function registerChangesRoute(server: Server, context: ServerContext): vo
           const page = await readChanges(db, caller, cursor);
           if (page.nextCursor !== cursor) return page;
           await watch.notification;
-          // The app aborts its poll for each edit. Nobody would receive another read.
-          if (request.socket.destroyed) return page;
+          // The app aborts its poll for each edit. Nobody would receive a response.
+          if (request.socket.destroyed) return reply.hijack();
         } finally {
           reply.raw.off('close', watch.cancelWatch);
           watch.cancelWatch();
