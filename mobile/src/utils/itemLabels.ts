@@ -2,9 +2,11 @@ import {
   type CalendarDate,
   formatMonthAndYear,
   formatSpecLabel,
+  groupItemsByLocation,
   isExpiringSoon,
   type Item,
   listSpecs,
+  type RecordMaps,
 } from '@gable/domain';
 
 import type { Fact } from '../components/data/FactList';
@@ -24,4 +26,14 @@ export function buildWarrantyBadge(
 
 export function listSpecFacts(item: Item): Fact[] {
   return listSpecs(item).map(({ label, value }) => ({ label: formatSpecLabel(label), value }));
+}
+
+/** Items with no location get a heading only when another group has one. */
+export function buildLocationGroups(
+  items: Item[],
+  records: Pick<RecordMaps, 'items' | 'units'>,
+): { title: string; rows: Item[] }[] {
+  const groups = groupItemsByLocation(items, records);
+  const fallbackTitle = groups.length > 1 ? 'No location' : '';
+  return groups.map((group) => ({ title: group.location || fallbackTitle, rows: group.items }));
 }

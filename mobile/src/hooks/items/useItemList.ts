@@ -4,7 +4,6 @@ import {
   describeItemLocation,
   foldText,
   groupByKey,
-  groupItemsByLocation,
   type Item,
   type ItemCategory,
   itemMatcher,
@@ -16,6 +15,7 @@ import {
 import { useDeferredValue, useMemo, useState } from 'react';
 
 import type { ListGroup } from '../../components/data/GroupedList';
+import { buildLocationGroups } from '../../utils/itemLabels';
 import { useRecordMap, useRecords } from '../core/useOpenHome';
 
 export type ItemSortOrder = 'location' | 'name' | 'value' | 'newest';
@@ -74,12 +74,7 @@ export function useItemList(): ItemList {
 
   const groups = useMemo(() => {
     if (sortOrder !== 'location') return [{ title: '', rows: matches }];
-    const locationGroups = groupItemsByLocation(matches, { items: itemMap, units: unitMap });
-    const fallbackTitle = locationGroups.length > 1 ? 'No location' : '';
-    return locationGroups.map((group) => ({
-      title: group.location || fallbackTitle,
-      rows: group.items,
-    }));
+    return buildLocationGroups(matches, { items: itemMap, units: unitMap });
   }, [itemMap, matches, sortOrder, unitMap]);
 
   return {

@@ -1,7 +1,6 @@
 import {
   describeRecurrence,
   formatDate,
-  groupItemsByLocation,
   itemMatcher,
   joinParts,
   parseSearchTerms,
@@ -12,6 +11,7 @@ import { useDeferredValue, useMemo } from 'react';
 
 import type { ListGroup } from '../../components/data/GroupedList';
 import { type Appearance, getItemAppearance, TASK_APPEARANCE } from '../../styles/appearance';
+import { buildLocationGroups } from '../../utils/itemLabels';
 import { useHome, useRecordMap, useRecords } from '../core/useOpenHome';
 
 export type LabelTable = 'items' | 'tasks';
@@ -30,13 +30,13 @@ function useItemGroups(): ListGroup<LabelChoice>[] {
   const units = useRecordMap('units');
 
   return useMemo(() => {
-    const groups = groupItemsByLocation(
+    const groups = buildLocationGroups(
       sortByText(liveItems, (item) => item.name),
       { items, units },
     );
     return groups.map((group) => ({
-      title: group.location || (groups.length > 1 ? 'No location' : ''),
-      rows: group.items.map((item) => ({
+      title: group.title,
+      rows: group.rows.map((item) => ({
         id: item.id,
         title: item.name,
         detail: joinParts([item.brand, item.model], ' '),
