@@ -8,7 +8,7 @@ type TableQueryBuilder<Query> = (db: Queryable, tableName: TableName) => Query;
 export function memoizeTableQuery<Query>(
   prepareQuery: TableQueryBuilder<Query>,
 ): TableQueryBuilder<Query> {
-  const getQueryMap = memoizeByIdentity((_db: Queryable) => new Map<TableName, Query>());
+  const getQueryMap = memoizeByIdentity<Queryable, Map<TableName, Query>>(() => new Map());
 
   return (db, tableName) => {
     const queryByTableName = getQueryMap(db);
