@@ -13,7 +13,7 @@ import { type Database, type Queryable, runTransaction } from '../db/database';
 import { RECORD_TABLES } from '../records/recordTables';
 
 /** Decoding a result blocks the event loop, so a large table is read in batches. */
-const BATCH_ROW_COUNT = 2000;
+const BATCH_ROW_COUNT = 500;
 
 function readBatch(
   snapshot: Queryable,

@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { sumValues } from '@gable/domain';
 
 import { CONTENT, CORNER_RADIUS, type ReportWriter } from './ReportWriter';
@@ -71,6 +73,8 @@ class TableWriter<Row> {
     const totalHeight = countLines(totalLines) > 0 ? this.measureRow(totalLines) : 0;
 
     for (const [index, row] of table.rows.entries()) {
+      // Another request needs several event loop turns, and would wait for a whole page in each.
+      await setImmediate();
       const rowLines = this.wrapRow(row);
       const photo = await table.loadPhoto?.(row);
       // The total stays on one page with the last row.
