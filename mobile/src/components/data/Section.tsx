@@ -45,6 +45,6 @@ export function Section({
 const styles = StyleSheet.create({
   heading: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   wrappingHeading: { flexWrap: 'wrap', alignContent: 'center', rowGap: 0 },
-  title: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.sm },
+  title: { flexGrow: 1, flexShrink: 1, marginVertical: SPACING.sm },
   body: { gap: SPACING.md },
 });
