@@ -1,11 +1,14 @@
 import { once } from 'node:events';
 import { PassThrough } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate, setTimeout } from 'node:timers/promises';
 
 import type { FastifyReply } from 'fastify';
 import PDFDocument from 'pdfkit';
 
 import { INTER_FONTS, registerFonts } from './pdfFonts';
+
+/** Long enough for a waiting request to finish, which takes several event loop turns. */
+const FONT_LOAD_DELAY_MS = 5;
 
 interface PdfOptions {
   title: string;
@@ -39,7 +42,7 @@ function createDocument(title: string): PDFKit.PDFDocument {
 async function loadFonts(document: PDFKit.PDFDocument): Promise<void> {
   registerFonts(document);
   for (const { name } of Object.values(INTER_FONTS)) {
-    await setImmediate();
+    await setTimeout(FONT_LOAD_DELAY_MS);
     document.font(name).widthOfString('Gable');
   }
 }
