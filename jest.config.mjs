@@ -1,3 +1,8 @@
+import { availableParallelism } from 'node:os';
+
+/** Each worker holds the whole app in memory. */
+const MAX_WORKER_COUNT = 4;
+
 const UNTRANSPILED_PACKAGES = [
   'react-native',
   '@react-native',
@@ -36,6 +41,7 @@ function buildProject(platform) {
 
 export default {
   projects: [buildProject('ios'), buildProject('android')],
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   testTimeout: 180_000,
   workerIdleMemoryLimit: '1500MB',
 };

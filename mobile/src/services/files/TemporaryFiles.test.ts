@@ -1,4 +1,3 @@
-import { downloadBytes } from '@gable/dev/testing/downloads';
 import { setUpTestServer } from '@gable/dev/testing/setUpTestServer';
 import { TestDevice } from '@gable/dev/testing/TestDevice';
 import { createOwnerWithHome } from '@gable/dev/testing/TestUser';
@@ -14,7 +13,7 @@ const { user, home } = await createOwnerWithHome(transport);
 /** Ends each streamed body after its first bytes, with no error. */
 const truncatingApi = {
   sendRequest: async ({ path, onChunk }) =>
-    onChunk((await downloadBytes(user.api, path)).subarray(0, 100), null),
+    onChunk((await home.downloadFile(path)).subarray(0, 100), null),
 };
 
 function downloadFile(api, route) {

@@ -21,6 +21,9 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: () => null,
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock('../../components/dialogs/ModalPortal', () => ({
+  ModalPortal: ({ children }) => children,
+}));
 jest.mock('expo-constants', () => ({ expoConfig: {} }));
 jest.mock('expo-secure-store', () => ({
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,

@@ -8,6 +8,7 @@ import { Platform } from 'react-native';
 import { createNativeNotifications } from './notifications';
 
 // The library's JavaScript runs as it is. Only its native modules are replaced.
+jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));
 jest.mock('expo-notifications/build/NotificationChannelManager', () => ({}));
 jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
 
