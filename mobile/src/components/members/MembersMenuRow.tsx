@@ -2,14 +2,14 @@ import { formatInteger } from '@gable/domain';
 import type { ReactElement } from 'react';
 
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
-import { useMembers } from '../../hooks/core/useOpenHome';
+import { useHomeState } from '../../hooks/core/useOpenHome';
 import { useIsOwner } from '../../hooks/members/useIsOwner';
 import { MenuRow } from '../data/Menu';
 
 /** Renders nothing for a member, because the Members screen is the owner's. */
 export function MembersMenuRow(): ReactElement | null {
   const navigation = useAppNavigation();
-  const memberCount = useMembers().length;
+  const memberCount = useHomeState((state) => state.members.length);
   const isOwner = useIsOwner();
   if (!isOwner) return null;
 
