@@ -125,4 +125,5 @@ export default defineConfig(
     rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
   },
   prettierConfig,
+  { rules: { curly: ['error', 'multi-line'] } },
 );

@@ -28,8 +28,9 @@ test('the checklist sets up ten items and their tasks in under 15 taps', async (
   });
 
   await phone.pressButton('Start checklist');
-  for (const name of ITEM_NAMES)
+  for (const name of ITEM_NAMES) {
     await phone.page.getByRole('checkbox', { name, exact: true }).click();
+  }
   await phone.pressButton('Review 10 selected');
   await phone.pressButton('Add 10 items and 14 tasks');
 

@@ -18,8 +18,9 @@ async function sumAssetBytes(platform: string): Promise<number> {
     JSON.parse(await readFile('mobile/dist/metadata.json', 'utf8')),
   );
   let byteCount = 0;
-  for (const asset of fileMetadata[platform]?.assets ?? [])
+  for (const asset of fileMetadata[platform]?.assets ?? []) {
     byteCount += (await stat(path.join('mobile/dist', asset.path))).size;
+  }
   return byteCount;
 }
 
@@ -37,8 +38,9 @@ async function checkBundle(platform: string): Promise<void> {
     JSON.parse(await readFile(`${bundlePath}.map`, 'utf8')),
   );
   const devModules = sources.filter((source) => DEV_MODULE_PATTERN.test(source));
-  if (devModules.length > 0)
+  if (devModules.length > 0) {
     throw new Error(`${platform} bundle holds modules from dev/: ${devModules.join(', ')}`);
+  }
 
   const bundleSize = formatMegabytes((await stat(bundlePath)).size);
   const assetSize = formatMegabytes(await sumAssetBytes(platform));

@@ -29,6 +29,7 @@ export async function runExpo(
 ): Promise<void> {
   const child = spawnExpo(workspace, args, environment);
   await once(child, 'exit');
-  if (child.exitCode !== 0)
+  if (child.exitCode !== 0) {
     throw new Error(`expo ${args.join(' ')} exited with code ${child.exitCode}`);
+  }
 }

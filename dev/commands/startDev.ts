@@ -50,8 +50,9 @@ async function startDev(): Promise<void> {
   });
 
   const profiles = await runQuery(databaseUrl, 'select from profiles limit 1');
-  if (profiles.length === 0)
+  if (profiles.length === 0) {
     await seedDemoHousehold(createHttpTransport(`http://127.0.0.1:${PORT}`), DEMO_EMAIL);
+  }
 
   await copyOcrAssets();
   const environment = { EXPO_PUBLIC_API_PORT: PORT };

@@ -53,8 +53,9 @@ export class FakeApi implements ApiTransport {
   private routeRequest(request: ApiRequest): TransportResponse | Promise<TransportResponse> {
     for (const { method, path, handleRequest } of ROUTES) {
       const match = new RegExp(`^${path.replace(':id', '([^/]+)')}$`).exec(request.path);
-      if (match && method === request.method)
+      if (match && method === request.method) {
         return handleRequest(this.state, request, match[1] ?? '');
+      }
     }
     throw new Error(`FakeApi has no route for ${request.method} ${request.path}`);
   }

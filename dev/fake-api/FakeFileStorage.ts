@@ -30,8 +30,9 @@ export class FakeFileStorage {
   readonly rowByKey = new Map<string, FileRow>();
 
   writeFile(key: string, row: FileRow, bytes: Uint8Array): void {
-    if (this.isAllowanceExceeded)
+    if (this.isAllowanceExceeded) {
       throw new DomainError('storage_allowance_exceeded', "upload exceeds the owner's allowance");
+    }
     writeFileSync(getFilePath(key), bytes);
     this.rowByKey.set(key, row);
   }

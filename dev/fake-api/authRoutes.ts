@@ -114,8 +114,9 @@ export const AUTH_ROUTES: FakeRoute[] = [
     handleRequest: (state, request) => {
       const { email, password, deviceName } = parseInput(loginSchema, request.body);
       const user = state.userByEmail.get(email);
-      if (user?.password !== password)
+      if (user?.password !== password) {
         throw new DomainError('invalid_credentials', 'email or password is incorrect');
+      }
       return { status: 200, body: createSession(state, user, deviceName) };
     },
   },

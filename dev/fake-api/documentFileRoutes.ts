@@ -50,8 +50,9 @@ async function receiveFile(
 }
 
 function readVisibleFile(state: FakeState, document: HomeDocument, key: string | null): Buffer {
-  if (!key || document.deletedAt || ![...document.pageKeys, document.pdfKey].includes(key))
+  if (!key || document.deletedAt || ![...document.pageKeys, document.pdfKey].includes(key)) {
     throw new DomainError('not_found', `file ${key} does not exist`);
+  }
   return state.files.readFile(key);
 }
 
@@ -82,8 +83,9 @@ export const DOCUMENT_FILE_ROUTES: FakeRoute[] = [
     path: '/documents/:id/pages',
     handleRequest: (state, request, documentId) => {
       const { pageKeys, deletedAt } = requireDocument(state, request, documentId);
-      if (deletedAt || pageKeys.length === 0)
+      if (deletedAt || pageKeys.length === 0) {
         throw new DomainError('not_found', `document ${documentId} has no pages`);
+      }
       return { status: 200, body: Buffer.from(`%PDF-${'\n/Type /Page'.repeat(pageKeys.length)}`) };
     },
   },

@@ -111,8 +111,9 @@ export const HOME_ROUTES: FakeRoute[] = [
     path: '/homes/:id/changes',
     handleRequest: async (state, request, homeId) => {
       const cursor = request.query?.cursor ?? '';
-      if (cursor === String(state.requireHome(request, homeId).home.revision))
+      if (cursor === String(state.requireHome(request, homeId).home.revision)) {
         await waitForChange(state, request);
+      }
       return { status: 200, body: buildChangesPage(state.requireHome(request, homeId), cursor) };
     },
   },

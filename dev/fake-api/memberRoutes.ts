@@ -101,8 +101,9 @@ export const MEMBER_ROUTES: FakeRoute[] = [
       const membership = listMemberships(state, homeState).find(
         (candidate) => candidate.email === email,
       );
-      if (membership?.status === 'active')
+      if (membership?.status === 'active') {
         throw new DomainError('already_member', 'email belongs to a member');
+      }
       const id = membership?.id ?? randomUUID();
       state.accounts.inviteById.set(id, { id, homeId, email, inviterName: profile.displayName });
       state.accounts.sendMail(
@@ -174,8 +175,9 @@ export const MEMBER_ROUTES: FakeRoute[] = [
     handleRequest: (state, request, id) => {
       const { homeId, userId, status } = requireMembership(state, request, id);
       const homeState = requireOwnedHome(state, request, homeId);
-      if (status !== 'active' || !userId)
+      if (status !== 'active' || !userId) {
         throw new DomainError('invite_pending', 'status is invited');
+      }
       state.commitHome({
         ...homeState,
         home: { ...homeState.home, ownerId: userId },
@@ -192,8 +194,9 @@ export const MEMBER_ROUTES: FakeRoute[] = [
     path: '/members/:id',
     handleRequest: (state, request, id) => {
       const { homeId, userId, role, status } = requireMembership(state, request, id);
-      if (userId !== state.requireUser(request).profile.id)
+      if (userId !== state.requireUser(request).profile.id) {
         requireOwnedHome(state, request, homeId);
+      }
       if (role === 'owner') throw new DomainError('owner_cannot_leave', 'role is owner');
       if (status === 'active') removeMember(state, state.requireHome(request, homeId), userId);
       else state.accounts.inviteById.delete(id);

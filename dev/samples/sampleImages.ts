@@ -20,8 +20,9 @@ function buildSvg(backgroundColor: string, content: string): string {
 export function buildPaperSvg(rows: PrintedRow[], paperColor = '#fdfdfb'): string {
   const texts = rows.map((row, index) => {
     const y = 250 + index * 80;
-    if (typeof row !== 'string')
+    if (typeof row !== 'string') {
       return buildText(row[0], 210, y, '') + buildText(row[1], 990, y, 'text-anchor="end"');
+    }
     const font = index === 0 ? 'font-size="52" font-weight="bold"' : '';
     return buildText(row, WIDTH / 2, y, `text-anchor="middle" ${font}`);
   });

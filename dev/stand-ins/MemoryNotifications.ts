@@ -36,10 +36,12 @@ export class MemoryNotifications implements Notifications {
 
   async scheduleNotification(notification: LocalNotification): Promise<void> {
     await this.cancelNotification(notification.id);
-    if (notification.triggerAtMs <= Date.now())
+    if (notification.triggerAtMs <= Date.now()) {
       throw new Error(`triggerAtMs ${notification.triggerAtMs} has passed`);
-    if (this.pending.length === IOS_MAX_PENDING_COUNT)
+    }
+    if (this.pending.length === IOS_MAX_PENDING_COUNT) {
       throw new Error(`pending count exceeds IOS_MAX_PENDING_COUNT ${IOS_MAX_PENDING_COUNT}`);
+    }
     this.pending.push(notification);
   }
 

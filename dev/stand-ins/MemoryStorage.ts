@@ -38,8 +38,9 @@ export class MemoryStorage implements KeyValueStorage {
   }
 
   private countChange(key: string): Promise<void> {
-    if (this.remainingChangeCount === 0)
+    if (this.remainingChangeCount === 0) {
       return Promise.reject(new Error(`app was stopped before changing ${key}`));
+    }
     this.remainingChangeCount -= 1;
     return Promise.resolve();
   }

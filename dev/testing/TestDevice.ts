@@ -74,8 +74,9 @@ export class TestDevice {
     if (!this.isOnline) throw new NetworkError(request, 'unreachable');
     this.sentRequests.push(request);
     const response = await this.serverTransport.sendRequest(request);
-    if (!this.isOnline || this.shouldLoseResponse(request))
+    if (!this.isOnline || this.shouldLoseResponse(request)) {
       throw new NetworkError(request, 'timeout');
+    }
     return response;
   }
 }

@@ -15,7 +15,8 @@ export async function launchApp(device: TestDevice): Promise<LaunchedApp> {
   onTestFinished(() => sessionManager.suspendSession());
   await sessionManager.restoreSession();
   const account = sessionManager.getAccount();
-  if (!account)
+  if (!account) {
     throw new Error(`session status is ${sessionManager.store.getState().status}, not signedIn`);
+  }
   return { sessionManager, account };
 }

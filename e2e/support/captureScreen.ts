@@ -36,8 +36,9 @@ export async function captureScreen({ page }: { page: Page }, name: string) {
     await page.screenshot({
       path: `screenshots/${variant.colorScheme}-${variant.width}/${name}.png`,
     });
-    if (variant.width === VARIANTS[0].width)
+    if (variant.width === VARIANTS[0].width) {
       await checkAccessibility(page, `${name} (${variant.colorScheme})`);
+    }
   }
   await applyVariant(page, VARIANTS[0]);
 }

@@ -70,8 +70,9 @@ it.each(homeRoutes)('%s answers 404 to a non-member', async (route) => {
 it('leaves the home unchanged by all of those requests', async () => {
   const stateBefore = await home.fetchState();
 
-  for (const route of homeRoutes)
+  for (const route of homeRoutes) {
     await Promise.all([callRoute(route, null), callRoute(route, nonMember.token)]);
+  }
 
   expect(await home.fetchState()).toEqual(stateBefore);
 });

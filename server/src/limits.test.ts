@@ -88,8 +88,9 @@ it.each([
   [11, matchRefusal(409, 'MAX_PART_DEPTH 10')],
 ])('answers a part at nesting level %i', async (depth, expectedResponse) => {
   let parentItemId = null;
-  for (let level = 1; level < depth; level++)
+  for (let level = 1; level < depth; level++) {
     parentItemId = await home.createRecord('items', { name: 'Assembly', parentItemId });
+  }
 
   expect(await postRecord('/items', { parentItemId })).toMatchObject(expectedResponse);
 });

@@ -36,8 +36,9 @@ export const canvasImageProcessor: ImageProcessor = {
     const { canvas } = await drawImage(uri, rotationDegrees);
     const area = crop ?? { originX: 0, originY: 0, width: canvas.width, height: canvas.height };
     // As on Android.
-    if (area.originX + area.width > canvas.width || area.originY + area.height > canvas.height)
+    if (area.originX + area.width > canvas.width || area.originY + area.height > canvas.height) {
       throw new Error(`crop ${JSON.stringify(crop)} exceeds ${canvas.width}x${canvas.height}`);
+    }
 
     const { width, height } = resize ?? area;
     const output = createContext({ width, height });

@@ -30,8 +30,9 @@ export class ServerProcess {
     this.child = child;
     this.logLines = [];
     child.once('close', () => (this.child = null));
-    for (const input of [child.stdout, child.stderr])
+    for (const input of [child.stdout, child.stderr]) {
       createInterface({ input }).on('line', (line) => this.logLines.push(line));
+    }
     await this.waitForLogLine('Server listening');
   }
 

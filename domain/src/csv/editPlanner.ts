@@ -13,8 +13,9 @@ import { listAncestors } from '../rules/parts';
 export type LinkedTable = 'units' | 'contractors' | 'items';
 
 function assertPartDepth(depth: number): void {
-  if (depth > MAX_PART_DEPTH)
+  if (depth > MAX_PART_DEPTH) {
     throw new RowError(`Parts can be nested up to ${MAX_PART_DEPTH} levels deep.`);
+  }
 }
 
 /** Turns rows into edits, each after the edits that create the records it links to. */
@@ -74,8 +75,9 @@ export class EditPlanner {
     const { recordId, content } = row;
     const plannedDepth = this.depthByItemId.get(recordId);
     if (plannedDepth !== undefined) return plannedDepth;
-    if (descendants.includes(row))
+    if (descendants.includes(row)) {
       throw new RowError('An item can’t be a part of itself or of one of its own parts.');
+    }
     assertPartDepth(descendants.length + 1);
 
     const parentItemId = this.itemResolver.resolveItemId(row);

@@ -66,16 +66,18 @@ export class ItemResolver {
     // The name outranks the id: people edit the name in a spreadsheet and leave the id as it was.
     const identifiedItem =
       this.findIdentifiedItem(itemSourceId) ?? this.missingItemBySourceId.get(itemSourceId);
-    if (identifiedItem && normalizeName(identifiedItem.name) === name)
+    if (identifiedItem && normalizeName(identifiedItem.name) === name) {
       return getCandidateId(identifiedItem);
+    }
 
     const namedItem =
       findUniqueCandidate(this.rowsByName.get(name), row) ??
       findUniqueCandidate(this.itemsByName.get(name), row);
     if (namedItem) return getCandidateId(namedItem);
     if (name === normalizeName(row.name)) return row.recordId;
-    if (identifiedItem || !isUuid(itemSourceId))
+    if (identifiedItem || !isUuid(itemSourceId)) {
       return deriveRecordId(this.state, 'items', `name:${name}`);
+    }
 
     // The id that the item's own row will get, if the items file is imported later.
     const id = deriveRecordId(this.state, 'items', itemSourceId);

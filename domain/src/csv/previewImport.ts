@@ -52,8 +52,9 @@ function* mapInSteps<Input, Output>(
   const outputs: Output[] = [];
   for (const input of inputs) {
     outputs.push(transform(input));
-    if (outputs.length % STEP_ROW_COUNT === 0)
+    if (outputs.length % STEP_ROW_COUNT === 0) {
       yield (phaseIndex + outputs.length / inputs.length) / PHASE_COUNT;
+    }
   }
   return outputs;
 }
@@ -73,8 +74,9 @@ function getRowTitle({ csvRow }: SourceRow, { fieldKeys }: ColumnMapping): strin
 function buildPreviewRow(row: MatchedRow, mapping: ColumnMapping): PreviewRow {
   const { values } = row.content;
   const label = { lineNumber: row.csvRow.lineNumber, title: getRowTitle(row, mapping) };
-  if ('name' in values)
+  if ('name' in values) {
     return { ...label, date: values.purchaseDate, amountCents: values.purchasePriceCents };
+  }
   const amountCents = 'costCents' in values ? values.costCents : values.amountCents;
   return { ...label, date: values.date, amountCents };
 }
@@ -110,8 +112,9 @@ export function* previewImport(
   homeState: HomeState,
 ): Generator<number, ImportPreview> {
   const [missingField] = listMissingFields(mapping);
-  if (missingField)
+  if (missingField) {
     throw new Error(`mapping has no column for the required field ${missingField.key}`);
+  }
 
   const state = markHiddenEventsDeleted(homeState);
   const rows = yield* mapInSteps(0, table.rows, createRowParser(table, mapping, state.home));

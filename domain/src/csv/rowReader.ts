@@ -97,8 +97,9 @@ export class RowReader {
     const cell = this.getCell(key);
     if (NO_VALUE.test(cell) || ZERO_DATE.test(cell)) return null;
     const readings = listPreferredReadings(cell, this.getColumn(key)?.dateOrders ?? []);
-    if (isAmbiguous(readings))
+    if (isAmbiguous(readings)) {
       this.rejectCell(key, 'Choose whether the day or the month comes first.');
+    }
     return readings[0]?.date ?? this.rejectCell(key, 'Enter a real date, like 2025-03-02.');
   }
 

@@ -43,10 +43,12 @@ const SIGNATURE_SEARCH_BYTES = 1024;
 
 export function assertFileSignature(kind: UploadKind, bytes: Uint8Array): void {
   const header = String.fromCharCode(...bytes.subarray(0, SIGNATURE_SEARCH_BYTES));
-  if (kind === 'page' && !header.startsWith('\xff\xd8\xff'))
+  if (kind === 'page' && !header.startsWith('\xff\xd8\xff')) {
     throw new DomainError('invalid_jpeg', 'file does not start with the JPEG signature');
-  if (kind === 'pdf' && !header.includes('%PDF-'))
+  }
+  if (kind === 'pdf' && !header.includes('%PDF-')) {
     throw new DomainError('invalid_pdf', 'file has no PDF header');
+  }
 }
 
 export function assertPageCount(pageCount: number): void {

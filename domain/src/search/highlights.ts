@@ -71,8 +71,9 @@ export function findSnippet(texts: readonly string[], terms: readonly string[]):
   for (const text of texts) {
     const foldedText = foldText(text);
     const indexes = terms.map((term) => foldedText.indexOf(term)).filter((index) => index !== -1);
-    if (indexes.length > 0)
+    if (indexes.length > 0) {
       return extractExcerpt(text, findSourceIndex(text, Math.min(...indexes)));
+    }
   }
   return null;
 }

@@ -13,10 +13,11 @@ export function AccountPromptHandler(): null {
     if (prompt === null) return;
     store.setState({ pendingPrompt: null });
     if (prompt === 'invites') navigation.navigate('HomePicker');
-    else
+    else {
       navigation.navigate('PasswordForm', {
         mode: prompt === 'passwordRemoved' ? 'replaceRemoved' : 'reset',
       });
+    }
   }, [navigation, prompt, store]);
 
   return null;

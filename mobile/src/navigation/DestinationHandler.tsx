@@ -39,9 +39,9 @@ export function DestinationHandler({ homeId }: DestinationHandlerProps): null {
   const openDestination = useEffectEvent((destination: Destination) => {
     destinationStore.setState({ destination: null });
     const { homes } = account.store.getState();
-    if ('homeId' in destination && !homes.has(destination.homeId))
+    if ('homeId' in destination && !homes.has(destination.homeId)) {
       showSnackbar('You no longer have access to that home.');
-    else navigation.dispatch(buildDestinationAction(resolveItemLink(destination, homes), homeId));
+    } else navigation.dispatch(buildDestinationAction(resolveItemLink(destination, homes), homeId));
   });
 
   useEffect(() => {

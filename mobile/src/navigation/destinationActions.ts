@@ -45,14 +45,18 @@ export function buildDestinationAction(
   destination: Destination,
   openHomeId: string | undefined,
 ): NavigationAction {
-  if (destination.type === 'dueList')
+  if (destination.type === 'dueList') {
     return buildPushAction(buildRoute('DueList', { date: destination.date }));
-  if (destination.type === 'itemLink')
+  }
+  if (destination.type === 'itemLink') {
     return buildPushAction(buildRoute('ItemLink', { itemId: destination.itemId }));
-  if (destination.homeId !== openHomeId)
+  }
+  if (destination.homeId !== openHomeId) {
     return buildResetAction(buildRoute('HomeSwitch', { destination }));
-  if (destination.type === 'taskList')
+  }
+  if (destination.type === 'taskList') {
     return buildResetAction(buildRoute('Tabs', { screen: 'TasksTab' }));
+  }
 
   const { table, recordId, dueListDate } = destination;
   const recordRoute = buildRecordRoute(table, recordId);

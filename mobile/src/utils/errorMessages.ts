@@ -69,8 +69,9 @@ export function describeError(error: unknown): string {
       : 'You’re offline. This needs a connection.';
   }
   if (error instanceof CsvFileError) return error.userMessage;
-  if (error instanceof StorageWriteError)
+  if (error instanceof StorageWriteError) {
     return 'Couldn’t save on this phone. Free up some space and try again.';
+  }
   if (error instanceof ApiError || error instanceof DomainError) {
     return Object.values(error.fieldErrors ?? {})[0] ?? describeErrorCode(error.code);
   }

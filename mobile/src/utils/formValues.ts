@@ -53,8 +53,9 @@ export function pickChangedFields<Fields extends object>(
   const originalValues = new Map<string, unknown>(Object.entries(original));
   const changedFields: Partial<Fields> = {};
   for (const key in fields) {
-    if (serializeField(fields[key]) !== serializeField(originalValues.get(key)))
+    if (serializeField(fields[key]) !== serializeField(originalValues.get(key))) {
       changedFields[key] = fields[key];
+    }
   }
   return changedFields;
 }

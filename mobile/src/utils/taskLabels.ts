@@ -35,8 +35,9 @@ function buildDateBadge(due: CalendarDate, today: CalendarDate): TextBadgeProps 
 }
 
 function buildOdometerBadge(dueOdometer: number, home: Home, urgency: TaskUrgency): TextBadgeProps {
-  if (home.odometer === null)
+  if (home.odometer === null) {
     return { label: `At ${formatDistance(dueOdometer, home)}`, tone: 'muted' };
+  }
   const distance = formatDistance(Math.abs(dueOdometer - home.odometer), home);
   if (urgency === 'overdue') return { label: `${distance} over`, tone: 'danger' };
   return { label: `In ${distance}`, tone: urgency === 'upcoming' ? 'warning' : 'muted' };
@@ -44,8 +45,9 @@ function buildOdometerBadge(dueOdometer: number, home: Home, urgency: TaskUrgenc
 
 /** When a task is due, by the date or the reading that comes first, or when it was done. */
 export function buildDueBadge(task: Task, home: Home, today: CalendarDate): TextBadgeProps | null {
-  if (task.completedOn !== null)
+  if (task.completedOn !== null) {
     return { label: `Done ${formatShortDate(task.completedOn, today)}`, tone: 'success' };
+  }
 
   const urgency = getTaskUrgency(task, today, home.odometer);
   if (task.dueOdometer !== null && urgency !== getDateUrgency(task, today)) {

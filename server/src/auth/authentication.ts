@@ -92,8 +92,9 @@ export function createAuthenticator(db: Database): Authenticator {
 
   async function requireSession(request: FastifyRequest): Promise<Session> {
     const session = await findSession(request);
-    if (!session)
+    if (!session) {
       throw new DomainError('unauthorized', 'bearer token is missing, expired or revoked');
+    }
     return session;
   }
 

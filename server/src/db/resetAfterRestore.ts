@@ -13,8 +13,9 @@ const MAIL_JOB_NAMES: JobName[] = ['send_magic_link', 'send_invite'];
 
 async function assertBackupRestored(db: Queryable): Promise<void> {
   const { rowCount } = await db.execute(sql`select where to_regclass('sync_epoch') is not null`);
-  if (rowCount === 0)
+  if (rowCount === 0) {
     throw new Error('The database at DATABASE_URL has no Gable tables: run pg_restore first');
+  }
 }
 
 async function removeMailJobs(transaction: Queryable): Promise<void> {

@@ -106,8 +106,9 @@ export class PageStorage {
   /** Deletes what a crashed process left. A staged file's name starts with its creation time. */
   async deleteStagedFiles(createdBeforeMs: number): Promise<void> {
     for (const name of await readdir(this.stagingDirectory)) {
-      if (Number.parseInt(name, 10) < createdBeforeMs)
+      if (Number.parseInt(name, 10) < createdBeforeMs) {
         await rm(path.join(this.stagingDirectory, name), { force: true });
+      }
     }
   }
 

@@ -68,8 +68,9 @@ export class PdfRenderer {
 
   /** Resolves for any content of `pdf`. Rejects when too many wait, or the process cannot run. */
   async renderPdf(pdf: Uint8Array): Promise<RenderedPdf> {
-    if (this.pendingPdfCount >= MAX_PENDING_PDF_COUNT)
+    if (this.pendingPdfCount >= MAX_PENDING_PDF_COUNT) {
       throw new DomainError('rate_limited', `${MAX_PENDING_PDF_COUNT} PDFs are already pending`);
+    }
     this.pendingPdfCount += 1;
     try {
       return await this.semaphore.runTask(() => this.runProcess(pdf));
@@ -105,11 +106,13 @@ export class PdfRenderer {
     child.send(request, (error) => (sendError = error));
 
     await once(child, 'close');
-    if (child.exitCode && messages.length === 0)
+    if (child.exitCode && messages.length === 0) {
       throw new Error(`PDF process exited with code ${child.exitCode}`, { cause: sendError });
+    }
     // The limits send SIGKILL. Stopping a service sends these to each of its processes.
-    if (child.signalCode === 'SIGTERM' || child.signalCode === 'SIGINT')
+    if (child.signalCode === 'SIGTERM' || child.signalCode === 'SIGINT') {
       throw new Error(`PDF process was stopped by ${child.signalCode}`);
+    }
     return combineMessages(messages, child.signalCode !== null);
   }
 }

@@ -53,8 +53,9 @@ export async function isKnownFileKey(db: Queryable, key: string): Promise<boolea
 /** A deleted document accepts its queued pages for as long as it can be restored. */
 export async function getDocument(db: Queryable, documentId: string): Promise<HomeDocument> {
   const [document] = await db.select().from(documents).where(eq(documents.id, documentId));
-  if (!document || isPastRestoreWindow(document, new Date().toISOString()))
+  if (!document || isPastRestoreWindow(document, new Date().toISOString())) {
     throw new DomainError('not_found', `document ${documentId} does not exist`);
+  }
   return document;
 }
 

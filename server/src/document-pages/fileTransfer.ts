@@ -50,8 +50,9 @@ export async function receiveFile(request: FastifyRequest, kind: UploadKind): Pr
   const part = await request
     .file({ limits: { fileSize: UPLOAD_LIMITS[kind].maxByteCount }, throwFileSizeLimit: false })
     .catch(throwMalformedUpload);
-  if (part?.fieldname !== 'file')
+  if (part?.fieldname !== 'file') {
     throw new DomainError('invalid_input', 'multipart field "file" is missing');
+  }
 
   const bytes = await buffer(part.file).catch(throwMalformedUpload);
   // At the size limit the parser truncates the stream without an error.

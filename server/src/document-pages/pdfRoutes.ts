@@ -140,8 +140,9 @@ export function registerPdfRoutes(server: Server, context: ServerContext): void 
       const document = documentSchema.parse(
         await readRecord(request.params.id, request.session.userId),
       );
-      if (document.pageKeys.length === 0)
+      if (document.pageKeys.length === 0) {
         throw new DomainError('not_found', `document ${document.id} has no pages`);
+      }
       return sendPagesAsPdf(reply, pageStorage, document);
     },
   );

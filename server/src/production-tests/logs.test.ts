@@ -30,8 +30,9 @@ beforeAll(async () => {
   const home = await user.createHome();
   const projectId = await home.createRecord('projects', { title: 'Roof' });
   share = (await user.sendRequest('POST', `/projects/${projectId}/share`)).body;
-  for (const suffix of ['', '/missing', '%zz'])
+  for (const suffix of ['', '/missing', '%zz']) {
     await user.sendRequest('GET', `/share/${share.token}${suffix}`);
+  }
 
   const document = { homeId: home.id, title: DOCUMENT_TEXT, ocrText: DOCUMENT_TEXT };
   await user.sendRequest('POST', '/documents', document);
@@ -45,8 +46,9 @@ beforeAll(async () => {
 });
 
 it('writes each line as JSON with a level, a time and a message', () => {
-  for (const line of server.logLines)
+  for (const line of server.logLines) {
     expect(Object.keys(JSON.parse(line))).toEqual(expect.arrayContaining(['level', 'time', 'msg']));
+  }
 });
 
 it('names the cause of a failed request', () => {

@@ -93,8 +93,9 @@ function encodeParameter(text) {
 }
 
 function replaceField(request, field, { text, json }) {
-  if (field.in === 'json')
+  if (field.in === 'json') {
     return { ...request, json: replaceJsonValue(request.json, field.keyPath, json) };
+  }
   if (field.in === 'file') {
     const firstHalf = request.file.subarray(0, request.file.length / 2);
     return { ...request, file: Buffer.concat([firstHalf, Buffer.from(text)]) };

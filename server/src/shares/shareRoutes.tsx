@@ -69,8 +69,9 @@ export function registerShareRoutes(server: Server, context: ServerContext): voi
           : sendExpiredPage(reply);
       }
       reply.headers(PUBLIC_PAGE_HEADERS);
-      if (!share)
+      if (!share) {
         throw new DomainError('share_expired', 'share token is expired, revoked or unknown');
+      }
       return share;
     },
   );

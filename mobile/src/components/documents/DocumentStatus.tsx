@@ -39,10 +39,11 @@ export function DocumentStatus({ document }: { document: HomeDocument }): ReactE
       </>
     );
   }
-  if (pdfFailure)
+  if (pdfFailure) {
     return (
       <Notice icon="file-alert-outline" tone="warning" message={PDF_FAILURE_MESSAGES[pdfFailure]} />
     );
+  }
   if (pageKeys.length === 0) {
     const message = pdfKey
       ? 'Preparing the preview…'

@@ -12,12 +12,13 @@ import { LoadingState } from '../data/LoadingState';
 export function DeletedRecordScreen({ table }: { table: TableName }): ReactElement {
   const navigation = useAppNavigation();
   const isLoading = useIsHomeLoading();
-  if (isLoading)
+  if (isLoading) {
     return (
       <StackScreen>
         <LoadingState />
       </StackScreen>
     );
+  }
 
   return (
     <StackScreen>

@@ -91,8 +91,9 @@ export function useDocumentExpense({
   const category = chosenCategory ?? vendorCategory ?? getDefaultCategory(type, homeKind);
 
   function buildEdits(fields: ExpenseSource): Edit[] {
-    if (matchingExpense && !isIncluded)
+    if (matchingExpense && !isIncluded) {
       return [buildUpdateEdit('expenses', matchingExpense.id, { documentId })];
+    }
     if (!isIncluded || fields.amountCents === null) return [];
     const buildEdit = records.expenses.has(expenseId) ? buildUpdateEdit : buildCreateEdit;
     return [

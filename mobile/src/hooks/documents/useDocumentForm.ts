@@ -103,8 +103,9 @@ export function useDocumentForm({
   useEffect(() => {
     if (!isNew) return;
     for (const name of SUGGESTED_FIELDS) {
-      if (form.getValues(name) === previousValuesRef.current[name])
+      if (form.getValues(name) === previousValuesRef.current[name]) {
         form.setValue(name, suggestedValues[name]);
+      }
     }
     previousValuesRef.current = suggestedValues;
   }, [form, isNew, suggestedValues]);

@@ -38,12 +38,14 @@ const getNameSortKey = memoizeByIdentity((item: Item) => buildTextSortKey(item.n
 
 function sortItems(items: Item[], sortOrder: ItemSortOrder): Item[] {
   const itemsByName = sortByKey(items, getNameSortKey);
-  if (sortOrder === 'value')
+  if (sortOrder === 'value') {
     return itemsByName.sort(
       (left, right) => (right.purchasePriceCents ?? -1) - (left.purchasePriceCents ?? -1),
     );
-  if (sortOrder === 'newest')
+  }
+  if (sortOrder === 'newest') {
     return itemsByName.sort((left, right) => compareStrings(right.createdAt, left.createdAt));
+  }
   return itemsByName;
 }
 

@@ -38,8 +38,9 @@ export function useLabelSheet(initialIds: string[]): LabelSheetDraft {
       if (isSelected) nextIds.add(recordId);
       else nextIds.delete(recordId);
     }
-    if (nextIds.size > MAX_LABEL_COUNT)
+    if (nextIds.size > MAX_LABEL_COUNT) {
       showSnackbar(`One PDF can have up to ${MAX_LABEL_COUNT} labels.`);
+    }
     setSelectedIds(new Set([...nextIds].slice(0, MAX_LABEL_COUNT)));
   }
 

@@ -19,8 +19,9 @@ interface ReminderSettingsControls {
 
 function getStatus({ settings, permission }: ReminderState): ReminderStatus {
   if (!settings.isEnabled) return 'off';
-  if (permission === 'requestable')
+  if (permission === 'requestable') {
     return settings.hasRequestedPermission ? 'denied' : 'unrequested';
+  }
   return permission === 'blocked' ? 'denied' : 'on';
 }
 

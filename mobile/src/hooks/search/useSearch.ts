@@ -44,8 +44,9 @@ export function useSearch(query: string): Search {
   const shownGroups = chosenGroup ? [chosenGroup] : allGroups;
   const groups = shownGroups.map(({ table, results }): ListGroup<SearchResult> => {
     const title = GROUP_TITLES[table];
-    if (shownGroups.length === 1 || results.length <= PREVIEW_ROW_COUNT)
+    if (shownGroups.length === 1 || results.length <= PREVIEW_ROW_COUNT) {
       return { title, rows: results };
+    }
     const label = `See all ${formatInteger(results.length)}`;
     return {
       title,

@@ -32,8 +32,9 @@ export function useSearchIndexing(): void {
 
     restartIndexing();
     const unsubscribe = store.subscribe(({ homes, openHomeId }, previousState) => {
-      if (homes !== previousState.homes || openHomeId !== previousState.openHomeId)
+      if (homes !== previousState.homes || openHomeId !== previousState.openHomeId) {
         restartIndexing();
+      }
     });
     return () => {
       unsubscribe();

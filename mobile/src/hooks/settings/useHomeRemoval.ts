@@ -33,8 +33,9 @@ export function useHomeRemoval(): HomeRemoval {
   }
 
   async function leaveOpenHome(): Promise<void> {
-    if (!ownMember)
+    if (!ownMember) {
       throw new DomainError('internal_error', `members of home ${home.id} are not pulled yet`);
+    }
     // The member's last edits and pages belong to the home.
     await waitUntilHomeSynced(account, home.id, { includesUploads: true });
     await removeHome(

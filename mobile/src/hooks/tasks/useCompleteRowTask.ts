@@ -17,8 +17,9 @@ export function useCompleteRowTask(): (task: Task) => void {
   return (task) => {
     const timeMs = performance.now();
     const lastTap = lastTapByAccount.get(account);
-    if (lastTap && lastTap.taskId !== task.id && timeMs - lastTap.timeMs < DOUBLE_TAP_WINDOW_MS)
+    if (lastTap && lastTap.taskId !== task.id && timeMs - lastTap.timeMs < DOUBLE_TAP_WINDOW_MS) {
       return;
+    }
     lastTapByAccount.set(account, { taskId: task.id, timeMs });
     completeTask(task);
   };

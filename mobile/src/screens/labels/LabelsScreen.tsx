@@ -63,10 +63,11 @@ export function LabelsScreen({ navigation, route }: RouteProps<'Labels'>): React
   );
 
   function renderEmptyState(): ReactElement {
-    if (query !== '')
+    if (query !== '') {
       return (
         <EmptyState icon="magnify" title={`No matching ${table}`} message="Try another word." />
       );
+    }
     return table === 'items' ? (
       <EmptyState
         icon="qrcode"

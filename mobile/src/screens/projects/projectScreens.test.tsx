@@ -109,8 +109,9 @@ describe('logging the service of a done project', () => {
 
     await pressButton(/Replace blower/);
 
-    for (const text of [/^Oct(ober)? 28, 2025$/, /^\$860\.00$/, 'Furnace', 'Dane Heating'])
+    for (const text of [/^Oct(ober)? 28, 2025$/, /^\$860\.00$/, 'Furnace', 'Dane Heating']) {
       expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
+    }
   });
 
   it('is offered once', async () => {

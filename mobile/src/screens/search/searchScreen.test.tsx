@@ -68,8 +68,9 @@ it.each([
 it('shows three results of a group until See all is pressed', async () => {
   const phone = await createPhoneWithHome();
   await phone.home.createRecord('tasks', { title: 'Replace filter' });
-  for (const number of [1, 2, 3, 4])
+  for (const number of [1, 2, 3, 4]) {
     await phone.home.createRecord('items', { name: `Filter ${number}` });
+  }
   await renderApp(phone);
   await searchFor('filter');
   expect(await screen.findAllByText(/^Filter \d/)).toHaveLength(3);

@@ -42,8 +42,9 @@ async function readChunks(
     onChunk(chunk.value, totalByteCount);
   }
   // On Android a dropped connection can end the body without an error.
-  if (totalByteCount !== null && byteCount !== totalByteCount)
+  if (totalByteCount !== null && byteCount !== totalByteCount) {
     throw new Error(`response body ended after ${byteCount} of ${totalByteCount} bytes`);
+  }
 }
 
 export function createHttpTransport(baseUrl: string): ApiTransport {

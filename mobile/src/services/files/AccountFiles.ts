@@ -53,8 +53,9 @@ export class AccountFiles {
     this.startTask(() => uploadQueue.mutex.runExclusive(() => uploadQueue.deleteUnqueuedFiles()));
     this.startTask((signal) => this.uploadLoop.runLoop(signal));
     this.unsubscribeStore = this.replica.store.subscribe((state, previousState) => {
-      if (state.homes !== previousState.homes || state.uploads !== previousState.uploads)
+      if (state.homes !== previousState.homes || state.uploads !== previousState.uploads) {
         this.startTask(() => this.pruner.pruneCache());
+      }
     });
   }
 

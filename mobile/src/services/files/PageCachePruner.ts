@@ -28,9 +28,10 @@ export class PageCachePruner {
   async pruneCache(): Promise<void> {
     for (const homeId of await this.fileStore.listDirectory(this.directory)) {
       const homeDirectory: FilePath = `${this.directory}/${homeId}`;
-      if (this.replica.store.getState().homes.has(homeId))
+      if (this.replica.store.getState().homes.has(homeId)) {
         await this.pruneHome(homeId, homeDirectory);
-      else if (this.replica.hasServerHomeList) await this.fileStore.deleteDirectory(homeDirectory);
+      } else if (this.replica.hasServerHomeList)
+        await this.fileStore.deleteDirectory(homeDirectory);
     }
   }
 
@@ -53,8 +54,9 @@ export class PageCachePruner {
     const { uploads } = this.replica.store.getState();
     const queuedKeys = uploads.flatMap((upload) => getUploadedFile(upload)?.key ?? []);
     const snapshot = this.snapshotByHomeId.get(homeId);
-    if (snapshot?.documents === documents && snapshot.queuedKeys.join() === queuedKeys.join())
+    if (snapshot?.documents === documents && snapshot.queuedKeys.join() === queuedKeys.join()) {
       return snapshot.keys;
+    }
 
     const keys = new Set(queuedKeys);
     for (const { pageKeys, pdfKey } of documents.values()) {

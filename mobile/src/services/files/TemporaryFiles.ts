@@ -88,8 +88,9 @@ export class TemporaryFiles {
       },
     });
     // The transport detects a silently dropped connection only when the body has a length.
-    if (!body.hasLength && !isFileTrailer(body.tail))
+    if (!body.hasLength && !isFileTrailer(body.tail)) {
       throw new NetworkError(request, 'unreachable');
+    }
   }
 
   private createPath(fileName: string): FilePath {

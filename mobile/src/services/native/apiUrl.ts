@@ -9,11 +9,12 @@ const DEVELOPMENT_API_PORT = 3000;
 export function getApiUrl(): string {
   const configuredUrl = process.env.EXPO_PUBLIC_API_URL?.replace(/\/$/, '');
   const bundlerHost = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '');
-  if (bundlerHost)
+  if (bundlerHost) {
     return (
       configuredUrl ??
       `http://${bundlerHost}:${process.env.EXPO_PUBLIC_API_PORT ?? DEVELOPMENT_API_PORT}`
     );
+  }
   if (!configuredUrl?.startsWith('https://')) {
     throw new Error(
       `EXPO_PUBLIC_API_URL must be an https:// URL in a release build, not ${configuredUrl}`,

@@ -69,8 +69,9 @@ describe('connectivity', () => {
     createNativeConnectivity('https://gable.example').subscribeToChanges(listener);
     const [emitState] = NetInfo.addEventListener.mock.lastCall;
 
-    for (const isConnected of connectionStates)
+    for (const isConnected of connectionStates) {
       emitState({ isConnected, isInternetReachable: null });
+    }
 
     expect(listener.mock.calls).toEqual(expectedCalls);
   });
@@ -90,8 +91,9 @@ describe('token storage', () => {
 
 describe('NativeDatePicker', () => {
   async function chooseInstant(instant) {
-    if (Platform.OS === 'android')
+    if (Platform.OS === 'android') {
       return DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, instant);
+    }
     await fireEventAsync(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, instant);
     await fireEventAsync.press(screen.getByRole('button', { name: 'Done' }));
   }

@@ -90,10 +90,12 @@ export class ReminderScheduler {
     this.accountStore = accountStore;
     this.unsubscribeAccount = accountStore.subscribe((state, previousState) => {
       // Delivered notifications may name the records of a home that has left the phone.
-      if (state.homes.size < previousState.homes.size)
+      if (state.homes.size < previousState.homes.size) {
         this.enqueueTask(() => this.services.notifications.dismissDelivered());
-      if (state.homes !== previousState.homes || isLoadingHomes(previousState))
+      }
+      if (state.homes !== previousState.homes || isLoadingHomes(previousState)) {
         this.requestUpdate();
+      }
     });
     this.enqueueTask(() => this.loadSettings(accountStore.getState().profile.id));
     this.startUpdate();
@@ -106,9 +108,9 @@ export class ReminderScheduler {
   }
 
   private requestUpdate(): void {
-    if (this.isForeground)
+    if (this.isForeground) {
       this.updateTimer ??= setTimeout(() => this.startUpdate(), UPDATE_DELAY_MS);
-    else this.startUpdate();
+    } else this.startUpdate();
   }
 
   private startUpdate(): void {

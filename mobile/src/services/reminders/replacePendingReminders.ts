@@ -10,8 +10,9 @@ export async function replacePendingReminders(
   const pendingIds = await notifications.listPendingIds();
   // Cancelling first keeps the pending count under the limit of iOS.
   for (const pendingId of pendingIds) {
-    if (!reminders.some(({ id }) => id === pendingId))
+    if (!reminders.some(({ id }) => id === pendingId)) {
       await notifications.cancelNotification(pendingId);
+    }
   }
   for (const { id, title, body, triggerAtMs, target } of reminders) {
     // A reminder past its hour is not sent again, but stays pending if Android is delaying it.

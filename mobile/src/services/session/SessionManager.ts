@@ -90,9 +90,9 @@ export class SessionManager {
       }
       await this.signOut();
     }
-    if (account && token === (await tokenStorage.readToken()))
+    if (account && token === (await tokenStorage.readToken())) {
       await this.saveProfile(account, profile);
-    else await this.startSession(redemption);
+    } else await this.startSession(redemption);
     this.getAccount()?.store.setState({
       lastRedemptionMs: Date.now(),
       pendingPrompt: getPasswordPrompt(redemption),
@@ -104,8 +104,9 @@ export class SessionManager {
     const profileBefore = account.store.getState().profile;
     const profile = await fetchProfile(account.api);
     // A profile that was saved during the request is newer than this response.
-    if (account.store.getState().profile === profileBefore)
+    if (account.store.getState().profile === profileBefore) {
       await this.saveProfile(account, profile);
+    }
   }
 
   async updateProfile(update: ProfileUpdate): Promise<void> {

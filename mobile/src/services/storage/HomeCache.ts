@@ -142,9 +142,9 @@ export class HomeCache {
       this.needsClearing = true;
     }
     for (const table of TABLE_NAMES) {
-      if (table === 'documents')
+      if (table === 'documents') {
         page.records.documents?.forEach((document) => this.putDocument(document));
-      else page.records[table]?.forEach((record) => this.getShardSet(table).putEntry(record));
+      } else page.records[table]?.forEach((record) => this.getShardSet(table).putEntry(record));
     }
     this.state = mergeChanges(this.state, page);
     this.cursor = page.nextCursor;
@@ -216,8 +216,9 @@ export class HomeCache {
       shardSchema,
     ).catch(() => new Map<string, ShardEntry[]>());
     const shardSet = this.getShardSet(partition);
-    for (const [key, entries] of shards)
+    for (const [key, entries] of shards) {
       shardSet.loadShard(Number(key.slice(prefix.length)), entries);
+    }
 
     const expectedShardCount = Math.max(
       this.storedShardCounts[partition] ?? 0,

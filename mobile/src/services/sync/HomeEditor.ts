@@ -132,8 +132,9 @@ export class HomeEditor {
       const stateBefore = store.getState().homes.get(homeId);
       const stateAfter = this.applyOperations(homeId, operations, createdAt);
       // Such as the second completion of a double tap, which would outlive the undo of the first.
-      if (stateAfter.records === stateBefore?.records && stateAfter.home === stateBefore.home)
+      if (stateAfter.records === stateBefore?.records && stateAfter.home === stateBefore.home) {
         return [];
+      }
 
       const entries = await queue.enqueueOperations(homeId, operations, { createdAt, isHeld });
       // A pull during the write makes `stateAfter` stale.

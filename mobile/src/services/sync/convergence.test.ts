@@ -97,8 +97,9 @@ async function checkScenario(steps) {
       receivedMutations.push(...(request.body?.mutations ?? []));
       const response = await transport.sendRequest(request);
       // Hides the homes of earlier scenarios.
-      if (request.path === '/homes')
+      if (request.path === '/homes') {
         response.body.data = response.body.data.filter(({ id }) => id === home.id);
+      }
       return response;
     },
   };
@@ -122,8 +123,9 @@ async function checkScenario(steps) {
   for (const client of [...clients, ...clients]) await syncClient(client);
 
   const serverState = await home.fetchState();
-  for (const client of clients)
+  for (const client of clients) {
     expect(client.store.getState().homes.get(home.id)).toEqual(serverState);
+  }
   expect(new Set(receivedMutations.map(({ id }) => id)).size).toBe(savedEdits.length);
   expect(summarizeContent(serverState)).toEqual(
     summarizeContent(replayOnce(initialState, receivedMutations)),

@@ -114,8 +114,9 @@ describe('the queue', () => {
 
   it('fills a batch up to 2 MB', async () => {
     device.setOnline(false);
-    for (let count = 0; count < 70; count++)
+    for (let count = 0; count < 70; count++) {
       await saveItem({ name: 'Chair', notes: '€'.repeat(10_000) });
+    }
 
     await reconnectAndSync();
 

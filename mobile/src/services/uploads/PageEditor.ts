@@ -49,8 +49,9 @@ export class PageEditor {
       const remainingKeys = this.listPageKeys(target).filter((pageKey) => pageKey !== key);
       const upload = this.queue.listUploads().find((entry) => getUploadedFile(entry)?.key === key);
       // The server may have a page that is still waiting, if its response was lost.
-      if (upload?.status !== 'failed')
+      if (upload?.status !== 'failed') {
         await this.enqueueOperation(target, { type: 'removePage', key });
+      }
       if (upload) await this.queue.removeUploads([upload]);
       await this.saveFailedPageIndexes(target, remainingKeys);
     });
@@ -68,8 +69,9 @@ export class PageEditor {
       const pageKeys = this.listPageKeys(target);
       await this.queue.removeResults(this.listFailedUploads(target));
       // The server appends a retried page after the pages that were uploaded meanwhile.
-      if (this.listPageKeys(target).join() !== pageKeys.join())
+      if (this.listPageKeys(target).join() !== pageKeys.join()) {
         await this.enqueueOperation(target, { type: 'reorderPages', pageKeys });
+      }
     });
   }
 
@@ -102,8 +104,9 @@ export class PageEditor {
 
   private getDocument({ homeId, documentId }: DocumentReference): HomeDocument {
     const document = this.store.getState().homes.get(homeId)?.records.documents.get(documentId);
-    if (!document)
+    if (!document) {
       throw new DomainError('not_found', `document ${documentId} is not on this device`);
+    }
     return document;
   }
 

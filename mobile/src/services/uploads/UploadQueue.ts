@@ -92,8 +92,9 @@ export class UploadQueue {
     const directory = getUploadDirectory(this.userId);
     const queuedKeys = new Set(this.listUploads().map((upload) => getUploadedFile(upload)?.key));
     for (const name of await this.fileStore.listDirectory(directory)) {
-      if (!queuedKeys.has(parseFileKey(name)))
+      if (!queuedKeys.has(parseFileKey(name))) {
         await this.fileStore.deleteFile(`${directory}/${name}`);
+      }
     }
   }
 
