@@ -30,8 +30,9 @@ export class PageCachePruner {
       const homeDirectory: FilePath = `${this.directory}/${homeId}`;
       if (this.replica.store.getState().homes.has(homeId)) {
         await this.pruneHome(homeId, homeDirectory);
-      } else if (this.replica.hasServerHomeList)
+      } else if (this.replica.hasServerHomeList) {
         await this.fileStore.deleteDirectory(homeDirectory);
+      }
     }
   }
 
