@@ -33,6 +33,7 @@ async function startDev(): Promise<void> {
   const publicHost = HOST === '127.0.0.1' || HOST === 'localhost' ? HOST : lanAddress;
 
   await prepareDatabase(databaseUrl);
+  let isSeeded = (await runQuery(databaseUrl, 'select from profiles limit 1')).length > 0;
   const server = await buildDevServer({
     databaseUrl,
     publicUrl: `http://${publicHost}:${PORT}`,
@@ -42,16 +43,19 @@ async function startDev(): Promise<void> {
       '../../.dev-data',
       new URL(databaseUrl).pathname,
     ),
-    mailer: consoleMailer,
+    // The seed redeems its own codes, so its mail is not printed.
+    mailer: {
+      sendMail: (message) => (isSeeded ? consoleMailer.sendMail(message) : Promise.resolve()),
+    },
     log: { level: 'warn' },
   });
   await server.listen({ host: HOST, port: Number(PORT) }).catch((error: Error) => {
     throw new SetupError(`Cannot start the API (${error.message}): set PORT to a free port.`);
   });
 
-  const profiles = await runQuery(databaseUrl, 'select from profiles limit 1');
-  if (profiles.length === 0) {
+  if (!isSeeded) {
     await seedDemoHousehold(createHttpTransport(`http://127.0.0.1:${PORT}`), DEMO_EMAIL);
+    isSeeded = true;
   }
 
   await copyOcrAssets();
