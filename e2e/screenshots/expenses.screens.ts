@@ -50,3 +50,17 @@ test('expenses when empty', async ({ phone, transport }) => {
   await phone.pressButton('Add purchase price');
   await captureScreen(phone, 'purchase-price-form');
 });
+
+test('a service whose bill is already an expense', async ({ phone, transport }) => {
+  const { user, home } = await createOwnerWithHome(transport);
+  await home.createRecord('items', { name: 'Furnace' });
+  await home.createRecord('expenses', { date: '2025-03-02', amountCents: 28_500 });
+  await phone.signIn(user, home.name);
+  await phone.openTab('Items');
+  await phone.pressRow('Furnace');
+  await phone.pressButton('Log service');
+  await phone.fillField('What was done', 'Replaced igniter');
+  await phone.pickDate('Date', '2025-03-02');
+  await phone.fillField('Cost', '285');
+  await captureScreen(phone, 'service-form-matching-expense');
+});

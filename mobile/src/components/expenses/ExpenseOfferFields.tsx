@@ -14,7 +14,7 @@ function describeOffer({ type, matchingExpense }: ExpenseOffer): { label: string
   if (matchingExpense) {
     return {
       label: 'Add another expense',
-      detail: `This amount is already an expense on ${formatDate(matchingExpense.date)}`,
+      detail: `Already an expense on ${formatDate(matchingExpense.date)}`,
     };
   }
   return {
