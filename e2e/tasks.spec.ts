@@ -27,18 +27,41 @@ test('acceptance 2: completing a monthly task creates the next one', async ({
     .toEqual(['done 2025-03-10', 'open 2025-04-10']);
 });
 
-test('swiping a task to the right completes it', async ({ phone, transport }) => {
-  const { user, home } = await createOwnerWithHome(transport);
-  await home.createRecord('tasks', { title: 'Clean gutters' });
-  await phone.signIn(user, home.name);
-  await phone.openTab('Tasks');
-  await phone.getText('Clean gutters').hover();
-  const { x, y } = await phone.getText('Clean gutters').boundingBox();
+test.describe('swiping a task', () => {
+  test.beforeEach(async ({ phone, transport }) => {
+    const { user, home } = await createOwnerWithHome(transport);
+    await home.createRecord('tasks', { title: 'Clean gutters' });
+    await phone.signIn(user, home.name);
+    await phone.openTab('Tasks');
+  });
 
-  await phone.page.mouse.move(x + 5, y + 5);
-  await phone.page.mouse.down();
-  await phone.page.mouse.move(x + 200, y + 5, { steps: 12 });
-  await phone.page.mouse.up();
+  /** Returns the title's horizontal position before the drag. */
+  async function dragTitle(phone, distanceX) {
+    await phone.getText('Clean gutters').hover();
+    const { x, y } = await phone.getText('Clean gutters').boundingBox();
+    await phone.page.mouse.move(x + 100, y + 5);
+    await phone.page.mouse.down();
+    await phone.page.mouse.move(x + 100 + distanceX, y + 5, { steps: 12 });
+    await phone.page.mouse.up();
+    return x;
+  }
 
-  await expect(phone.getText('Clean gutters done')).toBeVisible();
+  test('completes it after 200 dp to the right', async ({ phone }) => {
+    await dragTitle(phone, 200);
+
+    await expect(phone.getText('Clean gutters done')).toBeVisible();
+    await expect(phone.getText('No open tasks')).toBeVisible();
+  });
+
+  for (const distanceX of [30, -120]) {
+    test(`returns its row after ${distanceX} dp`, async ({ phone }) => {
+      const startX = await dragTitle(phone, distanceX);
+
+      await expect
+        .poll(async () => (await phone.getText('Clean gutters').boundingBox()).x)
+        .toBe(startX);
+      await phone.pressSegment('Done');
+      await expect(phone.getText('Nothing done yet')).toBeVisible();
+    });
+  }
 });

@@ -1,6 +1,8 @@
-import { type ReactElement, type ReactNode, useRef } from 'react';
-import { View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { SPACING } from '../../styles/theme';
 import { createThemedStyles, useAppTheme } from '../../styles/themedStyles';
@@ -12,30 +14,45 @@ interface SwipeToCompleteProps {
   children: ReactNode;
 }
 
-const SWIPE_THRESHOLD = 72;
+/** The drag, in dp, that decides between a swipe and a scroll. */
+const ACTIVATION_DISTANCE = 10;
+const COMPLETION_DISTANCE = 72;
+/** A flick counts as the distance that its velocity would add in this time. */
+const FLICK_SECONDS = 0.05;
+const RETURN_DURATION_MS = 150;
 
-/** Swiping its row to the right calls `onComplete`. */
+/**
+ * Swiping its row to the right calls `onComplete`. One pan gesture, because the library's Swipeable
+ * mounts two gestures and six animated views for each row.
+ */
 export function SwipeToComplete({ onComplete, children }: SwipeToCompleteProps): ReactElement {
   const styles = useStyles();
   const { colors } = useAppTheme();
-  const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiping, setIsSwiping] = useState(false);
+  const offsetX = useSharedValue(0);
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
 
-  function handleOpen(): void {
-    // The list reuses this row for another task, and a failed save leaves this one in place.
-    swipeableRef.current?.reset();
-    onComplete();
-  }
+  const panGesture = Gesture.Pan()
+    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => scheduleOnRN(setIsSwiping, true))
+    .onUpdate(({ translationX }) => offsetX.set(Math.max(translationX, 0)))
+    .onEnd(({ translationX, velocityX }, isReleased) => {
+      const isComplete =
+        isReleased && translationX + velocityX * FLICK_SECONDS > COMPLETION_DISTANCE;
+      if (isComplete) scheduleOnRN(onComplete);
+      // The list reuses a completed task's row for another task, so it returns at once.
+      const duration = isComplete ? 0 : RETURN_DURATION_MS;
+      offsetX.set(
+        withTiming(0, { duration }, (isFinished) => {
+          if (isFinished) scheduleOnRN(setIsSwiping, false);
+        }),
+      );
+    });
 
   return (
-    <Swipeable
-      ref={swipeableRef}
-      leftThreshold={SWIPE_THRESHOLD}
-      // On Android the absent right actions measure a tiny width, which any left swipe would open.
-      rightThreshold={Number.MAX_SAFE_INTEGER}
-      overshootLeft={false}
-      onSwipeableWillOpen={handleOpen}
-      childrenContainerStyle={styles.row}
-      renderLeftActions={() => (
+    <View>
+      {isSwiping && (
         <View aria-hidden style={styles.action}>
           <Icon name="check" size={18} color={colors.background} />
           <Text variant="button" color={colors.background}>
@@ -43,15 +60,17 @@ export function SwipeToComplete({ onComplete, children }: SwipeToCompleteProps):
           </Text>
         </View>
       )}
-    >
-      {children}
-    </Swipeable>
+      <GestureDetector gesture={panGesture} touchAction="pan-y">
+        <Animated.View style={[styles.row, offsetStyle]}>{children}</Animated.View>
+      </GestureDetector>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
   row: { backgroundColor: colors.card },
   action: {
+    ...StyleSheet.absoluteFill,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
