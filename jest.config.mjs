@@ -14,6 +14,11 @@ const UNTRANSPILED_PACKAGES = [
   'uuid',
 ];
 
+function buildTransformer(platform, { supportsReactCompiler }) {
+  const caller = { name: 'metro', bundler: 'metro', platform, supportsReactCompiler };
+  return ['babel-jest', { presets: ['babel-preset-expo'], caller }];
+}
+
 function buildProject(platform) {
   return {
     displayName: platform,
@@ -22,15 +27,11 @@ function buildProject(platform) {
     testMatch: ['**/*.test.tsx'],
     setupFilesAfterEnv: ['<rootDir>/dev/testing/jest/setup.ts'],
     transform: {
-      '\\.[jt]sx?$': [
-        'babel-jest',
-        { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
-      ],
-    },
-    // Metro reads this entry's source too. Its CommonJS build is not turned into worklets.
-    moduleNameMapper: {
-      '^react-native-gesture-handler/ReanimatedSwipeable$':
-        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      // As in Metro, the React Compiler transforms the app and not its dependencies.
+      '/mobile/src/.+(?<!\\.test)\\.tsx?$': buildTransformer(platform, {
+        supportsReactCompiler: true,
+      }),
+      '\\.[jt]sx?$': buildTransformer(platform, { supportsReactCompiler: false }),
     },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,

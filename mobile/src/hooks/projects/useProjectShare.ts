@@ -16,6 +16,8 @@ export interface ProjectShare {
 }
 
 export function useProjectShare(project: Project): ProjectShare {
+  // `isLinkActive` reads the clock, which the React Compiler would cache.
+  'use no memo';
   const { api } = useAccount();
   const { sharing } = useServices();
   const { requestConfirmation, showSnackbar } = useFeedback();
