@@ -117,6 +117,21 @@ export default defineConfig(
       ],
     },
   },
+  {
+    files: ['mobile/src/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          'CallExpression[callee.name="useDeferredValue"][arguments.length=1]',
+          'CallExpression[callee.name=/^(start|use)Transition$/]',
+        ].map((selector) => ({
+          selector,
+          message: 'FlashList throws when a scroll interrupts a deferred update of its data.',
+        })),
+      ],
+    },
+  },
   // These commands run in Node, where no bundler inlines process.env.
   { files: ['dev/commands/**'], rules: { 'expo/no-env-var-destructuring': 'off' } },
   // Playwright requires an object pattern as a fixture's first parameter.

@@ -5,7 +5,7 @@ import {
   parseSearchTerms,
   sortDocumentsNewestFirst,
 } from '@gable/domain';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { useRecords } from '../core/useOpenHome';
 
@@ -25,24 +25,23 @@ export function useDocumentList(): DocumentList {
   const records = useRecords('documents');
   const [query, setQuery] = useState('');
   const [type, setType] = useState<DocumentType | null>(null);
-  const deferredQuery = useDeferredValue(query.trim());
 
   const documents = useMemo(
     () => sortDocumentsNewestFirst(records.filter((document) => document.type !== 'photo')),
     [records],
   );
   const matches = useMemo(() => {
-    const terms = parseSearchTerms(deferredQuery);
+    const terms = parseSearchTerms(query);
     return documents.filter(
       (document) =>
         (type === null || document.type === type) && documentMatcher.isMatch(document, terms),
     );
-  }, [deferredQuery, documents, type]);
+  }, [query, documents, type]);
 
   return {
     hasDocuments: documents.length > 0,
     matches,
-    isFiltered: type !== null || deferredQuery !== '',
+    isFiltered: type !== null || query.trim() !== '',
     query,
     setQuery,
     type,

@@ -12,7 +12,7 @@ import {
   sortByKey,
   sumItemValues,
 } from '@gable/domain';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import type { ListGroup } from '../../components/data/GroupedList';
 import { buildLocationGroups } from '../../utils/itemLabels';
@@ -56,13 +56,12 @@ export function useItemList(): ItemList {
   const [query, setQuery] = useState('');
   const [category, setCategory] = useState<ItemCategory | null>(null);
   const [sortOrder, setSortOrder] = useState<ItemSortOrder>('location');
-  const deferredQuery = useDeferredValue(query);
 
   const sortedItems = useMemo(() => sortItems(items, sortOrder), [items, sortOrder]);
   const partsByParentId = useMemo(() => groupByKey(items, (item) => item.parentItemId), [items]);
 
   const matches = useMemo(() => {
-    const terms = parseSearchTerms(deferredQuery);
+    const terms = parseSearchTerms(query);
     return sortedItems.filter((item) => {
       if (category !== null && item.category !== category) return false;
       if (terms.length === 0) return true;
@@ -72,7 +71,7 @@ export function useItemList(): ItemList {
         terms.filter((term) => !location.includes(term)),
       );
     });
-  }, [category, deferredQuery, itemMap, sortedItems, unitMap]);
+  }, [category, query, itemMap, sortedItems, unitMap]);
 
   const groups = useMemo(() => {
     if (sortOrder !== 'location') return [{ title: '', rows: matches }];

@@ -7,7 +7,7 @@ import {
   sortByText,
   taskMatcher,
 } from '@gable/domain';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import type { ListGroup } from '../../components/data/GroupedList';
 import { type Appearance, getItemAppearance, TASK_APPEARANCE } from '../../styles/appearance';
@@ -67,13 +67,12 @@ function useTaskGroups(): ListGroup<LabelChoice>[] {
 /** The items by location, or the open tasks, that match `query`. */
 export function useLabelChoices(table: LabelTable, query: string): ListGroup<LabelChoice>[] {
   const groups = { items: useItemGroups(), tasks: useTaskGroups() }[table];
-  const deferredQuery = useDeferredValue(query);
 
   return useMemo(() => {
-    const terms = parseSearchTerms(deferredQuery);
+    const terms = parseSearchTerms(query);
     return groups.map((group) => ({
       ...group,
       rows: group.rows.filter((row) => row.isMatch(terms)),
     }));
-  }, [deferredQuery, groups]);
+  }, [query, groups]);
 }

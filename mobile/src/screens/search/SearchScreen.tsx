@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/buttons/IconButton';
@@ -13,7 +13,6 @@ import { GUTTER, SPACING } from '../../styles/theme';
 export function SearchScreen({ navigation }: RouteProps<'Search'>): ReactElement {
   const home = useHome();
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
   const label = `Search ${home.name}`;
 
   return (
@@ -36,7 +35,7 @@ export function SearchScreen({ navigation }: RouteProps<'Search'>): ReactElement
         </>
       }
     >
-      <SearchResults query={deferredQuery} />
+      <SearchResults query={query} />
     </Screen>
   );
 }
