@@ -18,10 +18,11 @@ export interface LocationGroup {
 
 /** "Unit 2 · Kitchen". A part with no unit or location of its own is where its parent is. */
 export function describeItemLocation(item: Item, records: InventoryRecords): string {
-  const itemAndAncestors = [item, ...listAncestors(records.items, item)];
-  const unitId = itemAndAncestors.find((entry) => entry.unitId !== null)?.unitId;
-  const location = itemAndAncestors.find((entry) => entry.location !== null)?.location;
-  return joinParts([findLiveRecord(records.units, unitId)?.label, location]);
+  const ancestors = listAncestors(records.items, item);
+  const unitId = item.unitId ?? ancestors.find((entry) => entry.unitId !== null)?.unitId;
+  const location = item.location ?? ancestors.find((entry) => entry.location !== null)?.location;
+  const unit = findLiveRecord(records.units, unitId);
+  return unit ? joinParts([unit.label, location]) : (location ?? '');
 }
 
 /** Groups by location, ignoring case and accents, in alphabetical order with "no location" last. */

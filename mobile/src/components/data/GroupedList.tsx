@@ -46,6 +46,27 @@ function flattenGroups<Row extends { id: string }>(groups: ListGroup<Row>[]): Li
     ]);
 }
 
+interface RowSegmentProps<Row> extends Pick<GroupedListProps<Row>, 'renderRow'> {
+  row: Row;
+  startsCard: boolean;
+  endsCard: boolean;
+}
+
+/** A component of its own, so that a change of `groups` renders only the rows that changed. */
+function RowSegment<Row>({
+  row,
+  renderRow,
+  startsCard,
+  endsCard,
+}: RowSegmentProps<Row>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.segment, startsCard && styles.cardTop, endsCard && styles.cardBottom]}>
+      {renderRow(row)}
+    </View>
+  );
+}
+
 /** A virtualized list that draws each non-empty group as a card. */
 export function GroupedList<Row extends { id: string }>({
   groups,
@@ -59,16 +80,9 @@ export function GroupedList<Row extends { id: string }>({
 
   function renderEntry(entry: ListEntry<Row>): ReactElement {
     if (entry.type === 'row') {
+      const { row, startsCard, endsCard } = entry;
       return (
-        <View
-          style={[
-            styles.segment,
-            entry.startsCard && styles.cardTop,
-            entry.endsCard && styles.cardBottom,
-          ]}
-        >
-          {renderRow(entry.row)}
-        </View>
+        <RowSegment row={row} renderRow={renderRow} startsCard={startsCard} endsCard={endsCard} />
       );
     }
     const { title, value, action, bandTone, rows } = entry.group;

@@ -45,13 +45,20 @@ export function ListRow({
   const isCompact = useIsCompact(isValueWide ? MIN_SCREEN_WIDTH_FOR_WIDE_VALUE : undefined);
   const isTextLarge = useIsCompact();
   const maxLineCount = isTextLarge ? 4 : 2;
+  const hasControl = Boolean(leadingControl) || Boolean(trailingControl);
   const canWrapControl = isTextLarge && Boolean(trailingControl);
   const bodyStyle = [
     styles.body,
+    hasControl && styles.besideControl,
     Boolean(leadingControl) && styles.afterControl,
     Boolean(trailingControl) && styles.beforeControl,
     canWrapControl && styles.wideBody,
   ];
+  const subtitleText = subtitle ? (
+    <Text variant="detail" tone="muted" numberOfLines={maxLineCount} style={styles.subtitle}>
+      {subtitle}
+    </Text>
+  ) : null;
   const content = (
     <>
       {leading}
@@ -59,23 +66,16 @@ export function ListRow({
         <Text variant="bodyStrong" numberOfLines={maxLineCount}>
           {title}
         </Text>
-        {subtitle ? (
+        {subtitleText && subtitleIcon ? (
           <View style={styles.subtitleRow}>
-            {subtitleIcon && (
-              <View style={styles.subtitleIcon}>
-                <Icon name={subtitleIcon} size={14} />
-              </View>
-            )}
-            <Text
-              variant="detail"
-              tone="muted"
-              numberOfLines={maxLineCount}
-              style={styles.subtitle}
-            >
-              {subtitle}
-            </Text>
+            <View style={styles.subtitleIcon}>
+              <Icon name={subtitleIcon} size={14} />
+            </View>
+            {subtitleText}
           </View>
-        ) : null}
+        ) : (
+          subtitleText
+        )}
         {children}
         {isCompact && <View style={styles.stackedValue}>{value}</View>}
       </View>
@@ -83,17 +83,19 @@ export function ListRow({
       {hasChevron && <Icon name="chevron-right" />}
     </>
   );
+  const body = onPress ? (
+    <Touchable onPress={onPress} style={bodyStyle}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={bodyStyle}>{content}</View>
+  );
+  if (!hasControl) return body;
 
   return (
     <View style={[styles.row, canWrapControl && styles.wrappingRow]}>
       {leadingControl}
-      {onPress ? (
-        <Touchable onPress={onPress} style={bodyStyle}>
-          {content}
-        </Touchable>
-      ) : (
-        <View style={bodyStyle}>{content}</View>
-      )}
+      {body}
       {trailingControl ? <View style={styles.trailingControl}>{trailingControl}</View> : null}
     </View>
   );
@@ -102,7 +104,6 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   body: {
-    flex: 1,
     minHeight: 64,
     flexDirection: 'row',
     alignItems: 'center',
@@ -110,6 +111,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: 10,
   },
+  besideControl: { flex: 1 },
   wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   // An icon or a switch fits beside it, and a text button moves to a line of its own.
   wideBody: { minWidth: '70%' },

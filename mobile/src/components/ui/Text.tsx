@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
 import { MAX_FONT_SCALE, TEXT_STYLES, type TextVariant, type Tone } from '../../styles/theme';
-import { useAppTheme } from '../../styles/themedStyles';
+import { createThemedStyles } from '../../styles/themedStyles';
 
 interface StyledTextProps extends TextProps {
   variant?: TextVariant;
@@ -20,18 +20,29 @@ export function Text({
   style,
   ...props
 }: StyledTextProps): ReactElement {
-  const { colors, tones } = useAppTheme();
-  const textColor = color ?? (tone ? tones[tone].text : colors.text);
+  const styles = useStyles();
+  const toneStyles = useToneStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[
-        TEXT_STYLES[variant],
-        { color: textColor },
-        isCentered && { textAlign: 'center' },
+        styles[variant],
+        tone ? toneStyles[tone] : styles.defaultColor,
+        color !== undefined && { color },
+        isCentered && styles.centered,
         style,
       ]}
     />
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  ...TEXT_STYLES,
+  defaultColor: { color: colors.text },
+  centered: { textAlign: 'center' },
+}));
+
+const useToneStyles = createThemedStyles(({ tones }) =>
+  Object.fromEntries(Object.entries(tones).map(([tone, { text }]) => [tone, { color: text }])),
+);

@@ -6,11 +6,11 @@ import {
   type HomeState,
   listLiveRecords,
   type Member,
+  memoizeByIdentity,
   type RecordByTable,
   type RecordMaps,
   type TableName,
 } from '@gable/domain';
-import { useMemo } from 'react';
 
 import { useAccountState } from './contexts';
 
@@ -56,10 +56,12 @@ export function useRecordMap<Table extends TableName>(table: Table): RecordMaps[
   return useHomeState((state) => state.records[table]);
 }
 
-/** The records of a table that are not deleted. */
+// Several components of a screen read the same table, so each version of it is listed once.
+const getLiveRecords = memoizeByIdentity(listLiveRecords);
+
+/** The records of a table that are not deleted. The array is shared, so sort a copy. */
 export function useRecords<Table extends TableName>(table: Table): RecordByTable[Table][] {
-  const records = useRecordMap(table);
-  return useMemo(() => listLiveRecords(records), [records]);
+  return getLiveRecords(useRecordMap(table));
 }
 
 /** Undefined for an empty link and for a deleted record. */
