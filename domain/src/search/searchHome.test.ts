@@ -110,3 +110,15 @@ it('folds no record during a search that follows buildSearchIndex', () => {
   expect(findTitles(state, 'f')).toEqual(['Furnace']);
   expect(getFoldedText).not.toHaveBeenCalled();
 });
+
+it.each([
+  ['gas', 'gas f', ['Gas furnace']],
+  ['gas f', 'gas', ['Gas boiler', 'Gas furnace']],
+  ['gas', 'oil', ['Oil tank', 'Gas boiler']],
+])('after a search for "%s", finds every match of "%s"', (lastQuery, query, expectedTitles) => {
+  const items = ['Gas furnace', 'Gas boiler', 'Oil tank'].map((name) => buildItem({ name }));
+  const state = buildHomeState({ items });
+  findTitles(state, lastQuery);
+
+  expect(findTitles(state, query)).toEqual(expectedTitles);
+});

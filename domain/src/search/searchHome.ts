@@ -96,6 +96,7 @@ const SOURCES: { [Table in SearchTable]: SearchSource<RecordByTable[Table]> } = 
 // Tables and records are immutable, so an edit rebuilds one entry and sorts one table again.
 const entryByRecord = new WeakMap<object, IndexEntry>();
 const indexByRecordMap = new WeakMap<object, IndexEntry[]>();
+const lastSearchByIndex = new WeakMap<IndexEntry[], { phrase: string; matches: IndexEntry[] }>();
 
 function getIndexEntry<Table extends SearchTable>(
   table: Table,
@@ -155,21 +156,35 @@ function isVisible({ id, table }: SearchResult, records: RecordMaps): boolean {
   return event !== undefined && !isHiddenWithItem(event, records.items);
 }
 
+function includesEveryTerm(text: string, terms: readonly string[]): boolean {
+  return terms.every((term) => text.includes(term));
+}
+
+/** A query that extends the previous one, as typing does, scans only that one's matches. */
+function findMatches(index: IndexEntry[], terms: readonly string[]): IndexEntry[] {
+  const phrase = terms.join(' ');
+  const lastSearch = lastSearchByIndex.get(index);
+  const candidates =
+    lastSearch && phrase.startsWith(lastSearch.phrase) ? lastSearch.matches : index;
+  const matches = candidates.filter((entry) => includesEveryTerm(entry.foldedText, terms));
+  lastSearchByIndex.set(index, { phrase, matches });
+  return matches;
+}
+
 function searchTable(
   table: SearchTable,
   records: RecordMaps,
   terms: readonly string[],
 ): SearchResult[] {
   const phrase = terms.join(' ');
-  const hasEveryTerm = (text: string): boolean => terms.every((term) => text.includes(term));
   const prefixMatches: SearchResult[] = [];
   const titleMatches: SearchResult[] = [];
   const otherMatches: SearchResult[] = [];
 
-  for (const entry of getTableIndex(table, records)) {
-    if (!hasEveryTerm(entry.foldedText) || !isVisible(entry, records)) continue;
+  for (const entry of findMatches(getTableIndex(table, records), terms)) {
+    if (!isVisible(entry, records)) continue;
     if (entry.foldedTitle.startsWith(phrase)) prefixMatches.push(entry);
-    else if (hasEveryTerm(entry.foldedTitle)) titleMatches.push(entry);
+    else if (includesEveryTerm(entry.foldedTitle, terms)) titleMatches.push(entry);
     else otherMatches.push(entry);
   }
   return prefixMatches.concat(titleMatches, otherMatches);

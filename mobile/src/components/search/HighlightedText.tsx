@@ -1,18 +1,17 @@
 import { splitAtMatches } from '@gable/domain';
-import type { ReactElement } from 'react';
+import { createContext, type ReactElement, useContext } from 'react';
 import { Text as NativeText } from 'react-native';
 
 import { FONT_FAMILIES } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/themedStyles';
 
-interface HighlightedTextProps {
-  text: string;
-  terms: readonly string[];
-}
+/** A context, so that a keystroke renders a row's highlights and not the row. */
+export const SearchTermsContext = createContext<readonly string[]>([]);
 
-/** Marks the occurrences of `terms`. It goes inside a `Text`, whose size it inherits. */
-export function HighlightedText({ text, terms }: HighlightedTextProps): ReactElement {
+/** Marks the occurrences of the search terms. It goes inside a `Text`, whose size it inherits. */
+export function HighlightedText({ text }: { text: string }): ReactElement {
   const styles = useStyles();
+  const terms = useContext(SearchTermsContext);
   return (
     <>
       {splitAtMatches(text, terms).map((segment, index) =>

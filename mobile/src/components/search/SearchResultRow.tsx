@@ -1,8 +1,8 @@
 import { findSnippet, foldText, type SearchResult } from '@gable/domain';
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 import { Keyboard } from 'react-native';
 
-import { HighlightedText } from './HighlightedText';
+import { HighlightedText, SearchTermsContext } from './HighlightedText';
 import { useOpenDestination } from '../../hooks/core/useOpenDestination';
 import { useHomeState } from '../../hooks/core/useOpenHome';
 import { summarizeResult } from '../../utils/searchLabels';
@@ -12,24 +12,18 @@ import { Text } from '../ui/Text';
 
 interface SearchResultRowProps {
   result: SearchResult;
-  terms: string[];
 }
 
 /** About what two lines show on a small phone. A match beyond it gets a snippet. */
 const VISIBLE_TEXT_LENGTH = 44;
 
-export function SearchResultRow({ result, terms }: SearchResultRowProps): ReactElement | null {
+export function SearchResultRow({ result }: SearchResultRowProps): ReactElement | null {
   const openDestination = useOpenDestination();
   const homeState = useHomeState((state) => state);
   const summary = summarizeResult(result, homeState);
   if (!summary) return null;
 
   const { id, table, title } = result;
-  const visibleText = [title, summary.detail]
-    .map((text) => foldText(text.slice(0, VISIBLE_TEXT_LENGTH)))
-    .join('\n');
-  const hiddenTerms = terms.filter((term) => !visibleText.includes(term));
-  const snippet = findSnippet(result.listTexts(), hiddenTerms);
 
   function openResult(): void {
     Keyboard.dismiss();
@@ -39,16 +33,32 @@ export function SearchResultRow({ result, terms }: SearchResultRowProps): ReactE
   return (
     <ListRow
       leading={<IconTile {...summary.appearance} />}
-      title={<HighlightedText text={title} terms={terms} />}
-      subtitle={summary.detail && <HighlightedText text={summary.detail} terms={terms} />}
+      title={<HighlightedText text={title} />}
+      subtitle={summary.detail && <HighlightedText text={summary.detail} />}
       hasChevron
       onPress={openResult}
     >
-      {snippet !== null && (
-        <Text variant="detail" numberOfLines={2}>
-          <HighlightedText text={snippet} terms={terms} />
-        </Text>
-      )}
+      <ResultSnippet result={result} detail={summary.detail} />
     </ListRow>
+  );
+}
+
+/** Shows where a term occurs when neither the title nor `detail` does. */
+function ResultSnippet({
+  result,
+  detail,
+}: SearchResultRowProps & { detail: string }): ReactElement | null {
+  const terms = useContext(SearchTermsContext);
+  const visibleText = [result.title, detail]
+    .map((text) => foldText(text.slice(0, VISIBLE_TEXT_LENGTH)))
+    .join('\n');
+  const hiddenTerms = terms.filter((term) => !visibleText.includes(term));
+  const snippet = hiddenTerms.length > 0 ? findSnippet(result.listTexts(), hiddenTerms) : null;
+  if (snippet === null) return null;
+
+  return (
+    <Text variant="detail" numberOfLines={2}>
+      <HighlightedText text={snippet} />
+    </Text>
   );
 }

@@ -1,8 +1,10 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SearchTermsContext } from './HighlightedText';
 import { SearchResultRow } from './SearchResultRow';
 import { useIsHomeLoading } from '../../hooks/core/useOpenHome';
+import { useProgressiveEntries } from '../../hooks/core/useProgressiveEntries';
 import { useSearch } from '../../hooks/search/useSearch';
 import { GUTTER, SPACING } from '../../styles/theme';
 import { EmptyState } from '../data/EmptyState';
@@ -10,27 +12,23 @@ import { GroupedList } from '../data/GroupedList';
 import { LoadingState } from '../data/LoadingState';
 import { ChoiceChips } from '../ui/ChipRow';
 
-/** Memoized, so that a keystroke updates the field before the results. */
-export const SearchResults = memo(function SearchResults({
-  query,
-}: {
-  query: string;
-}): ReactElement {
+export function SearchResults({ query }: { query: string }): ReactElement {
   const isLoading = useIsHomeLoading();
   const { terms, groups, tableOptions, table, setTable } = useSearch(query);
+  const shownOptions = useProgressiveEntries(tableOptions);
   if (isLoading && groups.length === 0) return <LoadingState />;
 
   return (
-    <>
+    <SearchTermsContext value={terms}>
       {tableOptions.length > 0 && (
         <View style={styles.filters}>
-          <ChoiceChips label="Show" options={tableOptions} value={table} onChange={setTable} />
+          <ChoiceChips label="Show" options={shownOptions} value={table} onChange={setTable} />
         </View>
       )}
       <GroupedList
         scrollResetKey={`${table} ${query}`}
         groups={groups}
-        renderRow={(result) => <SearchResultRow result={result} terms={terms} />}
+        renderRow={(result) => <SearchResultRow result={result} />}
         emptyState={
           terms.length === 0 ? (
             <EmptyState
@@ -47,9 +45,9 @@ export const SearchResults = memo(function SearchResults({
           )
         }
       />
-    </>
+    </SearchTermsContext>
   );
-});
+}
 
 const styles = StyleSheet.create({
   filters: { paddingHorizontal: GUTTER, paddingTop: SPACING.xs, paddingBottom: 6 },

@@ -48,7 +48,7 @@ export function SuggestionChips({
 
 interface ChoiceChipsProps<Value> {
   label: string;
-  options: LabeledOption<Value>[];
+  options: readonly LabeledOption<Value>[];
   value: Value;
   onChange: (value: Value) => void;
   isWrapping?: boolean;
