@@ -32,6 +32,10 @@
         display: flex !important;
         content-visibility: hidden;
       }
+      /* A phone detaches an inactive tab. A browser would paint it, and tab through its controls. */
+      div[style*='z-index: -1'] > [aria-hidden='true'] {
+        visibility: hidden;
+      }
       /* Text fields draw their own focus outline. */
       input,
       textarea {

@@ -2,6 +2,7 @@ import { afterAll, afterEach, jest } from '@jest/globals';
 import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 import 'react-native-gesture-handler/jestSetup';
 
+import { installIdleCallbacks } from './idleCallbacks';
 import { removeFakeApiFiles } from '../../fake-api/FakeFileStorage';
 
 // These libraries measure or animate native views, which Jest does not have.
@@ -15,17 +16,14 @@ jest.mock(
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
 );
-jest.mock('react-native-reanimated', () => ({
-  __esModule: true,
-  ...jest.requireActual('react-native-reanimated'),
-  measure: () => ({ x: 0, y: 0, width: 96, height: 64, pageX: 0, pageY: 0 }),
-}));
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
   measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
 }));
+
+installIdleCallbacks();
 
 configure({ asyncUtilTimeout: 15_000 });
 

@@ -2,7 +2,8 @@ import {
   type BottomTabNavigationOptions,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
-import type { ComponentType, ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { type ComponentType, type ReactElement, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +11,7 @@ import { HOME_BROWSE_SCREENS } from './homeScreens';
 import type { RouteParams, TabParams } from './routes';
 import { renderScreenLayout } from './ScreenStoreProvider';
 import { Stack, STACK_OPTIONS } from './Stack';
+import { TabPreloader } from './TabPreloader';
 import { Icon } from '../components/ui/Icon';
 import { DocumentListScreen } from '../screens/documents/DocumentListScreen';
 import { HomeDashboardScreen } from '../screens/homes/HomeDashboardScreen';
@@ -23,10 +25,17 @@ const Tab = createBottomTabNavigator<TabParams>();
 const TAB_BAR_HEIGHT = 60;
 
 function createTabStack(rootName: keyof RouteParams, RootScreen: ComponentType): ComponentType {
+  /** A preloaded tab mounts in a deferred render, which yields to input. */
+  function TabRoot(): ReactElement | null {
+    const isFocused = useIsFocused();
+    const isMounted = useDeferredValue(true, isFocused);
+    return isFocused || isMounted ? <RootScreen /> : null;
+  }
+
   return function TabStack() {
     return (
       <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={renderScreenLayout}>
-        <Stack.Screen name={rootName} component={RootScreen} />
+        <Stack.Screen name={rootName} component={TabRoot} />
         {HOME_BROWSE_SCREENS}
       </Stack.Navigator>
     );
@@ -58,6 +67,7 @@ export function TabNavigator(): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      layout={(props) => <TabPreloader {...props} />}
       screenOptions={{
         headerShown: false,
         freezeOnBlur: true,

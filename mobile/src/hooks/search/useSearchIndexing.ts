@@ -14,17 +14,23 @@ export function useSearchIndexing(): void {
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
+    let idleCallbackId: number | undefined;
 
     function runSlice(steps: Iterator<void>): void {
       const deadlineMs = performance.now() + SLICE_DURATION_MS;
       while (performance.now() < deadlineMs) {
         if (steps.next().done) return;
       }
-      timer = setTimeout(() => runSlice(steps));
+      idleCallbackId = requestIdleCallback(() => runSlice(steps));
+    }
+
+    function stopIndexing(): void {
+      clearTimeout(timer);
+      if (idleCallbackId !== undefined) cancelIdleCallback(idleCallbackId);
     }
 
     function restartIndexing(): void {
-      clearTimeout(timer);
+      stopIndexing();
       const { homes, openHomeId } = store.getState();
       const records = homes.get(openHomeId ?? '')?.records;
       if (records) timer = setTimeout(() => runSlice(buildSearchIndex(records)), START_DELAY_MS);
@@ -38,7 +44,7 @@ export function useSearchIndexing(): void {
     });
     return () => {
       unsubscribe();
-      clearTimeout(timer);
+      stopIndexing();
     };
   }, [store]);
 }
