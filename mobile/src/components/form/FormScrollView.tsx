@@ -1,4 +1,11 @@
-import { createContext, type ReactElement, type ReactNode, useRef } from 'react';
+import {
+  Children,
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useDeferredValue,
+  useRef,
+} from 'react';
 import { type HostInstance, ScrollView, StyleSheet, View } from 'react-native';
 
 import { GUTTER, SPACING } from '../../styles/theme';
@@ -12,6 +19,8 @@ interface FormScrollViewProps {
 
 /** Room for the label above a field and the error below it. */
 const FIELD_MARGIN = 48;
+/** These fill the space above the keyboard. The others mount while the form slides in. */
+const FIRST_RENDER_CHILD_COUNT = 5;
 
 /** The scrolling fields of a form. It keeps the focused field visible when the keyboard opens. */
 export function FormScrollView({
@@ -22,6 +31,7 @@ export function FormScrollView({
   const contentRef = useRef<View>(null);
   const viewportRef = useRef({ top: 0, height: 0 });
   const activeFieldRef = useRef<HostInstance | null>(null);
+  const childCount = useDeferredValue(Infinity, FIRST_RENDER_CHILD_COUNT);
 
   function scrollToField(field: HostInstance | null): void {
     activeFieldRef.current = field;
@@ -56,7 +66,9 @@ export function FormScrollView({
         collapsable={false}
         style={[styles.content, isCentered && styles.centeredContent]}
       >
-        <ScrollToFieldContext value={scrollToField}>{children}</ScrollToFieldContext>
+        <ScrollToFieldContext value={scrollToField}>
+          {Children.toArray(children).slice(0, childCount)}
+        </ScrollToFieldContext>
       </View>
     </ScrollView>
   );

@@ -14,8 +14,14 @@ export interface PendingAction {
   canRetry: boolean;
 }
 
-/** Tracks an action whose progress and failure the screen shows: a save, or a request. */
-export function usePendingAction(action: () => Promise<unknown>): PendingAction {
+/**
+ * Tracks an action whose progress and failure the screen shows: a save, or a request. With
+ * `pendingDelayMs`, an action that ends sooner is never shown as pending.
+ */
+export function usePendingAction(
+  action: () => Promise<unknown>,
+  pendingDelayMs?: number,
+): PendingAction {
   const { reportError } = useServices();
   const isRunningRef = useRef(false);
   const [isPending, setIsPending] = useState(false);
@@ -24,17 +30,19 @@ export function usePendingAction(action: () => Promise<unknown>): PendingAction 
   async function runAction(): Promise<void> {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
-    setIsPending(true);
+    let pendingTimer: ReturnType<typeof setTimeout> | undefined;
+    if (pendingDelayMs === undefined) setIsPending(true);
+    else pendingTimer = setTimeout(() => setIsPending(true), pendingDelayMs);
     setFailure(null);
     try {
       await action();
     } catch (error) {
       if (!isExpectedError(error)) reportError(error);
       setFailure({ error });
-    } finally {
-      isRunningRef.current = false;
-      setIsPending(false);
     }
+    clearTimeout(pendingTimer);
+    isRunningRef.current = false;
+    setIsPending(false);
   }
 
   return {

@@ -15,6 +15,9 @@ export interface FormSubmissionOptions<Input extends FieldValues, Output> {
   hasOtherChanges?: boolean;
 }
 
+/** A save to the phone's storage usually ends sooner, and its spinner would only flash. */
+const SPINNER_DELAY_MS = 150;
+
 /** Validates and saves a form once, and asks before its screen closes with unsaved changes. */
 export function useFormSubmission<Input extends FieldValues, Output>({
   form,
@@ -36,5 +39,5 @@ export function useFormSubmission<Input extends FieldValues, Output>({
     else navigation.goBack();
   }
 
-  return usePendingAction(() => form.handleSubmit(saveAndLeave)());
+  return usePendingAction(() => form.handleSubmit(saveAndLeave)(), SPINNER_DELAY_MS);
 }
