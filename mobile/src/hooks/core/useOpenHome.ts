@@ -11,6 +11,7 @@ import {
   type RecordMaps,
   type TableName,
 } from '@gable/domain';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useAccountState } from './contexts';
 
@@ -23,8 +24,9 @@ export function useHomeState<Value>(selector: (state: HomeState) => Value): Valu
   });
 }
 
+/** Its `revision` is always 0. The real one advances with each write, and would render every reader. */
 export function useHome(): Home {
-  return useHomeState((state) => state.home);
+  return useHomeState(useShallow(({ home }) => ({ ...home, revision: 0 })));
 }
 
 export function useHomeId(): string {

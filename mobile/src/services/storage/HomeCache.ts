@@ -49,11 +49,6 @@ const shardSchema = z.custom<ShardEntry[]>(
 );
 const ocrEntrySchema = z.object({ ocrText: z.string() });
 
-/** Ignores `revision`, which advances with every write to the home's records. */
-function hasSameFields(left: Home, right: Home): boolean {
-  return JSON.stringify(left) === JSON.stringify({ ...right, revision: left.revision });
-}
-
 /** The server's state of one home as last pulled, in memory and in storage. */
 export class HomeCache {
   state: HomeState;
@@ -151,9 +146,7 @@ export class HomeCache {
         page.records.documents?.forEach((document) => this.putDocument(document));
       } else page.records[table]?.forEach((record) => this.getShardSet(table).putEntry(record));
     }
-    // Every page carries the home. Replacing it would render each component that reads it.
-    const home = hasSameFields(this.state.home, page.home) ? this.state.home : page.home;
-    this.state = mergeChanges(this.state, { ...page, home });
+    this.state = mergeChanges(this.state, page);
     this.cursor = page.nextCursor;
     this.isPulled ||= !page.hasMore;
     this.isSaved = false;
