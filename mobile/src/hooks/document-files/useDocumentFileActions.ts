@@ -6,8 +6,8 @@ import { useAccount } from '../core/contexts';
 import { useHomeId } from '../core/useOpenHome';
 
 interface DocumentFileActions {
-  /** Resolves to the new pages' keys, in order. */
-  addPages: (documentId: string, uris: string[]) => Promise<string[]>;
+  /** Resolves to the new pages' keys, in order. Removes `replacedKeys` in the same change. */
+  addPages: (documentId: string, uris: string[], replacedKeys?: string[]) => Promise<string[]>;
   addPdf: (documentId: string, uri: string) => Promise<void>;
   removePage: (documentId: string, key: string) => Promise<void>;
   reorderPages: (documentId: string, keys: string[]) => Promise<void>;
@@ -42,7 +42,8 @@ export function useDocumentFileActions(): DocumentFileActions {
   }
 
   return {
-    addPages: (documentId, uris) => pageEditor.addPages({ homeId, documentId }, uris),
+    addPages: (documentId, uris, replacedKeys) =>
+      pageEditor.addPages({ homeId, documentId }, uris, replacedKeys),
     addPdf: (documentId, uri) => pageEditor.addPdf({ homeId, documentId }, uri),
     removePage: (documentId, key) => pageEditor.removePage({ homeId, documentId }, key),
     reorderPages: (documentId, keys) => pageEditor.reorderPages({ homeId, documentId }, keys),

@@ -80,25 +80,27 @@ export function useDraftPages(
       : joinParts([document?.ocrText, ...pageTexts], '\n');
   }
 
-  async function saveRemovals(documentId: string): Promise<void> {
-    const keyById = keyByIdRef.current;
-    for (const [id, key] of keyById) {
-      if (pages.some((page) => page.id === id)) continue;
-      await fileActions.removePage(documentId, key);
-      keyById.delete(id);
-    }
+  function listRemovedPages(): { id: string; key: string }[] {
+    return [...keyByIdRef.current]
+      .filter(([id]) => !pages.some((page) => page.id === id))
+      .map(([id, key]) => ({ id, key }));
   }
 
   async function savePages(documentId: string): Promise<void> {
     const keyById = keyByIdRef.current;
     const newUris = pages.flatMap(({ id, scan }) => (scan && !keyById.has(id) ? [scan.uri] : []));
-    // A removal is permanent, so it waits for the new pages unless they need its room.
-    if (keyById.size + newUris.length > MAX_PAGE_COUNT) await saveRemovals(documentId);
-    const newKeys = await fileActions.addPages(documentId, newUris);
+    // A removal is permanent, so it follows the new pages unless they would exceed MAX_PAGE_COUNT.
+    const replacedPages = keyById.size + newUris.length > MAX_PAGE_COUNT ? listRemovedPages() : [];
+    const replacedKeys = replacedPages.map((page) => page.key);
+    const newKeys = await fileActions.addPages(documentId, newUris, replacedKeys);
+    for (const { id } of replacedPages) keyById.delete(id);
     newUris.forEach((uri, index) => {
       if (newKeys[index]) keyById.set(uri, newKeys[index]);
     });
-    await saveRemovals(documentId);
+    for (const { id, key } of listRemovedPages()) {
+      await fileActions.removePage(documentId, key);
+      keyById.delete(id);
+    }
 
     const orderedKeys = pages.flatMap((page) => keyById.get(page.id) ?? []);
     const isReordered = [...keyById.values()].some((key, index) => key !== orderedKeys[index]);

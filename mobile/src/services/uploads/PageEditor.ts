@@ -32,29 +32,24 @@ export class PageEditor {
     private readonly tasks: TaskGroup,
   ) {}
 
-  /** Copies the JPEGs, which the system may delete from its cache. Returns the pages' keys. */
-  addPages(target: DocumentReference, uris: string[]): Promise<string[]> {
-    return this.changeQueue(() => {
-      assertPageCount(this.listPageKeys(target).length + uris.length);
-      return this.enqueueFiles(target, 'page', uris);
-    });
+  /**
+   * Copies the JPEGs, which the system may delete from its cache, and returns the pages' keys.
+   * The pages `replacedKeys` are removed in the same change, so they do not count toward the limit.
+   */
+  addPages(
+    target: DocumentReference,
+    uris: string[],
+    replacedKeys: string[] = [],
+  ): Promise<string[]> {
+    return this.changeQueue(() => this.changePages(target, replacedKeys, uris));
   }
 
   async addPdf(target: DocumentReference, uri: string): Promise<void> {
     await this.changeQueue(() => this.enqueueFiles(target, 'pdf', [uri]));
   }
 
-  removePage(target: DocumentReference, key: string): Promise<void> {
-    return this.changeQueue(async () => {
-      const remainingKeys = this.listPageKeys(target).filter((pageKey) => pageKey !== key);
-      const upload = this.queue.listUploads().find((entry) => getUploadedFile(entry)?.key === key);
-      // The server may have a page that is still waiting, if its response was lost.
-      if (upload?.status !== 'failed') {
-        await this.enqueueOperation(target, { type: 'removePage', key });
-      }
-      if (upload) await this.queue.removeUploads([upload]);
-      await this.saveFailedPageIndexes(target, remainingKeys);
-    });
+  async removePage(target: DocumentReference, key: string): Promise<void> {
+    await this.changeQueue(() => this.changePages(target, [key], []));
   }
 
   reorderPages(target: DocumentReference, pageKeys: string[]): Promise<void> {
@@ -81,6 +76,29 @@ export class PageEditor {
 
   private changeQueue<Result>(applyChange: () => Promise<Result>): Promise<Result> {
     return this.tasks.runTask(() => this.queue.mutex.runExclusive(applyChange));
+  }
+
+  private async changePages(
+    target: DocumentReference,
+    removedKeys: string[],
+    addedUris: string[],
+  ): Promise<string[]> {
+    const remainingKeys = this.listPageKeys(target).filter((key) => !removedKeys.includes(key));
+    if (addedUris.length > 0) assertPageCount(remainingKeys.length + addedUris.length);
+    const uploadByKey = new Map(
+      this.queue.listUploads().map((upload) => [getUploadedFile(upload)?.key, upload]),
+    );
+    // The server may have a page that is still waiting, if its response was lost.
+    const removals = removedKeys
+      .filter((key) => uploadByKey.get(key)?.status !== 'failed')
+      .map((key) => this.buildEntry(target, this.services.createId(), { type: 'removePage', key }));
+
+    const addedKeys = await this.enqueueFiles(target, 'page', addedUris, removals);
+    if (removedKeys.length > 0) {
+      await this.queue.removeUploads(removedKeys.flatMap((key) => uploadByKey.get(key) ?? []));
+      await this.saveFailedPageIndexes(target, remainingKeys);
+    }
+    return addedKeys;
   }
 
   private listFailedUploads({ documentId }: DocumentReference): (Upload & { status: 'failed' })[] {
@@ -132,8 +150,9 @@ export class PageEditor {
     target: DocumentReference,
     kind: UploadKind,
     uris: string[],
+    precedingEntries: UploadEntry[] = [],
   ): Promise<string[]> {
-    const entries: UploadEntry[] = [];
+    const entries = [...precedingEntries];
     try {
       for (const uri of uris) {
         const id = this.services.createId();

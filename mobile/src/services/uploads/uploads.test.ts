@@ -143,6 +143,35 @@ it('counts queued pages toward MAX_PAGE_COUNT', async () => {
   await expect(addPages(SAMPLE_JPEG)).rejects.toMatchObject({ code: 'page_count_exceeded' });
 });
 
+describe('replacing a page of a full document', () => {
+  let oldKeys;
+
+  beforeEach(async () => {
+    oldKeys = await addPages(...Array(MAX_PAGE_COUNT).fill(SAMPLE_JPEG));
+    await waitForStatuses([]);
+  });
+
+  function replaceFirstPage() {
+    const uri = device.fileStore.addExternalFile(SAMPLE_JPEG);
+    return account.files.pageEditor.addPages(target, [uri], [oldKeys[0]]);
+  }
+
+  it('uploads the new page after the removal', async () => {
+    const [newKey] = await replaceFirstPage();
+    await waitForStatuses([]);
+
+    expect((await fetchServerDocument()).pageKeys).toEqual([...oldKeys.slice(1), newKey]);
+  });
+
+  it('keeps the old page when the new one cannot be stored', async () => {
+    device.fileStore.isFull = true;
+
+    await expect(replaceFirstPage()).rejects.toMatchObject({ name: 'StorageWriteError' });
+
+    expect(listVisibleKeys()).toEqual(oldKeys);
+  });
+});
+
 it('leaves no file when the queue cannot be stored', async () => {
   device.storage.isFull = true;
 
