@@ -12,6 +12,14 @@ export const SCIENTIFIC_NOTATION = /^\d(?:[.,]\d{1,20})?e[+-]\d{1,2}$/i;
 /** An odometer has at most one decimal, so the point in "61.240" groups thousands. */
 const THOUSANDS_POINT = /(?<=^[1-9]\d{0,2})\.(?=\d{3}$)/;
 
+/** Sufficient for a cell that `parseAmountCell` accepts, in which only a currency has letters. */
+const CURRENCY_MARKS = [
+  { code: 'EUR', pattern: /€|EUR/i },
+  { code: 'GBP', pattern: /£/ },
+  { code: 'USD', pattern: /US/i },
+  { code: 'CAD', pattern: /C/i },
+];
+
 export function parseAmountCell(cell: string): number | null {
   if (UNROUNDED_AMOUNT.test(cell) || SCIENTIFIC_NOTATION.test(cell)) {
     return Math.round(Number(cell.replace(',', '.')) * 100);
@@ -23,6 +31,11 @@ export function parseAmountCell(cell: string): number | null {
 export function isNegativeAmount(cell: string): boolean {
   const unsignedCell = cell.replace(/^(\D{0,4})[-−(]|[-)]$/g, '$1');
   return unsignedCell !== cell && parseAmountCell(unsignedCell) !== null;
+}
+
+/** The code of the currency that `cell` names. Null for a bare number or "$". */
+export function findCurrencyCode(cell: string): string | null {
+  return CURRENCY_MARKS.find(({ pattern }) => pattern.test(cell))?.code ?? null;
 }
 
 export function findDistanceUnit(text: string): OdometerUnit | null {

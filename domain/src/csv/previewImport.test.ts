@@ -1,6 +1,12 @@
 import { readFileSync } from 'node:fs';
 
-import { buildCar, buildContractor, buildHomeState, buildItem } from '@gable/dev/testing/builders';
+import {
+  buildCar,
+  buildContractor,
+  buildHome,
+  buildHomeState,
+  buildItem,
+} from '@gable/dev/testing/builders';
 import { importCsv, previewCsv, readCsvText } from '@gable/dev/testing/csvImport';
 import { describe, expect, it } from 'vitest';
 
@@ -99,6 +105,15 @@ describe('cells', () => {
     );
   });
 
+  it.each([
+    ['US', 'US$5'],
+    ['CA', '5 $ CA'],
+  ])('in a %s home, reads %s', (country, cell) => {
+    const state = buildHomeState({}, buildHome({ country }));
+
+    expect(previewCsv(`Name,Price\nSofa,${cell}`, state).newRows[0].amountCents).toBe(500);
+  });
+
   it('reads N/A as no price', () => {
     expect(previewCsv('Name,Brand,Price\nSofa,,N/A').newRows[0].amountCents).toBeNull();
   });
@@ -122,6 +137,9 @@ describe('bad rows', () => {
     ['2025-03-02,($5.00)', 'Amounts can’t be negative.'],
     ['2025-03-02,1000000.01', 'Enter $1,000,000 or less.'],
     ['2025-03-02,5,CAD', 'This home uses USD.'],
+    ['2025-03-02,5 €', 'This home uses USD.'],
+    ['2025-03-02,£5', 'This home uses USD.'],
+    ['2025-03-02,CA$5', 'This home uses USD.'],
     [`2025-03-02,5,,${'a'.repeat(201)}`, 'Use up to 200 characters.'],
     ['2025-03-02,5,USD,Gagnon, Côté', 'more cells than there are columns'],
     ['Total,5', 'This row is a total'],

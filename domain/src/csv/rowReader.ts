@@ -15,6 +15,7 @@ import {
 import type { ImportFieldKey } from './importFields';
 import {
   convertDistance,
+  findCurrencyCode,
   findDistanceUnit,
   isNegativeAmount,
   parseAmountCell,
@@ -115,6 +116,12 @@ export class RowReader {
     }
     const cents =
       parseAmountCell(cell) ?? this.rejectCell('amount', 'Enter an amount, like 84.50.');
+    if ((findCurrencyCode(cell) ?? homeCurrency) !== homeCurrency) {
+      this.rejectCell(
+        'amount',
+        `This home uses ${homeCurrency}. Convert the amount, or remove its currency.`,
+      );
+    }
     return this.validateValue('amount', amountCentsSchema, cents);
   }
 
