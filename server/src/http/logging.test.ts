@@ -1,3 +1,6 @@
+import { PassThrough } from 'node:stream';
+
+import compress from '@fastify/compress';
 import { waitUntil } from '@gable/dev/testing/waitUntil';
 import Fastify from 'fastify';
 import { expect, it, onTestFinished } from 'vitest';
@@ -12,6 +15,7 @@ async function startServer(handleRequest) {
     logController: new RequestLogController(),
     forceCloseConnections: true,
   });
+  await server.register(compress);
   server.get('/share/:token', handleRequest);
   onTestFinished(() => server.close());
   const url = await server.listen({ host: '127.0.0.1', port: 0 });
@@ -42,4 +46,18 @@ it('logs an aborted request with its address', async () => {
   expect(await waitForRequestEntries()).toMatchObject([
     { msg: 'request aborted', request: { remoteAddress: '127.0.0.1' } },
   ]);
+});
+
+it('logs no error when the client disconnects during a compressed response', async () => {
+  const body = new PassThrough();
+  body.write('x'.repeat(100_000));
+  const { url, waitForRequestEntries } = await startServer((_request, reply) =>
+    reply.type('text/plain').send(body),
+  );
+  const response = await fetch(`${url}/share/secret`, { headers: { 'accept-encoding': 'gzip' } });
+
+  await response.body.cancel();
+  await waitUntil(() => body.destroyed);
+
+  expect((await waitForRequestEntries()).filter((entry) => entry.level >= 50)).toEqual([]);
 });

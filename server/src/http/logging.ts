@@ -24,8 +24,21 @@ function serializeRequest(request: FastifyRequest): Record<string, string | unde
   return { method: request.method, route: request.routeOptions.url, remoteAddress: request.ip };
 }
 
+/** @fastify/compress logs a client's disconnection as an error. "request aborted" covers it. */
+function isDisconnectionError(value: unknown): boolean {
+  return value instanceof Error && value.message === 'premature close';
+}
+
 export function buildLoggerOptions(options: LogOptions): FastifyServerOptions['logger'] {
-  return { ...options, serializers: { req: serializeRequest, err: serializeError } };
+  return {
+    ...options,
+    serializers: { req: serializeRequest, err: serializeError },
+    hooks: {
+      logMethod(args, method) {
+        if (!isDisconnectionError(args[0])) method.apply(this, args);
+      },
+    },
+  };
 }
 
 /** Logs one line for each request, where Fastify's default is one at each end. */
