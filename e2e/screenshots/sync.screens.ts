@@ -1,4 +1,5 @@
 import { createOwnerWithHome } from '@gable/dev/testing/TestUser';
+import { formatSequence, getQueuePrefix } from '@gable/mobile/src/services/storage/storageKeys';
 
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
@@ -35,4 +36,47 @@ test('an offline edit that is rejected', async ({ phone, transport }) => {
   await phone.setOnline(true);
   await phone.pressButton('Review');
   await captureScreen(phone, 'not-synced');
+});
+
+test('a home that is deleted elsewhere', async ({ phone, transport }) => {
+  const { user, home } = await createOwnerWithHome(transport);
+  await phone.signIn(user, home.name);
+
+  await user.sendRequest('DELETE', `/homes/${home.id}`, { confirmationName: home.name });
+  await phone.getButton('OK').waitFor();
+  await captureScreen(phone, 'lost-home-dialog');
+});
+
+test('a corrupt queue entry', async ({ phone, transport }) => {
+  const { user, home } = await createOwnerWithHome(transport);
+  await phone.signIn(user, home.name);
+
+  await phone.page.evaluate(
+    async (key) => {
+      const request = indexedDB.open('keyval-store');
+      await new Promise((resolve) => (request.onsuccess = resolve));
+      const transaction = request.result.transaction('keyval', 'readwrite');
+      transaction.objectStore('keyval').put('{', key);
+      await new Promise((resolve) => (transaction.oncomplete = resolve));
+    },
+    getQueuePrefix(user.profile.id) + formatSequence(0),
+  );
+  await phone.launchApp();
+  await phone.getButton('OK').waitFor();
+  await captureScreen(phone, 'unreadable-changes-dialog');
+});
+
+test('storage that cannot be read', async ({ phone, transport }) => {
+  const { user, home } = await createOwnerWithHome(transport);
+  await phone.signIn(user, home.name);
+
+  await phone.page.addInitScript(() => {
+    console.error = () => {};
+    IDBObjectStore.prototype.getAllKeys = () => {
+      throw new Error('getAllKeys failed');
+    };
+  });
+  await phone.launchApp();
+  await phone.getButton('Try again').waitFor();
+  await captureScreen(phone, 'recovery');
 });

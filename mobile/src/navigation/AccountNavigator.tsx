@@ -9,6 +9,7 @@ import { renderScreenLayout } from './ScreenStoreProvider';
 import { FORM_OPTIONS, Stack, STACK_OPTIONS } from './Stack';
 import { TabNavigator } from './TabNavigator';
 import { LostHomeDialog } from '../components/dialogs/LostHomeDialog';
+import { UnreadableChangesDialog } from '../components/dialogs/UnreadableChangesDialog';
 import { useProfileRefresh } from '../hooks/auth/useProfile';
 import { useAccountState } from '../hooks/core/contexts';
 import { useSearchIndexing } from '../hooks/search/useSearchIndexing';
@@ -54,6 +55,7 @@ export function AccountNavigator(): ReactElement {
         {ACCOUNT_SCREENS}
       </Stack.Navigator>
       <LostHomeDialog />
+      <UnreadableChangesDialog />
       <AccountPromptHandler />
       <DestinationHandler homeId={homeId} />
     </NavigationRoot>

@@ -20,6 +20,8 @@ export interface AccountState {
   /** Holds only the homes that have unsent changes. */
   unsentCountByHomeId: ReadonlyMap<string, number>;
   rejectedChanges: RejectedChange[];
+  /** The queued edits and uploads that were corrupt at launch, until the user has been told. */
+  unreadableChangeCount: number;
   /** The upload queue of every home, in order. */
   uploads: Upload[];
   /** The homes that left the phone, until the user has been told. */
@@ -46,6 +48,7 @@ export function createAccountStore(profile: Profile): AccountStore {
     openHomeId: null,
     unsentCountByHomeId: new Map(),
     rejectedChanges: [],
+    unreadableChangeCount: 0,
     uploads: [],
     lostHomeNames: [],
     removalRequestedHomeIds: [],

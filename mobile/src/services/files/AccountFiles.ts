@@ -17,8 +17,8 @@ export class AccountFiles {
   readonly pageEditor: PageEditor;
   readonly pageCache: PageCache;
   readonly temporaryFiles: TemporaryFiles;
+  readonly uploadQueue: UploadQueue;
   private readonly tasks = new TaskGroup();
-  private readonly uploadQueue: UploadQueue;
   private readonly uploadLoop: UploadLoop;
   private readonly pruner: PageCachePruner;
   private readonly userId: string;

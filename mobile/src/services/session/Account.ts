@@ -48,6 +48,10 @@ export class Account {
     this.store.setState({ openHomeId: openHomeId ?? null });
     await this.replica.loadInitialData();
     await this.files.loadUploads();
+    this.store.setState({
+      unreadableChangeCount:
+        this.replica.queue.unreadableCount + this.files.uploadQueue.unreadableCount,
+    });
 
     this.backgroundLoad = this.replica.loadRemainingData().then(() => {
       this.syncLoop.startLoop();
@@ -67,6 +71,13 @@ export class Account {
     writeValue(this.services.storage, getOpenHomeKey(this.userId), homeId).catch(
       this.services.reportError,
     );
+  }
+
+  /** Call once the user has been told, so that the next launch does not report them again. */
+  async discardUnreadableChanges(): Promise<void> {
+    this.store.setState({ unreadableChangeCount: 0 });
+    await this.replica.queue.removeUnreadableEntries();
+    await this.files.uploadQueue.removeUnreadableEntries();
   }
 
   /** Stops all background work. Storage keeps its content. */

@@ -15,6 +15,7 @@ import { formatSequence } from './storageKeys';
  */
 export class PersistentList<Entry extends object> {
   private readonly keyByEntry = new Map<Entry, string>();
+  private unreadableKeys: string[] = [];
   private nextSequence = 0;
 
   constructor(
@@ -23,13 +24,18 @@ export class PersistentList<Entry extends object> {
     private readonly entrySchema: z.ZodType<Entry>,
   ) {}
 
-  /** An unreadable entry is skipped, and stays in storage. */
+  get unreadableCount(): number {
+    return this.unreadableKeys.length;
+  }
+
+  /** An unreadable entry is skipped, and stays in storage until `removeUnreadableEntries`. */
   async loadEntries(): Promise<void> {
     const keys = await listKeys(this.storage, this.prefix);
     const entryByKey = await readValues(this.storage, keys, this.entrySchema);
     for (const key of keys) {
       const entry = entryByKey.get(key);
       if (entry) this.keyByEntry.set(entry, key);
+      else this.unreadableKeys.push(key);
       this.nextSequence = Number(key.slice(this.prefix.length)) + 1;
     }
   }
@@ -58,6 +64,11 @@ export class PersistentList<Entry extends object> {
       throw error;
     }
     for (const { entry, key } of keyedEntries) this.keyByEntry.set(entry, key);
+  }
+
+  async removeUnreadableEntries(): Promise<void> {
+    await removeKeys(this.storage, this.unreadableKeys);
+    this.unreadableKeys = [];
   }
 
   async removeEntries(entries: Entry[]): Promise<void> {

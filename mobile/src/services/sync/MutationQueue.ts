@@ -61,6 +61,10 @@ export class MutationQueue {
     );
   }
 
+  get unreadableCount(): number {
+    return this.entries.unreadableCount + this.rejectedChanges.unreadableCount;
+  }
+
   async loadFromStorage(): Promise<void> {
     await Promise.all([this.entries.loadEntries(), this.rejectedChanges.loadEntries()]);
     this.dropOperations(this.listRejectedChanges());
@@ -130,6 +134,11 @@ export class MutationQueue {
 
   removeEntries(entries: QueueEntry[]): Promise<void> {
     return this.entries.removeEntries(entries);
+  }
+
+  async removeUnreadableEntries(): Promise<void> {
+    await this.entries.removeUnreadableEntries();
+    await this.rejectedChanges.removeUnreadableEntries();
   }
 
   listRejectedChanges(): RejectedChange[] {

@@ -39,6 +39,11 @@ export class UploadQueue {
     this.results = new PersistentList(storage, getUploadResultPrefix(userId), uploadResultSchema);
   }
 
+  /** Leaves out results, because an upload that lacks its result is sent again. */
+  get unreadableCount(): number {
+    return this.entries.unreadableCount;
+  }
+
   async loadFromStorage(): Promise<void> {
     await Promise.all([this.entries.loadEntries(), this.results.loadEntries()]);
     this.publishUploads();
@@ -85,6 +90,10 @@ export class UploadQueue {
     await this.entries.removeEntries(this.entries.listEntries().filter(({ id }) => ids.has(id)));
     await this.removeResults(uploads);
     await this.deleteUnqueuedFiles();
+  }
+
+  removeUnreadableEntries(): Promise<void> {
+    return this.entries.removeUnreadableEntries();
   }
 
   /** Also deletes the files of a save that failed or was interrupted. */
