@@ -13,6 +13,7 @@ import { EXPENSE_CATEGORY_LABELS } from '../models/expense';
 import type { RecordMaps } from '../models/homeState';
 import type { RecordByTable } from '../models/tables';
 import { isHiddenWithItem } from '../rules/serviceHistory';
+import { memoizeByIdentity } from '../utils/collections';
 import { compareStrings, foldText, truncateText } from '../values/text';
 
 /** In the order of the result groups. */
@@ -136,6 +137,21 @@ function getTableIndex(table: SearchTable, records: RecordMaps): IndexEntry[] {
   return index;
 }
 
+/** Item photos are not documents to the user, and a deleted item hides its service events. */
+function isVisible({ id, table }: SearchResult, records: RecordMaps): boolean {
+  if (table === 'documents') return records.documents.get(id)?.type !== 'photo';
+  if (table !== 'serviceEvents') return true;
+  const event = records.serviceEvents.get(id);
+  return event !== undefined && !isHiddenWithItem(event, records.items);
+}
+
+const getVisibleIndexes = memoizeByIdentity((records: RecordMaps) =>
+  SEARCH_TABLES.map((table) => ({
+    table,
+    index: getTableIndex(table, records).filter((entry) => isVisible(entry, records)),
+  })),
+);
+
 /** Does the indexing of the first `searchHome` call ahead of it, one record per iteration. */
 export function* buildSearchIndex(records: RecordMaps): Generator<void, void> {
   for (const table of SEARCH_TABLES) {
@@ -146,14 +162,7 @@ export function* buildSearchIndex(records: RecordMaps): Generator<void, void> {
     }
     getTableIndex(table, records);
   }
-}
-
-/** Item photos are not documents to the user, and a deleted item hides its service events. */
-function isVisible({ id, table }: SearchResult, records: RecordMaps): boolean {
-  if (table === 'documents') return records.documents.get(id)?.type !== 'photo';
-  if (table !== 'serviceEvents') return true;
-  const event = records.serviceEvents.get(id);
-  return event !== undefined && !isHiddenWithItem(event, records.items);
+  getVisibleIndexes(records);
 }
 
 function includesEveryTerm(text: string, terms: readonly string[]): boolean {
@@ -171,18 +180,13 @@ function findMatches(index: IndexEntry[], terms: readonly string[]): IndexEntry[
   return matches;
 }
 
-function searchTable(
-  table: SearchTable,
-  records: RecordMaps,
-  terms: readonly string[],
-): SearchResult[] {
+function searchIndex(index: IndexEntry[], terms: readonly string[]): SearchResult[] {
   const phrase = terms.join(' ');
   const prefixMatches: SearchResult[] = [];
   const titleMatches: SearchResult[] = [];
   const otherMatches: SearchResult[] = [];
 
-  for (const entry of findMatches(getTableIndex(table, records), terms)) {
-    if (!isVisible(entry, records)) continue;
+  for (const entry of findMatches(index, terms)) {
     if (entry.foldedTitle.startsWith(phrase)) prefixMatches.push(entry);
     else if (includesEveryTerm(entry.foldedTitle, terms)) titleMatches.push(entry);
     else otherMatches.push(entry);
@@ -193,8 +197,7 @@ function searchTable(
 /** The non-empty groups of records that contain every one of `terms`, matching titles first. */
 export function searchHome(records: RecordMaps, terms: readonly string[]): SearchGroup[] {
   if (terms.length === 0) return [];
-  return SEARCH_TABLES.map((table) => ({
-    table,
-    results: searchTable(table, records, terms),
-  })).filter((group) => group.results.length > 0);
+  return getVisibleIndexes(records)
+    .map(({ table, index }) => ({ table, results: searchIndex(index, terms) }))
+    .filter((group) => group.results.length > 0);
 }
