@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useLayoutEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useLayoutEffect, useState } from 'react';
 import { createStore } from 'zustand/vanilla';
 
-import { ScreenStoreContext, useAccount } from '../hooks/core/contexts';
+import { PauseScreenStoreContext, ScreenStoreContext, useAccount } from '../hooks/core/contexts';
 import { mirrorStore } from '../stores/mirrorStore';
 
 const UNFOCUSED_DEBOUNCE_MS = 1_000;
@@ -10,19 +10,33 @@ const UNFOCUSED_DEBOUNCE_MS = 1_000;
 /**
  * Gives a screen its own mirror of the account's store, so that a save renders only the focused
  * screen. The others catch up on focus, or once changes pause, because a back gesture reveals a
- * screen before it has focus.
+ * screen before it has focus. A paused screen is treated as unfocused.
  */
 function ScreenStoreProvider({ children }: { children: ReactNode }): ReactElement {
   const { store } = useAccount();
   const isFocused = useIsFocused();
   const [screenStore] = useState(() => createStore(() => store.getState()));
+  const [pause, setPause] = useState<{ durationMs: number } | null>(null);
+  const debounceMs = isFocused && !pause ? undefined : UNFOCUSED_DEBOUNCE_MS;
 
   useLayoutEffect(
-    () => mirrorStore(store, screenStore, isFocused ? undefined : UNFOCUSED_DEBOUNCE_MS),
-    [isFocused, screenStore, store],
+    () => mirrorStore(store, screenStore, debounceMs),
+    [debounceMs, screenStore, store],
   );
 
-  return <ScreenStoreContext value={screenStore}>{children}</ScreenStoreContext>;
+  useEffect(() => {
+    if (!pause) return;
+    const timer = setTimeout(() => setPause(null), pause.durationMs);
+    return () => clearTimeout(timer);
+  }, [pause]);
+
+  return (
+    <ScreenStoreContext value={screenStore}>
+      <PauseScreenStoreContext value={(durationMs) => setPause({ durationMs })}>
+        {children}
+      </PauseScreenStoreContext>
+    </ScreenStoreContext>
+  );
 }
 
 /** The `screenLayout` of a signed-in account's stacks. */

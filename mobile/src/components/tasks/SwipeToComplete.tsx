@@ -38,13 +38,10 @@ export function SwipeToComplete({ onComplete, children }: SwipeToCompleteProps):
     .onStart(() => scheduleOnRN(setIsSwiping, true))
     .onUpdate(({ translationX }) => offsetX.set(Math.max(translationX, 0)))
     .onEnd(({ translationX, velocityX }, isReleased) => {
-      const isComplete =
-        isReleased && translationX + velocityX * FLICK_SECONDS > COMPLETION_DISTANCE;
-      if (isComplete) scheduleOnRN(onComplete);
-      // The list reuses a completed task's row for another task, so it returns at once.
-      const duration = isComplete ? 0 : RETURN_DURATION_MS;
+      const distance = translationX + velocityX * FLICK_SECONDS;
+      if (isReleased && distance > COMPLETION_DISTANCE) scheduleOnRN(onComplete);
       offsetX.set(
-        withTiming(0, { duration }, (isFinished) => {
+        withTiming(0, { duration: RETURN_DURATION_MS }, (isFinished) => {
           if (isFinished) scheduleOnRN(setIsSwiping, false);
         }),
       );

@@ -3,21 +3,19 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SwipeToComplete } from './SwipeToComplete';
+import { TaskStatusIcon } from './TaskStatusIcon';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useHome, useMemberName, useRecord } from '../../hooks/core/useOpenHome';
 import { useToday } from '../../hooks/core/useToday';
 import { useCompleteRowTask } from '../../hooks/tasks/useCompleteRowTask';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../styles/theme';
-import { useAppTheme } from '../../styles/themedStyles';
 import { buildDueBadge } from '../../utils/taskLabels';
 import { ListRow } from '../data/ListRow';
-import { Icon } from '../ui/Icon';
 import { TextBadge } from '../ui/TextBadge';
 import { Touchable } from '../ui/Touchable';
 
 export const TaskRow = memo(function TaskRow({ task }: { task: Task }): ReactElement {
   const navigation = useAppNavigation();
-  const { colors } = useAppTheme();
   const home = useHome();
   const badge = buildDueBadge(task, home, useToday());
   const completeTask = useCompleteRowTask();
@@ -36,11 +34,11 @@ export const TaskRow = memo(function TaskRow({ task }: { task: Task }): ReactEle
             onPress={() => completeTask(task)}
             style={styles.checkbox}
           >
-            <Icon name="checkbox-blank-circle-outline" size={28} color={colors.outline} />
+            <TaskStatusIcon task={task} />
           </Touchable>
         ) : (
           <View style={styles.checkbox}>
-            <Icon name="check-circle" size={28} tone="success" />
+            <TaskStatusIcon task={task} />
           </View>
         )
       }

@@ -22,6 +22,7 @@ export const RuntimeContext = createContext<AppRuntime | null>(null);
 export const AccountContext = createContext<Account | null>(null);
 /** Null outside a screen. See `ScreenStoreProvider`. */
 export const ScreenStoreContext = createContext<AccountStore | null>(null);
+export const PauseScreenStoreContext = createContext<(durationMs: number) => void>(() => {});
 
 export function useRequiredContext<Value>(
   context: Context<Value | null>,

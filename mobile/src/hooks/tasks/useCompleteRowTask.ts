@@ -1,26 +1,15 @@
 import type { Task } from '@gable/domain';
+import { useContext } from 'react';
 
 import { useCompleteTask } from './useCompleteTask';
-import type { Account } from '../../services/session/Account';
-import { useAccount } from '../core/contexts';
+import { PauseScreenStoreContext } from '../core/contexts';
 
-const DOUBLE_TAP_WINDOW_MS = 400;
+/** Shows the check mark, and keeps the second tap of a double tap off the next row. */
+const ROW_REMOVAL_DELAY_MS = 500;
 
-/** Shared by all rows, because the second tap of a double tap lands on the row that moved up. */
-const lastTapByAccount = new WeakMap<Account, { taskId: string; timeMs: number }>();
-
-/** Returns the function that completes the task of a list row, and ignores a double tap. */
+/** Returns the function that completes the task of a list row, which leaves after a delay. */
 export function useCompleteRowTask(): (task: Task) => void {
-  const account = useAccount();
+  const pauseScreenStore = useContext(PauseScreenStoreContext);
   const completeTask = useCompleteTask();
-
-  return (task) => {
-    const timeMs = performance.now();
-    const lastTap = lastTapByAccount.get(account);
-    if (lastTap && lastTap.taskId !== task.id && timeMs - lastTap.timeMs < DOUBLE_TAP_WINDOW_MS) {
-      return;
-    }
-    lastTapByAccount.set(account, { taskId: task.id, timeMs });
-    completeTask(task);
-  };
+  return (task) => completeTask(task, () => pauseScreenStore(ROW_REMOVAL_DELAY_MS));
 }

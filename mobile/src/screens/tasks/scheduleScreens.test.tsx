@@ -1,3 +1,4 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import {
   fillField,
   openTab,
@@ -10,8 +11,8 @@ import { createPhoneWithHome, renderApp } from '@gable/dev/testing/jest/renderAp
 import { waitForServerRecords } from '@gable/dev/testing/jest/waitForServerRecords';
 import { CAR_FIELDS } from '@gable/dev/testing/TestUser';
 import { addDays, formatDate, toCalendarDate } from '@gable/domain';
-import { expect, it, jest } from '@jest/globals';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { beforeEach, describe, expect, it, jest } from '@jest/globals';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 const DRIVEN_CAR_FIELDS = { ...CAR_FIELDS, odometer: 61_240 };
 const OIL_TASK_FIELDS = { title: 'Change the oil', dueOdometer: 65_000, odometerInterval: 5000 };
@@ -57,16 +58,37 @@ it('repeats a daily task from the day of completion', async () => {
   ).toBeOnTheScreen();
 });
 
-it('ignores the second tap of a double tap, which lands on the successor', async () => {
-  await openTaskList(ALARM_TASK_FIELDS);
-  await screen.findByText('Test alarms');
-  const clock = jest.spyOn(performance, 'now').mockReturnValue(performance.now());
+describe('a completed task’s row', () => {
+  beforeEach(async () => {
+    await openTaskList(ALARM_TASK_FIELDS);
+    await screen.findByText('Test alarms');
+    jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
+    await pressButton('Complete Test alarms');
+  });
 
-  await pressButton('Complete Test alarms');
-  await pressButton('Complete Test alarms');
+  it('takes the second tap of a double tap, which changes nothing', async () => {
+    await act(() => jest.advanceTimersByTimeAsync(300));
 
-  clock.mockRestore();
-  expect(screen.getByText('Test alarms done. Next: Feb 28, 2025')).toBeOnTheScreen();
+    await pressButton('Complete Test alarms');
+
+    expect(screen.getByText('Test alarms done. Next: Feb 28, 2025')).toBeOnTheScreen();
+  });
+
+  it('is replaced by its successor’s after 500 ms', async () => {
+    await act(() => jest.advanceTimersByTimeAsync(500));
+
+    await pressButton('Complete Test alarms');
+
+    expect(screen.getByText('Test alarms done. Next: Mar 31, 2025')).toBeOnTheScreen();
+  });
+
+  it('shows a check mark at once', () => {
+    const checkMark = String.fromCodePoint(MaterialCommunityIcons.glyphMap['check-circle']);
+
+    expect(screen.getByRole('button', { name: 'Complete Test alarms' })).toHaveTextContent(
+      checkMark,
+    );
+  });
 });
 
 it('skips an occurrence without listing it as done', async () => {
