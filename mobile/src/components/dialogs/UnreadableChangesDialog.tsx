@@ -3,17 +3,15 @@ import type { ReactElement } from 'react';
 
 import { IconDialog } from './IconDialog';
 import { useAccount, useAccountState } from '../../hooks/core/contexts';
-import { useActionRunner } from '../../hooks/core/useActionRunner';
 import { FilledButton } from '../buttons/FilledButton';
 
 /** Reports the queued changes that storage has corrupted, which no pull can restore. */
 export function UnreadableChangesDialog(): ReactElement | null {
   const account = useAccount();
-  const runAction = useActionRunner();
   const changeCount = useAccountState((state) => state.unreadableChangeCount);
   if (changeCount === 0) return null;
 
-  const dismissDialog = (): void => runAction(() => account.discardUnreadableChanges());
+  const dismissDialog = (): void => account.markUnreadableChangesReported();
 
   return (
     <IconDialog

@@ -1,11 +1,17 @@
 import { idSchema, type Profile } from '@gable/domain';
+import { z } from 'zod';
 
 import { type AccountStore, createAccountStore } from '../../stores/accountStore';
 import type { ApiClient } from '../api/ApiClient';
 import type { CoreServices } from '../appServices';
 import { AccountFiles } from '../files/AccountFiles';
 import { readValue, removeKeysWithPrefix, writeValue } from '../storage/keyValueStorage';
-import { getAccountPrefix, getCachePrefix, getOpenHomeKey } from '../storage/storageKeys';
+import {
+  getAccountPrefix,
+  getCachePrefix,
+  getOpenHomeKey,
+  getReportedUnreadableKey,
+} from '../storage/storageKeys';
 import { HomeEditor } from '../sync/HomeEditor';
 import { Replica } from '../sync/Replica';
 import { Synchronizer } from '../sync/Synchronizer';
@@ -48,10 +54,7 @@ export class Account {
     this.store.setState({ openHomeId: openHomeId ?? null });
     await this.replica.loadInitialData();
     await this.files.loadUploads();
-    this.store.setState({
-      unreadableChangeCount:
-        this.replica.queue.unreadableCount + this.files.uploadQueue.unreadableCount,
-    });
+    await this.publishUnreadableCount();
 
     this.backgroundLoad = this.replica.loadRemainingData().then(() => {
       this.syncLoop.startLoop();
@@ -74,10 +77,11 @@ export class Account {
   }
 
   /** Call once the user has been told, so that the next launch does not report them again. */
-  async discardUnreadableChanges(): Promise<void> {
+  markUnreadableChangesReported(): void {
+    const { storage, reportError } = this.services;
+    const key = getReportedUnreadableKey(this.userId);
     this.store.setState({ unreadableChangeCount: 0 });
-    await this.replica.queue.removeUnreadableEntries();
-    await this.files.uploadQueue.removeUnreadableEntries();
+    writeValue(storage, key, this.countUnreadableChanges()).catch(reportError);
   }
 
   /** Stops all background work. Storage keeps its content. */
@@ -98,5 +102,17 @@ export class Account {
   async removeAllData(): Promise<void> {
     await removeKeysWithPrefix(this.services.storage, getAccountPrefix(this.userId));
     await this.files.removeAllFiles();
+  }
+
+  private countUnreadableChanges(): number {
+    return this.replica.queue.unreadableCount + this.files.uploadQueue.unreadableCount;
+  }
+
+  private async publishUnreadableCount(): Promise<void> {
+    const totalCount = this.countUnreadableChanges();
+    if (totalCount === 0) return;
+    const key = getReportedUnreadableKey(this.userId);
+    const reportedCount = (await readValue(this.services.storage, key, z.int())) ?? 0;
+    this.store.setState({ unreadableChangeCount: Math.max(totalCount - reportedCount, 0) });
   }
 }

@@ -196,6 +196,35 @@ describe('with an edit and a page queued', () => {
     });
   });
 
+  describe.each([':queue:', ':upload:'])('and a corrupt %s entry', (keyPart) => {
+    let corruptKey;
+
+    beforeEach(async () => {
+      corruptKey = [...device.storage.values.keys()].find((key) => key.includes(keyPart));
+      device.storage.values.set(corruptKey, '{"id":');
+      await restartAppOffline();
+    });
+
+    it('counts it as unreadable', () => {
+      expect(account.store.getState().unreadableChangeCount).toBe(1);
+    });
+
+    it('does not count it again once it is reported', async () => {
+      account.markUnreadableChangesReported();
+      await restartAppOffline();
+
+      expect(account.store.getState().unreadableChangeCount).toBe(0);
+    });
+
+    it('keeps its value after later saves', async () => {
+      account.markUnreadableChangesReported();
+      await saveRecord('tasks', { title: 'Rake' });
+      await savePage();
+
+      expect(device.storage.values.get(corruptKey)).toBe('{"id":');
+    });
+  });
+
   describe.each([':manifest', ':items:0', ':documents:0', ':ocrText:0'])(
     'and a corrupt %s',
     (keySuffix) => {

@@ -14,8 +14,8 @@ import { formatSequence } from './storageKeys';
  * iOS can lose a value that shrinks.
  */
 export class PersistentList<Entry extends object> {
+  unreadableCount = 0;
   private readonly keyByEntry = new Map<Entry, string>();
-  private unreadableKeys: string[] = [];
   private nextSequence = 0;
 
   constructor(
@@ -24,18 +24,14 @@ export class PersistentList<Entry extends object> {
     private readonly entrySchema: z.ZodType<Entry>,
   ) {}
 
-  get unreadableCount(): number {
-    return this.unreadableKeys.length;
-  }
-
-  /** An unreadable entry is skipped, and stays in storage until `removeUnreadableEntries`. */
+  /** An unreadable entry is counted and skipped, and stays in storage. */
   async loadEntries(): Promise<void> {
     const keys = await listKeys(this.storage, this.prefix);
     const entryByKey = await readValues(this.storage, keys, this.entrySchema);
     for (const key of keys) {
       const entry = entryByKey.get(key);
       if (entry) this.keyByEntry.set(entry, key);
-      else this.unreadableKeys.push(key);
+      else this.unreadableCount += 1;
       this.nextSequence = Number(key.slice(this.prefix.length)) + 1;
     }
   }
@@ -64,11 +60,6 @@ export class PersistentList<Entry extends object> {
       throw error;
     }
     for (const { entry, key } of keyedEntries) this.keyByEntry.set(entry, key);
-  }
-
-  async removeUnreadableEntries(): Promise<void> {
-    await removeKeys(this.storage, this.unreadableKeys);
-    this.unreadableKeys = [];
   }
 
   async removeEntries(entries: Entry[]): Promise<void> {

@@ -14,6 +14,11 @@ export function getReminderSettingsKey(userId: string): string {
   return `${getAccountPrefix(userId)}reminderSettings`;
 }
 
+/** Holds the number of unreadable queue entries that the user has been told about. */
+export function getReportedUnreadableKey(userId: string): string {
+  return `${getAccountPrefix(userId)}reportedUnreadableCount`;
+}
+
 export function getCachePrefix(userId: string): string {
   return `${getAccountPrefix(userId)}cache:`;
 }

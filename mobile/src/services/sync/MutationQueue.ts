@@ -136,11 +136,6 @@ export class MutationQueue {
     return this.entries.removeEntries(entries);
   }
 
-  async removeUnreadableEntries(): Promise<void> {
-    await this.entries.removeUnreadableEntries();
-    await this.rejectedChanges.removeUnreadableEntries();
-  }
-
   listRejectedChanges(): RejectedChange[] {
     return this.rejectedChanges.listEntries();
   }

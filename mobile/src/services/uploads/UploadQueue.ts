@@ -92,10 +92,6 @@ export class UploadQueue {
     await this.deleteUnqueuedFiles();
   }
 
-  removeUnreadableEntries(): Promise<void> {
-    return this.entries.removeUnreadableEntries();
-  }
-
   /** Also deletes the files of a save that failed or was interrupted. */
   async deleteUnqueuedFiles(): Promise<void> {
     const directory = getUploadDirectory(this.userId);
