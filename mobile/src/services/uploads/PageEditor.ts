@@ -94,9 +94,14 @@ export class PageEditor {
       .map((key) => this.buildEntry(target, this.services.createId(), { type: 'removePage', key }));
 
     const addedKeys = await this.enqueueFiles(target, 'page', addedUris, removals);
-    if (removedKeys.length > 0) {
+    if (removedKeys.length === 0) return addedKeys;
+    try {
       await this.queue.removeUploads(removedKeys.flatMap((key) => uploadByKey.get(key) ?? []));
       await this.saveFailedPageIndexes(target, remainingKeys);
+    } catch (error) {
+      // The added pages are already queued, so a retry would duplicate them.
+      if (addedKeys.length === 0) throw error;
+      this.services.reportError(error);
     }
     return addedKeys;
   }

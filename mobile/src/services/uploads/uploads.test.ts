@@ -172,6 +172,19 @@ describe('replacing a page of a full document', () => {
   });
 });
 
+it('resolves a replacement that is queued, although its cleanup fails', async () => {
+  device.setOnline(false);
+  const oldKeys = await addPages(SAMPLE_JPEG);
+  const error = new Error('multiRemove failed');
+  vi.spyOn(device.storage, 'multiRemove').mockRejectedValueOnce(error);
+  const uri = device.fileStore.addExternalFile(SAMPLE_JPEG);
+
+  const newKeys = await account.files.pageEditor.addPages(target, [uri], oldKeys);
+
+  expect(listVisibleKeys()).toEqual(newKeys);
+  expect(device.reportedErrors.splice(0)).toEqual([error]);
+});
+
 it('leaves no file when the queue cannot be stored', async () => {
   device.storage.isFull = true;
 
