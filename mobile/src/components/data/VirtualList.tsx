@@ -20,7 +20,7 @@ interface VirtualListProps<Entry> extends Pick<
 
 /** How far beyond the viewport rows are mounted, in dp: about four rows. */
 const DRAW_DISTANCE = 250;
-/** Until the first scroll, rows that nobody sees would double the work of each update. */
+/** Until the first scroll, offscreen rows would double the work of each update. */
 const INITIAL_DRAW_DISTANCE = 25;
 
 /** A screen's list, with the gutter, pull to refresh and padding that clears the FAB. */

@@ -25,13 +25,14 @@ it.each([
   expect(result.current).toEqual(ENTRIES.slice(0, expectedCount));
 });
 
-it('returns a later change whole', () => {
-  const { result, rerender } = renderHook(useProgressiveEntries, { initialProps: ENTRIES });
+it.each([4, 100])('returns every entry after an insertion into %i', (entryCount) => {
+  const entries = ENTRIES.slice(0, entryCount);
+  const { result, rerender } = renderHook(useProgressiveEntries, { initialProps: entries });
   advanceFrames(2);
 
-  rerender([-1, ...ENTRIES]);
+  rerender([-1, ...entries]);
 
-  expect(result.current).toHaveLength(101);
+  expect(result.current).toEqual([-1, ...entries]);
 });
 
 it('restarts at one batch after the entries were empty', () => {

@@ -14,6 +14,8 @@ export function useProgressiveEntries<Entry>(entries: readonly Entry[]): readonl
   const [entryCount, setEntryCount] = useState(BATCH_ENTRY_COUNT);
   if (entries.length === 0 && entryCount > BATCH_ENTRY_COUNT) setEntryCount(BATCH_ENTRY_COUNT);
   const isComplete = entryCount >= Math.min(entries.length, SCREEN_ENTRY_COUNT);
+  // Otherwise an insertion into a short list would remove its last entry for a frame.
+  if (isComplete && entries.length > 0 && entryCount < Infinity) setEntryCount(Infinity);
 
   useEffect(() => {
     if (isComplete) return;
