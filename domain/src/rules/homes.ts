@@ -1,4 +1,4 @@
-import type { Home, OdometerUnit } from '../models/home';
+import type { Home, HomeFields, OdometerUnit } from '../models/home';
 import { formatInteger, joinParts } from '../values/text';
 
 const COUNTRIES_USING_MILES = ['US', 'GB'];
@@ -7,12 +7,12 @@ export function getDefaultOdometerUnit(countryCode: string): OdometerUnit {
   return COUNTRIES_USING_MILES.includes(countryCode) ? 'mi' : 'km';
 }
 
-export function getOdometerUnit(home: Home): OdometerUnit {
+export function getOdometerUnit(home: HomeFields): OdometerUnit {
   return home.odometerUnit ?? getDefaultOdometerUnit(home.country);
 }
 
 /** "61,240 mi" */
-export function formatDistance(distance: number, home: Home): string {
+export function formatDistance(distance: number, home: HomeFields): string {
   return `${formatInteger(distance)} ${getOdometerUnit(home)}`;
 }
 

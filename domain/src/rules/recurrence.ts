@@ -1,6 +1,6 @@
 import { MAX_ODOMETER } from '../limits';
 import { formatDistance } from './homes';
-import type { Home } from '../models/home';
+import type { HomeFields } from '../models/home';
 import { type Recurrence, RECURRENCE_LABELS, type Task } from '../models/task';
 import {
   addDays,
@@ -101,7 +101,7 @@ export function computeScheduleAfterSkip(
 }
 
 /** "Quarterly", "Every 2 weeks" or "Every 5,000 mi or 6 months"; null for a one-time task. */
-export function describeRecurrence(task: RecurrenceRule, home: Home): string | null {
+export function describeRecurrence(task: RecurrenceRule, home: HomeFields): string | null {
   const distance =
     task.odometerInterval === null ? null : formatDistance(task.odometerInterval, home);
   if (task.recurrence === 'none') return distance && `Every ${distance}`;

@@ -2,7 +2,12 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useEffect, useLayoutEffect, useState } from 'react';
 import { createStore } from 'zustand/vanilla';
 
-import { PauseScreenStoreContext, ScreenStoreContext, useAccount } from '../hooks/core/contexts';
+import {
+  ScreenStoreContext,
+  type ScreenStoreControls,
+  ScreenStoreControlsContext,
+  useAccount,
+} from '../hooks/core/contexts';
 import { mirrorStore } from '../stores/mirrorStore';
 
 const UNFOCUSED_DEBOUNCE_MS = 1_000;
@@ -10,19 +15,19 @@ const UNFOCUSED_DEBOUNCE_MS = 1_000;
 /**
  * Gives a screen its own mirror of the account's store, so that a save renders only the focused
  * screen. The others catch up on focus, or once changes pause, because a back gesture reveals a
- * screen before it has focus. A paused screen is treated as unfocused.
+ * screen before it has focus.
  */
 function ScreenStoreProvider({ children }: { children: ReactNode }): ReactElement {
   const { store } = useAccount();
   const isFocused = useIsFocused();
   const [screenStore] = useState(() => createStore(() => store.getState()));
   const [pause, setPause] = useState<{ durationMs: number } | null>(null);
-  const debounceMs = isFocused && !pause ? undefined : UNFOCUSED_DEBOUNCE_MS;
+  if (pause && !isFocused) setPause(null);
 
-  useLayoutEffect(
-    () => mirrorStore(store, screenStore, debounceMs),
-    [debounceMs, screenStore, store],
-  );
+  useLayoutEffect(() => {
+    if (pause) return;
+    return mirrorStore(store, screenStore, isFocused ? undefined : UNFOCUSED_DEBOUNCE_MS);
+  }, [isFocused, pause, screenStore, store]);
 
   useEffect(() => {
     if (!pause) return;
@@ -30,11 +35,14 @@ function ScreenStoreProvider({ children }: { children: ReactNode }): ReactElemen
     return () => clearTimeout(timer);
   }, [pause]);
 
+  const controls: ScreenStoreControls = {
+    pauseUpdates: (durationMs) => setPause({ durationMs }),
+    resumeUpdates: () => setPause(null),
+  };
+
   return (
     <ScreenStoreContext value={screenStore}>
-      <PauseScreenStoreContext value={(durationMs) => setPause({ durationMs })}>
-        {children}
-      </PauseScreenStoreContext>
+      <ScreenStoreControlsContext value={controls}>{children}</ScreenStoreControlsContext>
     </ScreenStoreContext>
   );
 }

@@ -1,4 +1,4 @@
-import { type HomeState, type Profile, sumValues } from '@gable/domain';
+import { type HomeState, type Profile, sumValues, type Task } from '@gable/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { RejectedChange } from '../services/sync/MutationQueue';
@@ -57,6 +57,10 @@ export function createAccountStore(profile: Profile): AccountStore {
     pendingPrompt: null,
     connectionStatus: 'online',
   }));
+}
+
+export function isTaskDone({ homes }: AccountState, { homeId, id }: Task): boolean {
+  return homes.get(homeId)?.records.tasks.get(id)?.status === 'done';
 }
 
 export function selectUnsentCount(state: AccountState): number {

@@ -9,7 +9,7 @@ import {
   formatWeekday,
   getDateUrgency,
   getTaskUrgency,
-  type Home,
+  type HomeFields,
   type Task,
   type TaskUrgency,
   UPCOMING_TASK_DAYS,
@@ -34,7 +34,11 @@ function buildDateBadge(due: CalendarDate, today: CalendarDate): TextBadgeProps 
   return { label: dayCount < 7 ? formatWeekday(due) : formatShortDate(due, today), tone: 'muted' };
 }
 
-function buildOdometerBadge(dueOdometer: number, home: Home, urgency: TaskUrgency): TextBadgeProps {
+function buildOdometerBadge(
+  dueOdometer: number,
+  home: HomeFields,
+  urgency: TaskUrgency,
+): TextBadgeProps {
   if (home.odometer === null) {
     return { label: `At ${formatDistance(dueOdometer, home)}`, tone: 'muted' };
   }
@@ -44,7 +48,11 @@ function buildOdometerBadge(dueOdometer: number, home: Home, urgency: TaskUrgenc
 }
 
 /** When a task is due, by the date or the reading that comes first, or when it was done. */
-export function buildDueBadge(task: Task, home: Home, today: CalendarDate): TextBadgeProps | null {
+export function buildDueBadge(
+  task: Task,
+  home: HomeFields,
+  today: CalendarDate,
+): TextBadgeProps | null {
   if (task.completedOn !== null) {
     return { label: `Done ${formatShortDate(task.completedOn, today)}`, tone: 'success' };
   }
@@ -56,7 +64,7 @@ export function buildDueBadge(task: Task, home: Home, today: CalendarDate): Text
   return task.due === null ? null : buildDateBadge(task.due, today);
 }
 
-export function listScheduleFacts(task: Task, home: Home): Fact[] {
+export function listScheduleFacts(task: Task, home: HomeFields): Fact[] {
   const repeatsFromCompletion = task.recurrence !== 'none' && task.recurrenceBasis === 'completion';
   return [
     { label: 'Due', value: task.due && formatDate(task.due) },

@@ -1,4 +1,4 @@
-import { formatDistance, getOdometerUnit, type Home, odometerSchema } from '@gable/domain';
+import { formatDistance, getOdometerUnit, type HomeFields, odometerSchema } from '@gable/domain';
 import { type ReactElement, useEffect } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -21,7 +21,7 @@ const readingInputSchema = createIntegerInputSchema(odometerSchema);
 const odometerFormSchema = z.object({ odometer: readingInputSchema });
 
 /** Shows the difference from the last reading, which makes a mistyped digit visible. */
-function describeReading(text: string, car: Home): string | undefined {
+function describeReading(text: string, car: HomeFields): string | undefined {
   if (car.odometer === null) return undefined;
   const difference = (readingInputSchema.safeParse(text).data ?? car.odometer) - car.odometer;
   if (difference === 0) return `Last reading: ${formatDistance(car.odometer, car)}`;

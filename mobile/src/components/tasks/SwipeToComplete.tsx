@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -11,6 +11,8 @@ import { Text } from '../ui/Text';
 
 interface SwipeToCompleteProps {
   onComplete: () => void;
+  /** Receives true when a swipe starts, and false once the row is back. */
+  onSwipingChange: (isSwiping: boolean) => void;
   children: ReactNode;
 }
 
@@ -25,31 +27,47 @@ const RETURN_DURATION_MS = 150;
  * Swiping its row to the right calls `onComplete`. One pan gesture, because the library's Swipeable
  * mounts two gestures and six animated views for each row.
  */
-export function SwipeToComplete({ onComplete, children }: SwipeToCompleteProps): ReactElement {
+export function SwipeToComplete({
+  onComplete,
+  onSwipingChange,
+  children,
+}: SwipeToCompleteProps): ReactElement {
   const styles = useStyles();
   const { colors } = useAppTheme();
-  const [isSwiping, setIsSwiping] = useState(false);
+  const [phase, setPhase] = useState<'idle' | 'dragging' | 'returning'>('idle');
   const offsetX = useSharedValue(0);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
+
+  function startSwipe(): void {
+    setPhase('dragging');
+    onSwipingChange(true);
+  }
+
+  // A timer, because the animation of a row that has not moved ends at once.
+  useEffect(() => {
+    if (phase !== 'returning') return;
+    const timer = setTimeout(() => {
+      setPhase('idle');
+      onSwipingChange(false);
+    }, RETURN_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [onSwipingChange, phase]);
 
   const panGesture = Gesture.Pan()
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onStart(() => scheduleOnRN(setIsSwiping, true))
+    .onStart(() => scheduleOnRN(startSwipe))
     .onUpdate(({ translationX }) => offsetX.set(Math.max(translationX, 0)))
     .onEnd(({ translationX, velocityX }, isReleased) => {
       const distance = translationX + velocityX * FLICK_SECONDS;
       if (isReleased && distance > COMPLETION_DISTANCE) scheduleOnRN(onComplete);
-      offsetX.set(
-        withTiming(0, { duration: RETURN_DURATION_MS }, (isFinished) => {
-          if (isFinished) scheduleOnRN(setIsSwiping, false);
-        }),
-      );
+      offsetX.set(withTiming(0, { duration: RETURN_DURATION_MS }));
+      scheduleOnRN(setPhase, 'returning');
     });
 
   return (
     <View>
-      {isSwiping && (
+      {phase !== 'idle' && (
         <View aria-hidden style={styles.action}>
           <Icon name="check" size={18} color={colors.background} />
           <Text variant="button" color={colors.background}>

@@ -1,11 +1,11 @@
 import { describeRecurrence, joinParts, type Task } from '@gable/domain';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SwipeToComplete } from './SwipeToComplete';
 import { TaskStatusIcon } from './TaskStatusIcon';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
-import { useHome, useMemberName, useRecord } from '../../hooks/core/useOpenHome';
+import { useHomeWithoutRevision, useMemberName, useRecord } from '../../hooks/core/useOpenHome';
 import { useToday } from '../../hooks/core/useToday';
 import { useCompleteRowTask } from '../../hooks/tasks/useCompleteRowTask';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../styles/theme';
@@ -16,7 +16,7 @@ import { Touchable } from '../ui/Touchable';
 
 export const TaskRow = memo(function TaskRow({ task }: { task: Task }): ReactElement {
   const navigation = useAppNavigation();
-  const home = useHome();
+  const home = useHomeWithoutRevision();
   const badge = buildDueBadge(task, home, useToday());
   const completeTask = useCompleteRowTask();
   const item = useRecord('items', task.itemId);
@@ -24,6 +24,16 @@ export const TaskRow = memo(function TaskRow({ task }: { task: Task }): ReactEle
   const assigneeName = useMemberName(task.assigneeId);
   const recurrence = describeRecurrence(task, home);
   const isOpen = task.status === 'open';
+  // On iOS, a swipe does not cancel the press under it if its gesture mounted in a preloaded tab.
+  const isSwipingRef = useRef(false);
+
+  function handleCheckboxPress(): void {
+    if (!isSwipingRef.current) completeTask(task);
+  }
+
+  function handleRowPress(): void {
+    if (!isSwipingRef.current) navigation.navigate('TaskDetail', { taskId: task.id });
+  }
 
   const row = (
     <ListRow
@@ -31,7 +41,7 @@ export const TaskRow = memo(function TaskRow({ task }: { task: Task }): ReactEle
         isOpen ? (
           <Touchable
             aria-label={`Complete ${task.title}`}
-            onPress={() => completeTask(task)}
+            onPress={handleCheckboxPress}
             style={styles.checkbox}
           >
             <TaskStatusIcon task={task} />
@@ -46,11 +56,18 @@ export const TaskRow = memo(function TaskRow({ task }: { task: Task }): ReactEle
       subtitleIcon={recurrence ? 'repeat' : undefined}
       subtitle={joinParts([recurrence, assigneeName ?? contractor?.name ?? item?.name])}
       value={badge && <TextBadge {...badge} />}
-      onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
+      onPress={handleRowPress}
     />
   );
   return isOpen ? (
-    <SwipeToComplete onComplete={() => completeTask(task)}>{row}</SwipeToComplete>
+    <SwipeToComplete
+      onComplete={() => completeTask(task)}
+      onSwipingChange={(isSwiping) => {
+        isSwipingRef.current = isSwiping;
+      }}
+    >
+      {row}
+    </SwipeToComplete>
   ) : (
     row
   );

@@ -18,11 +18,17 @@ export interface AppRuntime {
   reminderScheduler: ReminderScheduler;
 }
 
+export interface ScreenStoreControls {
+  /** The screen shows no change for `durationMs` after the last call, or until it loses focus. */
+  pauseUpdates: (durationMs: number) => void;
+  resumeUpdates: () => void;
+}
+
 export const RuntimeContext = createContext<AppRuntime | null>(null);
 export const AccountContext = createContext<Account | null>(null);
 /** Null outside a screen. See `ScreenStoreProvider`. */
 export const ScreenStoreContext = createContext<AccountStore | null>(null);
-export const PauseScreenStoreContext = createContext<(durationMs: number) => void>(() => {});
+export const ScreenStoreControlsContext = createContext<ScreenStoreControls | null>(null);
 
 export function useRequiredContext<Value>(
   context: Context<Value | null>,
@@ -63,6 +69,10 @@ export function useDestinationStore(): DestinationStore {
 
 export function useAccount(): Account {
   return useRequiredContext(AccountContext, 'AccountContext');
+}
+
+export function useScreenStoreControls(): ScreenStoreControls {
+  return useRequiredContext(ScreenStoreControlsContext, 'ScreenStoreControlsContext');
 }
 
 /** `selector` must return a value from the store, not build a new object. */

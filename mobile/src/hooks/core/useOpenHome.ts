@@ -24,9 +24,13 @@ export function useHomeState<Value>(selector: (state: HomeState) => Value): Valu
   });
 }
 
-/** Its `revision` is always 0. The real one advances with each write, and would render every reader. */
 export function useHome(): Home {
-  return useHomeState(useShallow(({ home }) => ({ ...home, revision: 0 })));
+  return useHomeState((state) => state.home);
+}
+
+/** For list rows: `revision` advances with each write to the home, which would render them all. */
+export function useHomeWithoutRevision(): Omit<Home, 'revision'> {
+  return useHomeState(useShallow(({ home: { revision, ...otherFields } }) => otherFields));
 }
 
 export function useHomeId(): string {

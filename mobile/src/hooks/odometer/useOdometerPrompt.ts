@@ -1,10 +1,10 @@
-import type { Home } from '@gable/domain';
+import type { HomeFields } from '@gable/domain';
 import { createContext } from 'react';
 
 import { useRequiredContext } from '../core/contexts';
 
 export interface OdometerPrompt {
-  car: Home;
+  car: HomeFields;
   title: string;
   message: string;
   saveLabel: string;

@@ -1,15 +1,20 @@
 import type { Task } from '@gable/domain';
-import { useContext } from 'react';
 
 import { useCompleteTask } from './useCompleteTask';
-import { PauseScreenStoreContext } from '../core/contexts';
+import { isTaskDone } from '../../stores/accountStore';
+import { useAccount, useScreenStoreControls } from '../core/contexts';
 
-/** Shows the check mark, and keeps the second tap of a double tap off the next row. */
-const ROW_REMOVAL_DELAY_MS = 500;
+/** Longer than the interval between taps on successive tasks, so that no row moves between them. */
+const ROW_REMOVAL_DELAY_MS = 1_500;
 
-/** Returns the function that completes the task of a list row, which leaves after a delay. */
+/** Returns the function that completes the task of a list row, and delays the row's removal. */
 export function useCompleteRowTask(): (task: Task) => void {
-  const pauseScreenStore = useContext(PauseScreenStoreContext);
+  const { store } = useAccount();
+  const { pauseUpdates } = useScreenStoreControls();
   const completeTask = useCompleteTask();
-  return (task) => completeTask(task, () => pauseScreenStore(ROW_REMOVAL_DELAY_MS));
+
+  return (task) => {
+    if (isTaskDone(store.getState(), task)) return;
+    completeTask(task, () => pauseUpdates(ROW_REMOVAL_DELAY_MS));
+  };
 }

@@ -4,7 +4,7 @@ import { useCloseOccurrence } from './useCloseOccurrence';
 import type { SnackbarAction } from '../../stores/feedbackStore';
 import { useActionRunner } from '../core/useActionRunner';
 import { useAppNavigation } from '../core/useAppNavigation';
-import { useHome } from '../core/useOpenHome';
+import { useHomeWithoutRevision } from '../core/useOpenHome';
 import { useToday } from '../core/useToday';
 import { useOdometerPrompt } from '../odometer/useOdometerPrompt';
 
@@ -14,7 +14,7 @@ import { useOdometerPrompt } from '../odometer/useOdometerPrompt';
  */
 export function useCompleteTask(): (task: Task, onConfirm?: () => void) => void {
   const navigation = useAppNavigation();
-  const home = useHome();
+  const home = useHomeWithoutRevision();
   const today = useToday();
   const runAction = useActionRunner();
   const closeOccurrence = useCloseOccurrence();

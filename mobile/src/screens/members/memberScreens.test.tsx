@@ -62,6 +62,18 @@ it('acceptance 6: a revoked member no longer sees the home, and is told why', as
   expect(await screen.findByText('Add your first home or car')).toBeOnTheScreen();
 });
 
+it('removes an invite from the open Members screen when it is accepted', async () => {
+  const { api, owner, home } = await openMoreAs('owner');
+  const invitee = await act(() => createConfirmedUser(api));
+  const inviteId = await act(() => inviteToHome(owner, home, invitee.profile.email));
+  await pressButton(/^Members/);
+  await screen.findByText('Hasn’t answered yet');
+
+  await act(() => invitee.sendRequest('POST', `/invites/${inviteId}/accept`));
+
+  await waitFor(() => expect(screen.queryByText('Hasn’t answered yet')).not.toBeOnTheScreen());
+});
+
 it('asks an unconfirmed invitee for the emailed code, then accepts', async () => {
   const phone = await createSignedInPhone();
   await sendInviteTo(phone.api, phone.user);

@@ -7,6 +7,7 @@ import { GroupedList } from '../../components/data/GroupedList';
 import { TabScreen } from '../../components/layout/TabScreen';
 import { TaskRow } from '../../components/tasks/TaskRow';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { useScreenStoreControls } from '../../hooks/core/contexts';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { type TaskListName, useTaskList } from '../../hooks/tasks/useTaskLists';
 
@@ -34,6 +35,7 @@ function formatTabLabel(title: string, count: number): string {
 
 export function TaskListScreen(): ReactElement {
   const navigation = useAppNavigation();
+  const { resumeUpdates } = useScreenStoreControls();
   const [listName, setListName] = useState<TaskListName>('open');
   const { groups, openCount, recurringCount } = useTaskList(listName);
   const hasRows = groups.some((group) => group.rows.length > 0);
@@ -42,6 +44,11 @@ export function TaskListScreen(): ReactElement {
       'TaskForm',
       listName === 'recurring' ? { initialFields: { recurrence: 'monthly' } } : {},
     );
+
+  function showList(name: TaskListName): void {
+    resumeUpdates();
+    setListName(name);
+  }
 
   return (
     <TabScreen title="Tasks" fab={hasRows ? { label: 'Add task', onPress: addTask } : undefined}>
@@ -56,7 +63,7 @@ export function TaskListScreen(): ReactElement {
               { value: 'done', label: 'Done' },
             ]}
             value={listName}
-            onChange={setListName}
+            onChange={showList}
           />
         }
         emptyState={

@@ -66,16 +66,22 @@ describe('a completed task’s row', () => {
     await pressButton('Complete Test alarms');
   });
 
-  it('takes the second tap of a double tap, which changes nothing', async () => {
-    await act(() => jest.advanceTimersByTimeAsync(300));
+  it('takes a second tap after 1,400 ms, which changes nothing', async () => {
+    await act(() => jest.advanceTimersByTimeAsync(1400));
 
     await pressButton('Complete Test alarms');
 
     expect(screen.getByText('Test alarms done. Next: Feb 28, 2025')).toBeOnTheScreen();
   });
 
-  it('is replaced by its successor’s after 500 ms', async () => {
-    await act(() => jest.advanceTimersByTimeAsync(500));
+  it('is in the Done list at once', async () => {
+    await fireEventAsync.press(screen.getByRole('tab', { name: 'Done' }));
+
+    expect(screen.getByText('Test alarms')).toBeOnTheScreen();
+  });
+
+  it('is replaced by its successor’s after 1,500 ms', async () => {
+    await act(() => jest.advanceTimersByTimeAsync(1500));
 
     await pressButton('Complete Test alarms');
 
