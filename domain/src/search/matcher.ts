@@ -6,6 +6,10 @@ export function parseSearchTerms(query: string): string[] {
   return foldText(query).split(/\s+/).filter(Boolean);
 }
 
+export function includesEveryTerm(foldedText: string, terms: readonly string[]): boolean {
+  return terms.every((term) => foldedText.includes(term));
+}
+
 export interface Matcher<Value> {
   /** The non-empty searchable texts of `record`. */
   listTexts: (record: Value) => string[];
@@ -27,6 +31,8 @@ export function createMatcher<Value extends object>(
   return {
     listTexts,
     getFoldedText,
-    isMatch: (record, terms) => terms.every((term) => getFoldedText(record).includes(term)),
+    // Empty `terms` skip `getFoldedText`, so that an unfiltered list folds no text.
+    isMatch: (record, terms) =>
+      terms.length === 0 || includesEveryTerm(getFoldedText(record), terms),
   };
 }

@@ -1,4 +1,4 @@
-import type { Matcher } from './matcher';
+import { includesEveryTerm, type Matcher } from './matcher';
 import {
   contractorMatcher,
   documentMatcher,
@@ -165,10 +165,6 @@ export function* buildSearchIndex(records: RecordMaps): Generator<void, void> {
   getVisibleIndexes(records);
 }
 
-function includesEveryTerm(text: string, terms: readonly string[]): boolean {
-  return terms.every((term) => text.includes(term));
-}
-
 /** A query that extends the previous one, as typing does, scans only that one's matches. */
 function findMatches(index: IndexEntry[], terms: readonly string[]): IndexEntry[] {
   const phrase = terms.join(' ');
@@ -180,13 +176,13 @@ function findMatches(index: IndexEntry[], terms: readonly string[]): IndexEntry[
   return matches;
 }
 
-function searchIndex(index: IndexEntry[], terms: readonly string[]): SearchResult[] {
+function rankMatches(matches: IndexEntry[], terms: readonly string[]): SearchResult[] {
   const phrase = terms.join(' ');
   const prefixMatches: SearchResult[] = [];
   const titleMatches: SearchResult[] = [];
   const otherMatches: SearchResult[] = [];
 
-  for (const entry of findMatches(index, terms)) {
+  for (const entry of matches) {
     if (entry.foldedTitle.startsWith(phrase)) prefixMatches.push(entry);
     else if (includesEveryTerm(entry.foldedTitle, terms)) titleMatches.push(entry);
     else otherMatches.push(entry);
@@ -198,6 +194,6 @@ function searchIndex(index: IndexEntry[], terms: readonly string[]): SearchResul
 export function searchHome(records: RecordMaps, terms: readonly string[]): SearchGroup[] {
   if (terms.length === 0) return [];
   return getVisibleIndexes(records)
-    .map(({ table, index }) => ({ table, results: searchIndex(index, terms) }))
+    .map(({ table, index }) => ({ table, results: rankMatches(findMatches(index, terms), terms) }))
     .filter((group) => group.results.length > 0);
 }
