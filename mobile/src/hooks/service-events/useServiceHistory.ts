@@ -2,6 +2,7 @@ import {
   formatAmount,
   getYear,
   groupByKey,
+  isHiddenWithItem,
   listServiceHistory,
   type ServiceEvent,
   sumValues,
@@ -9,13 +10,20 @@ import {
 import { useMemo } from 'react';
 
 import type { ListGroup } from '../../components/data/GroupedList';
-import { useCurrency, useRecordMap } from '../core/useOpenHome';
+import { useCurrency, useRecord, useRecordMap } from '../core/useOpenHome';
 
 /** The service events of the open home and of all its items, newest first. */
 export function useServiceHistory(): ServiceEvent[] {
   const serviceEvents = useRecordMap('serviceEvents');
   const items = useRecordMap('items');
   return useMemo(() => listServiceHistory(serviceEvents, items), [items, serviceEvents]);
+}
+
+/** Undefined when `eventId` is null, or the event or its item is deleted. */
+export function useVisibleServiceEvent(eventId: string | null): ServiceEvent | undefined {
+  const event = useRecord('serviceEvents', eventId);
+  const items = useRecordMap('items');
+  return event && !isHiddenWithItem(event, items) ? event : undefined;
 }
 
 interface ServiceHistoryList {

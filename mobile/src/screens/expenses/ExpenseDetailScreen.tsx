@@ -19,7 +19,7 @@ import { TextBadge } from '../../components/ui/TextBadge';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useRecord } from '../../hooks/core/useOpenHome';
 import { useDeleteRecord } from '../../hooks/core/useRecordActions';
-import { useServiceHistory } from '../../hooks/service-events/useServiceHistory';
+import { useVisibleServiceEvent } from '../../hooks/service-events/useServiceHistory';
 import type { RouteProps } from '../../navigation/routes';
 import { EXPENSE_APPEARANCES } from '../../styles/appearance';
 import { SPACING } from '../../styles/theme';
@@ -33,7 +33,7 @@ function ExpenseDetail({ expense }: { expense: Expense }): ReactElement {
   const navigation = useAppNavigation();
   const deleteRecord = useDeleteRecord();
   const unit = useRecord('units', expense.unitId);
-  const event = useServiceHistory().find(({ id }) => id === expense.serviceEventId);
+  const event = useVisibleServiceEvent(expense.serviceEventId);
   const appearance = EXPENSE_APPEARANCES[expense.category];
 
   return (
