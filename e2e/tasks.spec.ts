@@ -35,6 +35,10 @@ test.describe('swiping a task', () => {
     await phone.openTab('Tasks');
   });
 
+  async function getTitleX(phone) {
+    return (await phone.getText('Clean gutters').boundingBox()).x;
+  }
+
   /** Returns the title's horizontal position before the drag. */
   async function dragTitle(phone, distanceX) {
     await phone.getText('Clean gutters').hover();
@@ -54,12 +58,16 @@ test.describe('swiping a task', () => {
   });
 
   for (const distanceX of [30, -120]) {
-    test(`returns its row after ${distanceX} dp`, async ({ phone }) => {
+    test(`resets its row's position after ${distanceX} dp`, async ({ phone }) => {
       const startX = await dragTitle(phone, distanceX);
 
-      await expect
-        .poll(async () => (await phone.getText('Clean gutters').boundingBox()).x)
-        .toBe(startX);
+      await expect.poll(() => getTitleX(phone)).toBe(startX);
+    });
+
+    test(`does not complete it after ${distanceX} dp`, async ({ phone }) => {
+      const startX = await dragTitle(phone, distanceX);
+      await expect.poll(() => getTitleX(phone)).toBe(startX);
+
       await phone.pressSegment('Done');
       await expect(phone.getText('Nothing done yet')).toBeVisible();
     });

@@ -14,7 +14,7 @@ const UNFOCUSED_DEBOUNCE_MS = 1_000;
 
 /**
  * Gives a screen its own mirror of the account's store, so that a save renders only the focused
- * screen. The others catch up on focus, or once changes pause, because a back gesture reveals a
+ * screen. The others update on focus, or after a debounce, because a back gesture reveals a
  * screen before it has focus.
  */
 function ScreenStoreProvider({ children }: { children: ReactNode }): ReactElement {

@@ -20,11 +20,11 @@ export interface AccountState {
   /** Holds only the homes that have unsent changes. */
   unsentCountByHomeId: ReadonlyMap<string, number>;
   rejectedChanges: RejectedChange[];
-  /** The queued edits and uploads that were corrupt at launch, until the user has been told. */
+  /** The queued edits and uploads that were corrupt at launch, until a dialog reports them. */
   unreadableChangeCount: number;
   /** The upload queue of every home, in order. */
   uploads: Upload[];
-  /** The homes that left the phone, until the user has been told. */
+  /** The homes to which access was lost, until a dialog reports them. */
   lostHomeNames: string[];
   /** The homes that the user is leaving or deleting, which are not reported as lost. */
   removalRequestedHomeIds: string[];

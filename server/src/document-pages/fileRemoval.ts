@@ -18,7 +18,7 @@ export async function removeHomeFiles(
   await pageStorage.deleteHomeDirectory(homeId);
 }
 
-/** Call after the purge of the documents has committed. A row goes last, so a retry finds it. */
+/** Call after the purge of `documentIds` has committed. Rows are deleted last, to allow a retry. */
 export async function removeDocumentFiles(
   { db, pageStorage }: StorageContext,
   documentIds: string[],

@@ -7,14 +7,16 @@ import { usePendingAction } from './usePendingAction';
 const PENDING_DELAY_MS = 150;
 let action, result;
 
-function Runtime({ children }) {
+function RuntimeProvider({ children }) {
   return <RuntimeContext value={{ services: {} }}>{children}</RuntimeContext>;
 }
 
 beforeEach(() => {
   jest.useFakeTimers();
   action = jest.fn(() => new Promise(() => {}));
-  ({ result } = renderHook(() => usePendingAction(action, PENDING_DELAY_MS), { wrapper: Runtime }));
+  ({ result } = renderHook(() => usePendingAction(action, PENDING_DELAY_MS), {
+    wrapper: RuntimeProvider,
+  }));
   act(() => result.current.startAction());
 });
 

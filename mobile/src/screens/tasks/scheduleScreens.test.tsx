@@ -66,7 +66,7 @@ describe('a completed task’s row', () => {
     await pressButton('Complete Test alarms');
   });
 
-  it('takes a second tap after 1,400 ms, which changes nothing', async () => {
+  it('ignores a second tap after 1,400 ms', async () => {
     await act(() => jest.advanceTimersByTimeAsync(1400));
 
     await pressButton('Complete Test alarms');
